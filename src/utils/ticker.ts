@@ -1,0 +1,15 @@
+import { tidyTyping, type Reading } from './reading';
+
+export const TICKER_RULE = 'A ticker is 1 to 10 characters from A–Z, 0–9, “.” and “-”.';
+export const SAMPLE_LABEL = 'Sample data';
+
+export function readTicker(typed: string): Reading<string> {
+  const text = tidyTyping(typed);
+  // Dots alone would walk up the provider's URL path.
+  if (!/^[A-Z0-9.-]{1,10}$/i.test(text) || /^[.-]+$/.test(text)) return { problem: TICKER_RULE };
+  return { value: text.toUpperCase().replace(/(.)-([ABC])$/, '$1.$2') };
+}
+
+export function isSampleTicker(ticker: string): boolean {
+  return ticker.toUpperCase().endsWith('.DEMO');
+}
