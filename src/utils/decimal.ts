@@ -1,8 +1,8 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 /** Exact decimal arithmetic. Division keeps 40 places, and halves round away from zero. */
 export const Decimal = Big();
 Decimal.DP = 40;
 
-export type Decimal = Big;
-export type Numeric = Big | number | string;
+export type Exact = Big;
+export type Numeric = Exact | number | string;

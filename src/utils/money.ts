@@ -1,4 +1,4 @@
-import { Decimal, type Numeric } from './decimal';
+import { Decimal, type Exact, type Numeric } from './decimal';
 import { numberText } from './numberText';
 import { tidyTyping, type Reading } from './reading';
 
@@ -23,7 +23,7 @@ export function toMinorUnits(amount: Numeric, currency: string): string {
     .toFixed();
 }
 
-export function toMainUnits(minorAmount: Numeric, currency: string): Decimal {
+export function toMainUnits(minorAmount: Numeric, currency: string): Exact {
   return Decimal(minorAmount).div(10 ** currencyPlaces(currency));
 }
 

@@ -1,6 +1,6 @@
 import type { Tone } from '@/constants/theme';
 
-import { Decimal, type Numeric } from './decimal';
+import { Decimal, type Exact, type Numeric } from './decimal';
 
 export const MISSING = 'N/A';
 
@@ -25,7 +25,7 @@ export function percentText(value: Numeric, digits: Digits = {}): string {
 /** The fewest decimals, from one, at which a value beside an edge does not read as the edge itself. */
 export function placesClearOf(edges: readonly number[], value: Numeric): number {
   const exact = Decimal(value);
-  const misleads = (rounded: Decimal) => !rounded.eq(exact) && edges.some((edge) => rounded.eq(edge));
+  const misleads = (rounded: Exact) => !rounded.eq(exact) && edges.some((edge) => rounded.eq(edge));
   let places = 1;
   while (misleads(exact.round(places))) places += 1;
   return places;

@@ -1,0 +1,76 @@
+import { StyleSheet } from 'react-native';
+
+import { palette, radius, space, tones } from '@/constants/theme';
+
+import { Labelled } from './Field';
+import { Icon, type GlyphName } from './Icon';
+import { Wrap } from './Layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+type ChipProps = {
+  label: string;
+  checked: boolean;
+  onPress: () => void;
+  role?: 'checkbox' | 'radio' | 'switch';
+  icon?: GlyphName;
+  spokenLabel?: string;
+};
+
+export function Chip({ label, checked, onPress, role = 'checkbox', icon, spokenLabel }: ChipProps) {
+  const glyph = checked ? 'check' : icon;
+  return (
+    <Tappable
+      role={role}
+      aria-checked={checked}
+      aria-label={spokenLabel}
+      onPress={onPress}
+      style={[styles.chip, checked && styles.checked]}
+    >
+      {glyph && <Icon name={glyph} size={16} tone={checked ? 'action' : undefined} />}
+      <Text variant="strong" tone={checked ? 'action' : 'neutral'}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+type ChoicesProps<T extends string> = {
+  label: string;
+  options: Record<T, string>;
+  value: T;
+  onChange: (value: T) => void;
+};
+
+export function Choices<T extends string>({ label, options, value, onChange }: ChoicesProps<T>) {
+  return (
+    <Labelled label={label}>
+      <Wrap role="radiogroup" aria-label={label} gap="xs">
+        {(Object.keys(options) as T[]).map((option) => (
+          <Chip
+            key={option}
+            role="radio"
+            label={options[option]}
+            checked={option === value}
+            onPress={() => onChange(option)}
+          />
+        ))}
+      </Wrap>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    alignItems: 'center',
+    borderColor: palette.fieldBorder,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    flexDirection: 'row',
+    gap: space.xs,
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+  },
+  checked: { backgroundColor: tones.action.fill, borderColor: tones.action.line },
+});
