@@ -1,0 +1,93 @@
+export const FACTOR_KEYS = ['revenueGrowth', 'profitMargin', 'peRatio', 'roe', 'upside', 'momentum'] as const;
+
+export type FactorKey = (typeof FACTOR_KEYS)[number];
+export type SubScore = -2 | -1 | 0 | 1 | 2;
+
+/** A band runs from its floor up to the floor of the band before it. */
+export type FactorBand = { floor: number; includesFloor: boolean; points: SubScore; reads: string };
+
+const above = (floor: number) => ({ floor, includesFloor: false });
+const from = (floor: number) => ({ floor, includesFloor: true });
+const lower = from(-Infinity);
+
+/** The one table behind every sub-score, sentence and band shown. Highest values first. */
+export const BANDS: Record<FactorKey, readonly FactorBand[]> = {
+  revenueGrowth: [
+    { ...above(20), points: 2, reads: 'fast growth' },
+    { ...from(10), points: 1, reads: 'solid growth' },
+    { ...from(0), points: 0, reads: 'little or no growth' },
+    { ...from(-10), points: -1, reads: 'a decline' },
+    { ...lower, points: -2, reads: 'a steep decline' },
+  ],
+  profitMargin: [
+    { ...above(20), points: 2, reads: 'a wide margin' },
+    { ...from(10), points: 1, reads: 'a healthy margin' },
+    { ...from(0), points: 0, reads: 'a thin margin' },
+    { ...lower, points: -2, reads: 'a loss' },
+  ],
+  peRatio: [
+    { ...above(40), points: -1, reads: 'a very high price for the profit' },
+    { ...above(25), points: 0, reads: 'a high price for the profit' },
+    { ...from(15), points: 1, reads: 'a moderate price for the profit' },
+    { ...above(0), points: 2, reads: 'a low price for the profit' },
+    { ...lower, points: -1, reads: 'no profit' },
+  ],
+  roe: [
+    { ...above(20), points: 2, reads: 'a high return' },
+    { ...from(10), points: 1, reads: 'a good return' },
+    { ...from(0), points: 0, reads: 'a low return' },
+    { ...lower, points: -2, reads: 'a loss' },
+  ],
+  upside: [
+    { ...above(25), points: 2, reads: 'a target far above the price' },
+    { ...from(10), points: 1, reads: 'a target above the price' },
+    { ...from(-5), points: 0, reads: 'a target near the price' },
+    { ...from(-15), points: -1, reads: 'a target below the price' },
+    { ...lower, points: -2, reads: 'a target far below the price' },
+  ],
+  momentum: [
+    { ...above(15), points: 2, reads: 'a strong rise' },
+    { ...from(5), points: 1, reads: 'a rise' },
+    { ...from(-5), points: 0, reads: 'little change' },
+    { ...from(-15), points: -1, reads: 'a fall' },
+    { ...lower, points: -2, reads: 'a steep fall' },
+  ],
+};
+
+/** Highest first. Each rating starts at its `floor` score. */
+export const RATING_BANDS = [
+  { rating: 'STRONG_BUY', floor: 60, label: 'Strong Buy', word: 'buy', tone: 'positive' },
+  { rating: 'BUY', floor: 20, label: 'Buy', word: 'buy', tone: 'positive' },
+  { rating: 'HOLD', floor: -19, label: 'Hold', word: 'hold', tone: 'neutral' },
+  { rating: 'SELL', floor: -59, label: 'Sell', word: 'sell', tone: 'negative' },
+  { rating: 'STRONG_SELL', floor: -100, label: 'Strong Sell', word: 'sell', tone: 'negative' },
+] as const;
+
+export type RatingBand = (typeof RATING_BANDS)[number];
+export type Rating = RatingBand['rating'];
+
+export const RATINGS = Object.fromEntries(RATING_BANDS.map((band) => [band.rating, band])) as Record<
+  Rating,
+  RatingBand
+>;
+
+export const MAX_SCORE = 100;
+export const SCORE_PER_POINT = 50;
+export const MIN_FACTORS = 3;
+export const MISSING_PE_POINTS = -1;
+export const UNDERVALUED = { upsideAbove: 20, peBelow: 20 };
+export const CAUTION_EDGES = { targetMultiple: 4, sellUpside: 25, roe: 100 };
+
+export function bandOf(factor: FactorKey, value: number): FactorBand {
+  // The last floor is −Infinity, so every finite value has a band.
+  return BANDS[factor].find((band) => value > band.floor || (band.includesFloor && value === band.floor))!;
+}
+
+export function neighbours(factor: FactorKey, band: FactorBand): { higher?: FactorBand; lower?: FactorBand } {
+  const index = BANDS[factor].indexOf(band);
+  return { higher: BANDS[factor][index - 1], lower: BANDS[factor][index + 1] };
+}
+
+export function topScoreOf(band: RatingBand): number {
+  return (RATING_BANDS[RATING_BANDS.indexOf(band) - 1]?.floor ?? MAX_SCORE + 1) - 1;
+}

@@ -1,0 +1,89 @@
+import { MISSING, numberText, percentText, placesClearOf } from '@/utils/numberText';
+
+import { BANDS, CAUTION_EDGES, neighbours, UNDERVALUED, type FactorBand, type FactorKey } from './bands';
+
+export type FactorValues = Record<
+  'revenueGrowthPct' | 'profitMarginPct' | 'peRatio' | 'roePct' | 'upsidePct' | 'momentum6mPct',
+  number | null
+>;
+
+type FactorFacts = {
+  name: string;
+  field: keyof FactorValues;
+  measures: string;
+  /** A change shows its plus sign. */
+  isChange?: boolean;
+  /** Thresholds outside the bands that a shown value must not contradict either. */
+  otherEdges?: number[];
+};
+
+export const FACTORS: Record<FactorKey, FactorFacts> = {
+  revenueGrowth: {
+    name: 'Revenue growth',
+    field: 'revenueGrowthPct',
+    measures: 'How much the company’s sales changed from a year earlier.',
+    isChange: true,
+  },
+  profitMargin: {
+    name: 'Profit margin',
+    field: 'profitMarginPct',
+    measures: 'The share of sales left as profit after all costs.',
+  },
+  peRatio: {
+    name: 'P/E ratio',
+    field: 'peRatio',
+    measures:
+      'The share price divided by a year’s profit per share. Lower means paying less for the same profit.',
+    otherEdges: [UNDERVALUED.peBelow],
+  },
+  roe: {
+    name: 'Return on equity',
+    field: 'roePct',
+    measures: 'A year’s profit as a share of the money that shareholders have in the company.',
+    otherEdges: [CAUTION_EDGES.roe],
+  },
+  upside: {
+    name: 'Upside to target',
+    field: 'upsidePct',
+    measures: 'How far analysts’ forecast price is above or below the share price.',
+    isChange: true,
+    otherEdges: [0, UNDERVALUED.upsideAbove],
+  },
+  momentum: {
+    name: '6-month momentum',
+    field: 'momentum6mPct',
+    measures: 'How much the share price moved over the last six months.',
+    isChange: true,
+    otherEdges: [0],
+  },
+};
+
+export function valueOf(factor: FactorKey, values: FactorValues): number | null {
+  return values[FACTORS[factor].field];
+}
+
+/** Enough decimals that the shown value never contradicts its band. */
+export function placesFor(factor: FactorKey, value: number): number {
+  const floors = BANDS[factor].map((band) => band.floor).filter(Number.isFinite);
+  return placesClearOf([...floors, ...(FACTORS[factor].otherEdges ?? [])], value);
+}
+
+export function edgeText(factor: FactorKey, edge: number): string {
+  return factor === 'peRatio' ? numberText(edge) : percentText(edge);
+}
+
+export function factorValueText(factor: FactorKey, value: number | null): string {
+  if (value === null) return MISSING;
+  const digits = { places: placesFor(factor, value), signed: FACTORS[factor].isChange };
+  return factor === 'peRatio' ? numberText(value, digits) : percentText(value, digits);
+}
+
+/** A band's range in words, such as "0% to under 10%". */
+export function rangeText(factor: FactorKey, band: FactorBand): string {
+  const { higher, lower } = neighbours(factor, band);
+  const start = lower && (band.includesFloor ? '' : 'above ') + edgeText(factor, band.floor);
+  if (!higher) return start ?? '';
+  const end = edgeText(factor, higher.floor);
+  if (!start) return higher.includesFloor ? `below ${end}` : `${end} or below`;
+  return `${start} to ${higher.includesFloor ? 'under ' : ''}${end}`;
+}
