@@ -1,0 +1,87 @@
+// Rates tickers at the terminal with the app's own source, rating and Halal code. It stores nothing.
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { SHORT_NOTICE } from '@/features/disclaimer/wording';
+import { buildScan } from '@/features/scan/scanRecord';
+import { MarketDataError } from '@/services/market-data/failures';
+import { FakeMarketDataSource } from '@/services/market-data/FakeMarketDataSource';
+import { fetchStock } from '@/services/market-data/fetchStock';
+import { ProfileMarketDataSource, readProfile } from '@/services/market-data/providerKit';
+import { readKey } from '@/services/market-data/readKey';
+import { sourceFor } from '@/services/market-data/sourceFor';
+import type { NamedSource } from '@/services/market-data/types';
+import { BUNDLED_PROFILE } from '@/services/provider/bundledProfile';
+import { ExplainedError, explainFailure } from '@/utils/explainedError';
+import type { Reading } from '@/utils/reading';
+import { readTicker } from '@/utils/ticker';
+
+import { scanReport } from './scanReport';
+
+const USAGE = 'Usage: npm run -s rate -- [--profile FILE] [--json] TICKER...   (key in PROVIDER_KEY)';
+
+function required<T>({ value, problem }: Reading<T>, place: string): T {
+  if (problem !== undefined) throw new ExplainedError(`${place}: ${problem}`);
+  return value;
+}
+
+async function openProvider(file: string | undefined): Promise<NamedSource | null> {
+  // npm runs scripts from the project's root; INIT_CWD is where the command was typed.
+  const readText = (path: string) => readFile(resolve(process.env.INIT_CWD ?? '.', path), 'utf8');
+  const text = file
+    ? await explainFailure(`${file}: the file could not be read.`, () => readText(file))
+    : BUNDLED_PROFILE;
+  if (text === null) return null;
+  const profile = required(readProfile(text), file ?? 'provider-profile.json');
+  const typedKey = process.env.PROVIDER_KEY;
+  if (profile.key && !typedKey) return null;
+  const key = typedKey ? required(readKey(typedKey), 'PROVIDER_KEY') : '';
+  return { name: profile.name, source: new ProfileMarketDataSource(profile, key, () => new Date()) };
+}
+
+async function rate(ticker: string | undefined, provider: NamedSource | null) {
+  if (!ticker) throw new MarketDataError('badTicker');
+  const connectProvider = async () =>
+    provider ??
+    Promise.reject(new MarketDataError('noProvider', 'A real ticker needs --profile FILE and PROVIDER_KEY'));
+  const { name, source } = await sourceFor(ticker, { samples: new FakeMarketDataSource(), connectProvider });
+  const data = await fetchStock(source, ticker);
+  const scan = buildScan(
+    { id: randomUUID(), ticker, scannedAt: new Date().toISOString(), source: name },
+    data,
+  );
+  return { scan, data };
+}
+
+async function main() {
+  const { values, positionals } = await explainFailure(USAGE, async () =>
+    parseArgs({
+      options: { profile: { type: 'string' }, json: { type: 'boolean' } },
+      allowPositionals: true,
+    }),
+  );
+  if (positionals.length === 0) throw new ExplainedError(USAGE);
+  const provider = await openProvider(values.profile);
+
+  (values.json ? console.error : console.log)(SHORT_NOTICE);
+  // One at a time, to stay within a provider's rate limit.
+  for (const typed of positionals) {
+    const ticker = readTicker(typed).value;
+    try {
+      const { scan, data } = await rate(ticker, provider);
+      console.log(values.json ? JSON.stringify(scan) : `\n${scanReport(scan, data)}`);
+    } catch (error) {
+      if (!(error instanceof MarketDataError)) throw error;
+      const failed = { ticker: ticker ?? typed, error: error.kind };
+      console.log(values.json ? JSON.stringify(failed) : `\n${failed.ticker}: ${error.message}`);
+      process.exitCode = 1;
+    }
+  }
+}
+
+main().catch((error) => {
+  console.error(error instanceof ExplainedError ? error.message : error);
+  process.exitCode = 2;
+});

@@ -1,0 +1,40 @@
+import { screenHalal, type HalalResult } from '@/features/halal/screenHalal';
+import { rateStock, type Appraisal } from '@/features/rating/rateStock';
+import type { StockData } from '@/services/market-data/types';
+
+export type AdvancedMetrics = Pick<StockData, 'beta' | 'eps' | 'low52' | 'high52' | 'dividendYieldPct'>;
+
+type ScanOrigin = { id: string; ticker: string; scannedAt: string; source: string };
+
+export type Scan = ScanOrigin &
+  Appraisal & {
+    companyName: string;
+    sector: string;
+    industry: string;
+    currency: string;
+    quotedAt: string | null;
+    advanced: AdvancedMetrics;
+    halal: HalalResult;
+    /** True only on a saved scan that is shown in place of a fresh one. */
+    stale: boolean;
+  };
+
+/** Premium parts are computed for every scan, so that an upgrade unlocks saved ones at once. */
+export function buildScan(origin: ScanOrigin, data: StockData): Scan {
+  const labels = {
+    companyName: data.companyName ?? '',
+    sector: data.sector ?? '',
+    industry: data.industry ?? '',
+  };
+  const { currency, quotedAt, beta, eps, low52, high52, dividendYieldPct } = data;
+  return {
+    ...origin,
+    ...labels,
+    currency,
+    quotedAt,
+    ...rateStock(data),
+    advanced: { beta, eps, low52, high52, dividendYieldPct },
+    halal: screenHalal({ ...data, ...labels }),
+    stale: false,
+  };
+}

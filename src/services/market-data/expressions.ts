@@ -1,0 +1,45 @@
+import {
+  compile,
+  isRegistered,
+  register,
+  search,
+  TYPE_ANY,
+  type JSONValue,
+} from '@jmespath-community/jmespath';
+
+import { sixMonthChange, strictNumber } from './replyValues';
+
+register('num', ([value]) => strictNumber(value), [{ types: [TYPE_ANY] }]);
+register('change_6m', ([pairs]) => sixMonthChange(pairs), [{ types: [TYPE_ANY] }]);
+
+function unknownFunctionIn(node: unknown): string | undefined {
+  if (typeof node !== 'object' || node === null) return undefined;
+  const { type, name } = node as { type?: string; name?: string };
+  if (type === 'Literal') return undefined;
+  if (type === 'Function' && name && !isRegistered(name)) return name;
+  return Object.values(node).map(unknownFunctionIn).find(Boolean);
+}
+
+/** Why an expression can never work, or null. A misspelt function would otherwise only leave its field empty. */
+export function expressionFault(expression: string): string | null {
+  try {
+    const unknown = unknownFunctionIn(compile(expression));
+    return unknown ? `there is no function named ${unknown}` : null;
+  } catch (error) {
+    return `the expression does not parse (${(error as Error).message})`;
+  }
+}
+
+/** An expression that fails on missing data gives null. */
+export function evaluate(expression: string | undefined, data: unknown): unknown {
+  try {
+    return expression === undefined ? null : search(data as JSONValue, expression);
+  } catch {
+    return null;
+  }
+}
+
+/** By JMESPath's own rules, in which an empty list or object is false. */
+export function holds(expression: string, data: unknown): boolean {
+  return evaluate(`!(${expression})`, data) === false;
+}

@@ -1,0 +1,48 @@
+import { ExplainedError } from '@/utils/explainedError';
+import { TICKER_RULE } from '@/utils/ticker';
+
+/** When several requests fail, the earliest kind here is the one reported. */
+export const PROVIDER_FAILURES = [
+  'badKey',
+  'rateLimit',
+  'unreachable',
+  'notFound',
+  'notInPlan',
+  'badReply',
+] as const;
+
+export type FailureKind = (typeof PROVIDER_FAILURES)[number] | 'badTicker' | 'noProvider';
+
+// Fixed wording, because providers echo keys in their own error text.
+const MESSAGES: Record<FailureKind, string> = {
+  badKey: 'The data provider refused your key',
+  rateLimit: 'Data provider busy, try again in a minute',
+  unreachable: 'No connection to the data provider',
+  notFound: 'Symbol not found',
+  notInPlan: 'Your plan with the data provider does not include this data',
+  badReply: 'The data provider’s reply could not be read',
+  badTicker: TICKER_RULE,
+  noProvider: 'A data provider and its key are needed for real stocks',
+};
+
+export class MarketDataError extends ExplainedError {
+  readonly kind: FailureKind;
+
+  constructor(kind: FailureKind, message = MESSAGES[kind]) {
+    super(message);
+    this.kind = kind;
+  }
+}
+
+export function failureKindOf(error: unknown): FailureKind | null {
+  return error instanceof MarketDataError ? error.kind : null;
+}
+
+/** Like `Promise.all`, but waits for every result and rejects with the failure that matters most. */
+export async function allOrWorst<T extends readonly unknown[] | []>(work: T) {
+  const results = await Promise.allSettled<readonly unknown[]>(work);
+  const rank = (error: unknown) => PROVIDER_FAILURES.findIndex((kind) => kind === failureKindOf(error));
+  const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
+  if (errors.length > 0) throw errors.sort((a, b) => rank(a) - rank(b))[0];
+  return Promise.all(work);
+}

@@ -1,0 +1,82 @@
+import { z } from 'zod/v3';
+
+import { expressionFault } from './expressions';
+import { PROVIDER_FAILURES } from './failures';
+import { NUMBER_FUNDAMENTALS, TEXT_FUNDAMENTALS } from './types';
+
+const MAX_REQUESTS = 12;
+const OPTIONAL_FIELDS = ['quotedAt', ...TEXT_FUNDAMENTALS, ...NUMBER_FUNDAMENTALS] as const;
+
+const filled = z.string().trim().min(1, 'must not be empty');
+
+function checked(faultOf: (text: string) => string | null) {
+  return filled.superRefine((text, context) => {
+    const message = faultOf(text);
+    if (message) context.addIssue({ code: 'custom', message });
+  });
+}
+
+function baseUrlFault(text: string): string | null {
+  if (!/^https?:\/\/[^\s/]\S*$/i.test(text) || !URL.canParse(text))
+    return 'must be an address such as https://api.example.com';
+  const { protocol, hostname } = new URL(text);
+  if (/[@?#\\{]/.test(text)) return 'must hold no sign-in, query, fragment or placeholder';
+  const isLoopback = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/.test(hostname);
+  return protocol === 'https:' || isLoopback ? null : 'must use HTTPS; HTTP is allowed only on loopback';
+}
+
+function pathWith(...placeholders: string[]) {
+  return checked((path) => {
+    if (!/^\/(?!\/)[^\s\\#]*$/.test(path))
+      return 'must start with a single “/” and hold no space, “\\” or “#”';
+    const unknown = path.match(/\{[^}]*\}?/g)?.find((placeholder) => !placeholders.includes(placeholder));
+    return unknown ? `${unknown} is not a placeholder here; use ${placeholders.join(' or ')}` : null;
+  });
+}
+
+const expression = checked(expressionFault);
+const optionalFields = Object.fromEntries(
+  OPTIONAL_FIELDS.map((field) => [field, expression.optional()]),
+) as Record<(typeof OPTIONAL_FIELDS)[number], z.ZodOptional<typeof expression>>;
+
+const keyPlacement = z.strictObject({
+  in: z.enum(['query', 'header']),
+  name: filled.regex(/^[\w.-]+$/, 'may hold only letters, digits, “_”, “.” and “-”'),
+  prefix: z
+    .string()
+    .regex(/^[ -~]*$/, 'may hold only plain ASCII')
+    .default(''),
+});
+
+const requests = z
+  .record(z.strictObject({ path: pathWith('{symbol}', '{from}'), optional: z.boolean().default(false) }))
+  .refine((all) => Object.keys(all).length <= MAX_REQUESTS, `may hold at most ${MAX_REQUESTS} requests`)
+  // Otherwise one company's figures would stand under every ticker.
+  .refine(
+    (all) => Object.values(all).some(({ path }) => path.includes('{symbol}')),
+    'needs a path with {symbol}',
+  );
+
+export const profileSchema = z
+  .strictObject({
+    name: filled.max(60, 'may have at most 60 characters'),
+    baseUrl: checked(baseUrlFault),
+    key: keyPlacement.optional(),
+    classSeparator: z.string().max(1, 'must be one character, or empty').default('.'),
+    requests,
+    quoteRequests: z.array(filled).min(1, 'must name a request').optional(),
+    errors: z.array(z.strictObject({ kind: z.enum(PROVIDER_FAILURES), when: expression })).default([]),
+    search: z.strictObject({ path: pathWith('{query}'), rows: expression }).optional(),
+    fields: z.strictObject({ price: expression, currency: expression, ...optionalFields }),
+  })
+  .superRefine((profile, context) => {
+    const unknown = profile.quoteRequests?.find((name) => !Object.keys(profile.requests).includes(name));
+    if (unknown)
+      context.addIssue({
+        code: 'custom',
+        path: ['quoteRequests'],
+        message: `no request is named ${unknown}`,
+      });
+  });
+
+export type ProviderProfile = z.infer<typeof profileSchema>;

@@ -1,0 +1,4 @@
+// The one entry to axios, zod and JMESPath, so that they load together and only once a provider is used.
+export { ProfileMarketDataSource } from './ProfileMarketDataSource';
+export { readProfile } from './readProfile';
+export { searchProvider } from './searchProvider';

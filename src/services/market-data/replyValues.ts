@@ -1,0 +1,58 @@
+import { parseISO } from 'date-fns/parseISO';
+
+import { Decimal } from '@/utils/decimal';
+
+const MAX_TEXT_LENGTH = 200;
+const LAST_UNIX_SECOND = Date.UTC(2200, 0) / 1000;
+
+/** A finite number or a plain numeric string. Anything else is missing, never 0. */
+export function strictNumber(value: unknown): number | null {
+  const isNumeric =
+    typeof value === 'string' && /^[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[-+]?\d+)?$/i.test(value.trim());
+  const number = isNumeric ? Number(value) : value;
+  // Adding 0 turns −0 into 0.
+  return typeof number === 'number' && Number.isFinite(number) ? number + 0 : null;
+}
+
+/** Text without control characters, or null for the words that providers send in place of nothing. */
+export function plainText(value: unknown): string | null {
+  if (typeof value !== 'string') return null;
+  const text = value
+    .slice(0, MAX_TEXT_LENGTH)
+    .replace(/[\u0000-\u001F\u007F-\u009F\u202A-\u202E\u2066-\u2069]+/g, ' ')
+    .trim();
+  return /^(?:none|null|n\/?a|unknown|not available|-*)$/i.test(text) ? null : text;
+}
+
+/** ISO text or Unix seconds. Text with no zone is read as UTC, so that it means the same on every device. */
+export function momentOf(value: unknown): Date | null {
+  const seconds = strictNumber(value);
+  if (seconds !== null) return seconds > 0 && seconds < LAST_UNIX_SECOND ? new Date(seconds * 1000) : null;
+  const parts = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:[\d:.]+) ?(Z|[-+][\d:]+)?)?$/.exec(plainText(value) ?? '');
+  if (!parts) return null;
+  const [, day, time = '00:00', zone = 'Z'] = parts;
+  const moment = parseISO(`${day}T${time}${zone}`);
+  return Number.isNaN(moment.getTime()) ? null : moment;
+}
+
+/** The last millisecond of the UTC day six calendar months earlier; 31 August gives the end of February. */
+function sixMonthsBefore(moment: Date): number {
+  const [year, month] = [moment.getUTCFullYear(), moment.getUTCMonth() - 6];
+  const lastDate = new Date(Date.UTC(year, month + 1, 0)).getUTCDate();
+  return Date.UTC(year, month, Math.min(moment.getUTCDate(), lastDate) + 1) - 1;
+}
+
+/** The percent change over six months in `[date, price]` pairs of any order. */
+export function sixMonthChange(pairs: unknown): number | null {
+  const newestFirst = (Array.isArray(pairs) ? pairs : [])
+    .flatMap((pair: unknown) => {
+      const [at, price] = Array.isArray(pair) ? [momentOf(pair[0]), strictNumber(pair[1])] : [];
+      return at && price && price > 0 ? [{ at, price }] : [];
+    })
+    .sort((a, b) => b.at.getTime() - a.at.getTime());
+  const [newest] = newestFirst;
+  if (!newest) return null;
+  const cutoff = sixMonthsBefore(newest.at);
+  const start = newestFirst.find(({ at }) => at.getTime() <= cutoff);
+  return start ? Decimal(newest.price).minus(start.price).times(100).div(start.price).toNumber() : null;
+}

@@ -1,0 +1,45 @@
+export const NUMBER_FUNDAMENTALS = [
+  'analystTarget',
+  'revenueGrowthPct',
+  'profitMarginPct',
+  'peRatio',
+  'roePct',
+  'equity',
+  'momentum6mPct',
+  'marketCap',
+  'debt',
+  'cashAndSecurities',
+  'impureIncome',
+  'revenue',
+  'beta',
+  'eps',
+  'low52',
+  'high52',
+  'dividendYieldPct',
+] as const;
+
+export const TEXT_FUNDAMENTALS = [
+  'companyName',
+  'sector',
+  'industry',
+  'targetCurrency',
+  'statementCurrency',
+] as const;
+
+/** Amounts are in the currency's main unit. */
+export type Quote = { price: number; currency: string; quotedAt: string | null };
+
+export type Fundamentals = Record<(typeof NUMBER_FUNDAMENTALS)[number], number | null> &
+  Record<(typeof TEXT_FUNDAMENTALS)[number], string | null>;
+
+export type StockData = Quote & Fundamentals;
+
+/** Both methods reject with a `MarketDataError`. */
+export type MarketDataSource = {
+  getQuote(ticker: string): Promise<Quote>;
+  getFundamentals(ticker: string): Promise<Fundamentals>;
+};
+
+export type NamedSource = { name: string; source: MarketDataSource };
+
+export type SymbolMatch = { ticker: string; name: string };

@@ -1,0 +1,23 @@
+import { explainFailure } from '@/utils/explainedError';
+
+import { vault } from './vault';
+
+const NAMES = ['providerKey', 'entitlement'] as const;
+
+type SecretName = (typeof NAMES)[number];
+
+export function readSecret<T>(name: SecretName): Promise<T | null> {
+  return explainFailure(vault.unavailable, async () => JSON.parse((await vault.read(name)) ?? 'null'));
+}
+
+export function writeSecret(name: SecretName, value: object): Promise<void> {
+  return explainFailure(vault.unavailable, () => vault.write(name, JSON.stringify(value)));
+}
+
+export function removeSecret(name: SecretName): Promise<void> {
+  return explainFailure(vault.unavailable, () => vault.remove(name));
+}
+
+export async function clearSecrets(): Promise<void> {
+  for (const name of NAMES) await removeSecret(name);
+}
