@@ -1,0 +1,28 @@
+import { ExplainedError } from '@/utils/explainedError';
+
+const CAUSES: [RegExp, string][] = [
+  [
+    /Access ?Handle|NoModificationAllowed|Invalid VFS state/i,
+    'The app is open in another tab. Close that tab, then reload this one.',
+  ],
+  [
+    /is full|QuotaExceeded/i,
+    'This device’s storage is full, so nothing was changed. Free some space and try again.',
+  ],
+  [
+    /malformed|not a database|corrupt/i,
+    'The saved data is damaged and cannot be read. It has been left as it is; “Delete all data” in Settings starts afresh.',
+  ],
+];
+
+const OTHER_CAUSE =
+  'This device’s storage could not be used, so nothing was changed. It may be full or blocked.';
+
+export const NEWER_DATABASE =
+  'The saved data comes from a newer version of this app. It has been left as it is; update the app to open it.';
+
+export function storageFailure(error: unknown): ExplainedError {
+  if (error instanceof ExplainedError) return error;
+  const message = CAUSES.find(([sign]) => sign.test(String(error)))?.[1] ?? OTHER_CAUSE;
+  return new ExplainedError(message, { cause: error });
+}
