@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Loaded } from '@/components/ui/Loaded';
+import { Text } from '@/components/ui/Text';
+import { useLateCode } from '@/services/queries/useLateCode';
+import { useStored } from '@/services/queries/useStored';
+
+import { chartSummary } from '../chartSummary';
+import { readScorePoints } from '../historyStore';
+
+const HEIGHT = 200;
+
+const loadChart = () => import('./ScoreChart');
+
+export function ScoreCard({ ticker }: { ticker: string }) {
+  const scores = useStored(['scorePoints', ticker], () => readScorePoints(ticker));
+  const chart = useLateCode('chart', loadChart);
+  const [width, setWidth] = useState(0);
+  return (
+    <Card title="Score over time">
+      <Loaded query={scores} height={HEIGHT}>
+        {({ points, count }) => (
+          <>
+            {count > 0 && (
+              <Loaded query={chart} height={HEIGHT}>
+                {({ ScoreChart }) => (
+                  <View
+                    testID="score-chart"
+                    aria-hidden
+                    style={{ height: HEIGHT }}
+                    onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+                  >
+                    {width > 0 && <ScoreChart points={points} width={width} height={HEIGHT} />}
+                  </View>
+                )}
+              </Loaded>
+            )}
+            <Text muted>{chartSummary(points, count)}</Text>
+          </>
+        )}
+      </Loaded>
+    </Card>
+  );
+}

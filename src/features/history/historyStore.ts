@@ -1,0 +1,80 @@
+import type { Rating } from '@/features/rating/bands';
+import type { Scan } from '@/features/scan/scanRecord';
+import { withFlags, type ScanSummary } from '@/features/scan/scanStore';
+import { change, selectAll, selectFirst, transaction } from '@/services/database/database';
+import type { PageRange } from '@/services/queries/useStored';
+
+const CHART_SLICES = 50;
+
+export type HistoryEntry = ScanSummary & { previousRating: Rating | null };
+export type ScorePoint = { scannedAt: string; score: number };
+
+export async function countScans(): Promise<number> {
+  return (await selectFirst<{ count: number }>('SELECT TOTAL(scanCount) AS count FROM stocks'))?.count ?? 0;
+}
+
+export async function countHiddenByHalal(undervaluedOnly: boolean): Promise<number> {
+  const row = await selectFirst<{ count: number }>(
+    "SELECT COUNT(*) AS count FROM newestScans WHERE halalStatus != 'COMPLIANT' AND (NOT ? OR undervalued)",
+    [Number(undervaluedOnly)],
+  );
+  return row?.count ?? 0;
+}
+
+/** Newest first. `previousRating` skips scans with insufficient data, and is null on them. */
+export async function readTickerHistory(
+  ticker: string,
+  { limit, offset }: PageRange,
+): Promise<HistoryEntry[]> {
+  const rows = await selectAll<HistoryEntry>(
+    `SELECT *, (
+       SELECT rating FROM scans earlier
+       WHERE earlier.ticker = scans.ticker AND earlier.seq < scans.seq
+         AND NOT earlier.insufficientData AND NOT scans.insufficientData
+       ORDER BY earlier.seq DESC LIMIT 1
+     ) AS previousRating
+     FROM scans WHERE ticker = ? ORDER BY seq DESC LIMIT ? OFFSET ?`,
+    [ticker, limit, offset],
+  );
+  return rows.map(withFlags);
+}
+
+/** Oldest first. A long history is thinned to each slice's lowest and highest score, plus its two ends. */
+export async function readScorePoints(ticker: string): Promise<{ points: ScorePoint[]; count: number }> {
+  const scored = 'FROM scans WHERE ticker = ?1 AND NOT insufficientData';
+  const span = await selectFirst<{ count: number; first: number; last: number }>(
+    `SELECT COUNT(*) AS count, MIN(seq) AS first, MAX(seq) AS last ${scored}`,
+    [ticker],
+  );
+  if (!span?.count) return { points: [], count: 0 };
+  const sliceSize =
+    span.count <= 2 * CHART_SLICES ? 1 : Math.ceil((span.last - span.first + 1) / CHART_SLICES);
+  const extremes = (pick: string) =>
+    `SELECT seq FROM (SELECT seq, ${pick}(score) ${scored} GROUP BY CAST((seq - ?2) / ?4 AS INTEGER))`;
+  const points = await selectAll<ScorePoint>(
+    `SELECT scannedAt, score FROM scans
+     WHERE seq IN (${extremes('MIN')} UNION ${extremes('MAX')} UNION VALUES (?2), (?3)) ORDER BY scannedAt, seq`,
+    [ticker, span.first, span.last, sliceSize],
+  );
+  return { points, count: span.count };
+}
+
+/** Whole records, oldest first. Pass the last `seq` seen to continue. */
+export async function readScansAfter(seq: number, limit: number): Promise<{ seq: number; scan: Scan }[]> {
+  const rows = await selectAll<{ seq: number; record: string }>(
+    'SELECT seq, record FROM scanRecords WHERE seq > ? ORDER BY seq LIMIT ?',
+    [seq, limit],
+  );
+  return rows.map((row) => ({ seq: row.seq, scan: JSON.parse(row.record) }));
+}
+
+export async function deleteScan(id: string): Promise<void> {
+  await change('DELETE FROM scans WHERE id = ?', [id]);
+}
+
+export function clearHistory(): Promise<void> {
+  // Emptying the dependent tables first leaves the per-row trigger nothing to do.
+  return transaction((sql) =>
+    sql.execAsync('DELETE FROM stocks; DELETE FROM scanRecords; DELETE FROM scans'),
+  );
+}

@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Column, Wrap } from '@/components/ui/Layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { Heading, Text } from '@/components/ui/Text';
+import { space, surface } from '@/constants/theme';
+import { SAMPLE_SYMBOLS } from '@/services/market-data/sampleCompanies';
+import { SAMPLE_LABEL } from '@/utils/ticker';
+
+export function SampleCompanies({ onPick }: { onPick: (ticker: string) => void }) {
+  return (
+    <Column>
+      <Wrap spread>
+        <Heading>Sample companies</Heading>
+        <Badge label={SAMPLE_LABEL} tone="caution" />
+      </Wrap>
+      <Text muted>Fictional, with made-up figures. They need no provider.</Text>
+      <Wrap style={styles.grid}>
+        {SAMPLE_SYMBOLS.map(({ ticker, name }) => (
+          <Tappable key={ticker} onPress={() => onPick(ticker)} style={styles.tile}>
+            <Text variant="strong">{ticker}</Text>
+            <Text variant="small" muted>
+              {name}
+            </Text>
+          </Tappable>
+        ))}
+      </Wrap>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch', rowGap: space.sm },
+  tile: {
+    ...surface,
+    flexGrow: 1,
+    maxWidth: '100%',
+    minWidth: '45%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+});

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Wrap } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { failureKindOf, type FailureKind } from '@/services/market-data/failures';
+import { causeOf } from '@/utils/explainedError';
+
+import type { Scanner } from '../useScanner';
+
+const NEEDS_SET_UP: (FailureKind | null)[] = ['noProvider', 'badKey', 'notInPlan', 'badReply'];
+const RETRY_CANNOT_HELP: (FailureKind | null)[] = [
+  'noProvider',
+  'badKey',
+  'notInPlan',
+  'notFound',
+  'badTicker',
+];
+
+/** A scan's progress, or its failure with the way forward. */
+export function ScanStatus({ scanner }: { scanner: Scanner }) {
+  if (scanner.isPending) {
+    return (
+      <Callout tone="action" message={`Scanning ${scanner.typed.trim().toUpperCase()}…`}>
+        <Button label="Cancel" onPress={scanner.cancel} />
+      </Callout>
+    );
+  }
+  if (!scanner.error) return null;
+  const kind = failureKindOf(scanner.error);
+  return (
+    <Callout tone={kind === 'noProvider' ? 'caution' : 'negative'} message={causeOf(scanner.error)}>
+      {kind === 'notFound' && (
+        <Text>Check the spelling. Stocks on some exchanges need a suffix, as in VOD.L.</Text>
+      )}
+      {kind !== 'notFound' && kind !== 'badTicker' && (
+        <Wrap>
+          {!RETRY_CANNOT_HELP.includes(kind) && (
+            <Button label="Retry" onPress={() => scanner.start(scanner.typed)} />
+          )}
+          {NEEDS_SET_UP.includes(kind) && (
+            <Button label="Set up a provider" onPress={() => router.navigate('/settings/provider')} />
+          )}
+          {kind === 'noProvider' && (
+            <Button label="Try the formula" onPress={() => router.navigate('/method?start=try')} />
+          )}
+        </Wrap>
+      )}
+    </Callout>
+  );
+}

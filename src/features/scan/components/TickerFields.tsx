@@ -1,0 +1,18 @@
+import { Field } from '@/components/ui/Field';
+
+type Bound = { value: string; problem?: string; onChangeText: (text: string) => void };
+
+export function TickerField(field: Bound) {
+  return <Field label="Ticker" autoCapitalize="characters" {...field} />;
+}
+
+export function CurrencyField(field: Bound) {
+  return (
+    <Field
+      label="Currency"
+      hint="In whole units: pounds, not pence."
+      autoCapitalize="characters"
+      {...field}
+    />
+  );
+}

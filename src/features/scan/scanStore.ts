@@ -1,0 +1,97 @@
+import type { HalalStatus } from '@/features/halal/screenHalal';
+import { countScan } from '@/features/premium/freeTier';
+import { selectAll, selectFirst, transaction } from '@/services/database/database';
+import type { SymbolMatch } from '@/services/market-data/types';
+import type { PageRange } from '@/services/queries/useStored';
+import { localDay } from '@/utils/time';
+
+import type { Scan } from './scanRecord';
+
+/** What a list row shows of a scan. */
+export type ScanSummary = Pick<
+  Scan,
+  | 'id'
+  | 'ticker'
+  | 'companyName'
+  | 'scannedAt'
+  | 'price'
+  | 'currency'
+  | 'score'
+  | 'rating'
+  | 'insufficientData'
+  | 'undervalued'
+> & { halalStatus: HalalStatus };
+
+/** SQLite gives booleans back as 0 and 1. */
+export function withFlags<Row extends ScanSummary>(row: Row): Row {
+  return { ...row, insufficientData: Boolean(row.insufficientData), undervalued: Boolean(row.undervalued) };
+}
+
+/** Saves and counts in one transaction. False, with nothing saved, at a free user's limit. */
+export function saveScan(scan: Scan, isPremium: boolean): Promise<boolean> {
+  return transaction(async (sql) => {
+    if (!(await countScan(sql, localDay(new Date(scan.scannedAt)), isPremium))) return false;
+    const { lastInsertRowId } = await sql.runAsync(
+      `INSERT INTO scans (id, ticker, companyName, scannedAt, quotedAt, price, currency, score, rating,
+         insufficientData, undervalued, halalStatus) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      [
+        ...[scan.id, scan.ticker, scan.companyName, scan.scannedAt, scan.quotedAt, scan.price, scan.currency],
+        ...[
+          scan.score,
+          scan.rating,
+          Number(scan.insufficientData),
+          Number(scan.undervalued),
+          scan.halal.status,
+        ],
+      ],
+    );
+    await sql.runAsync('INSERT INTO scanRecords VALUES (?, ?)', [lastInsertRowId, JSON.stringify(scan)]);
+    return true;
+  });
+}
+
+export type ScanWithPrevious = { scan: Scan; previous: Scan | null };
+
+export async function readScan(id: string): Promise<ScanWithPrevious | null> {
+  const rows = await selectAll<{ record: string }>(
+    `SELECT record FROM scans wanted
+     JOIN scans ON scans.ticker = wanted.ticker AND scans.seq <= wanted.seq
+     JOIN scanRecords ON scanRecords.seq = scans.seq
+     WHERE wanted.id = ? ORDER BY scans.seq DESC LIMIT 2`,
+    [id],
+  );
+  const [scan, previous = null] = rows.map(({ record }): Scan => JSON.parse(record));
+  return scan ? { scan, previous } : null;
+}
+
+export async function newestScanId(ticker: string): Promise<string | null> {
+  return (
+    (await selectFirst<{ id: string }>('SELECT id FROM newestScans WHERE ticker = ?', [ticker]))?.id ?? null
+  );
+}
+
+export type StockFilter = { halalOnly: boolean; undervaluedOnly: boolean };
+export type NewestScan = ScanSummary & { scanCount: number };
+
+/** Each ticker's newest scan, the most recent first. */
+export async function readNewestScans(
+  { limit, offset }: PageRange,
+  filter?: StockFilter,
+): Promise<NewestScan[]> {
+  const rows = await selectAll<NewestScan>(
+    `SELECT * FROM newestScans WHERE (NOT ? OR halalStatus = 'COMPLIANT') AND (NOT ? OR undervalued)
+     ORDER BY newestSeq DESC LIMIT ? OFFSET ?`,
+    [filter?.halalOnly ? 1 : 0, filter?.undervaluedOnly ? 1 : 0, limit, offset],
+  );
+  return rows.map(withFlags);
+}
+
+export function searchSavedStocks(query: string, limit: number): Promise<SymbolMatch[]> {
+  // instr() takes the query as plain text, where LIKE would read % and _ as wildcards.
+  return selectAll(
+    `SELECT ticker, companyName AS name FROM newestScans
+     WHERE instr(ticker, ?1) OR instr(upper(companyName), ?1) OR instr(companyName, ?2)
+     ORDER BY ticker = ?1 DESC, instr(ticker, ?1) = 1 DESC, newestSeq DESC LIMIT ?3`,
+    [query.toUpperCase(), query, limit],
+  );
+}

@@ -1,0 +1,57 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useRef } from 'react';
+import { Keyboard } from 'react-native';
+
+import { planQuery } from '@/features/premium/usePlan';
+
+import { runScan, type ScanOutcome } from './runScan';
+
+type Attempt = { typed: string; isLeft: boolean };
+
+export type Scanner = ReturnType<typeof useScanner>;
+
+function show(outcome: ScanOutcome, open: 'push' | 'replace'): void {
+  Keyboard.dismiss();
+  if (outcome.kind === 'limit') router.push('/paywall?reason=limit');
+  if (outcome.kind === 'saved') router[open](`/result/${outcome.id}`);
+  if (outcome.kind === 'stale') router[open](`/result/${outcome.id}?stale=1`);
+}
+
+/** Runs one scan at a time and opens its result. Cancelling or leaving the screen drops it. */
+export function useScanner(open: 'push' | 'replace', onScanned?: () => void) {
+  const client = useQueryClient();
+  // A ref, so that a second tap in the same frame is seen. After a success it is held until the screen is left.
+  const current = useRef<Attempt | null>(null);
+
+  const { mutate, reset, isPending, error, variables } = useMutation({
+    meta: { shownInline: true },
+    mutationFn: async (attempt: Attempt) => {
+      const { isPremium } = await client.ensureQueryData(planQuery);
+      return runScan(attempt.typed, isPremium, () => attempt.isLeft);
+    },
+  });
+
+  const cancel = useCallback(() => {
+    if (current.current) current.current.isLeft = true;
+    current.current = null;
+    reset();
+  }, [reset]);
+  useFocusEffect(useCallback(() => cancel, [cancel]));
+
+  const start = (typed: string) => {
+    if (current.current) return;
+    current.current = { typed, isLeft: false };
+    mutate(current.current, {
+      onSuccess: (outcome) => {
+        if (outcome.kind !== 'limit') onScanned?.();
+        show(outcome, open);
+      },
+      onError: () => {
+        current.current = null;
+      },
+    });
+  };
+
+  return { start, cancel, isPending, error, typed: variables?.typed ?? '' };
+}

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+
+import { useDraft } from '@/components/ui/useDraft';
+import { useStored } from '@/services/queries/useStored';
+import { DEFAULT_CURRENCY } from '@/utils/money';
+import type { Readings } from '@/utils/reading';
+import { readTicker } from '@/utils/ticker';
+
+import { readLastPrices } from './lastPrices';
+
+type Typed<Values> = Record<keyof Values, string>;
+
+/** A form about one stock. A blank starting currency follows the ticker's last quote until it is edited. */
+export function useStockDraft<Values extends { ticker: string; currency: string }>(
+  initial: Typed<Values>,
+  read: (typed: Typed<Values>) => Readings<Values>,
+) {
+  const [typedTicker, setTypedTicker] = useState(initial.ticker);
+  const ticker = readTicker(typedTicker).value ?? '';
+  const { data: prices } = useStored(['lastPrice', ticker], () => readLastPrices([ticker]), ticker !== '');
+  const currency = initial.currency || (prices?.get(ticker)?.currency ?? DEFAULT_CURRENCY);
+  const draft = useDraft<Values>({ ...initial, currency }, read);
+  // The draft needs the currency before it exists, so its ticker is mirrored here.
+  if (draft.typed.ticker !== typedTicker) setTypedTicker(draft.typed.ticker);
+  return draft;
+}

@@ -1,0 +1,95 @@
+import { useState, type ReactNode } from 'react';
+
+import { GlyphButton } from '@/components/ui/Button';
+import { Chip, Choices } from '@/components/ui/Choices';
+import { ListScreen } from '@/components/ui/Screen';
+import { ListNotices } from '@/features/scan/components/ListNotices';
+import { NothingScanned } from '@/features/scan/components/NothingScanned';
+import { ScanStatus } from '@/features/scan/components/ScanStatus';
+import { NO_FILTER, NoMatch, StockFilters, useStockFilter } from '@/features/scan/components/StockFilters';
+import { useScanner } from '@/features/scan/useScanner';
+import { useLateCode } from '@/services/queries/useLateCode';
+
+import { useWatchlist } from '../useWatchlist';
+import { filterWatchlist, movedTo, RATING_CHOICES, type RatingChoice } from '../watchFilter';
+import { WATCHLIST_LIMIT, type WatchedStock } from '../watchStore';
+import { WatchRow } from './WatchRow';
+
+const loadGestures = () => import('./GestureList');
+
+export function WatchlistScreen() {
+  const { query, remove, reorder, pendingOrder } = useWatchlist();
+  const [filter, setFilter] = useStockFilter();
+  const [rating, setRating] = useState<RatingChoice>('ALL');
+  const [editing, setEditing] = useState(false);
+  const scanner = useScanner('push');
+
+  const stocks = query.data ?? [];
+  const { shown, hiddenByHalal } = filterWatchlist(stocks, rating, filter);
+  const GestureList = useLateCode('gestures', loadGestures, stocks.length > 0).data?.GestureList;
+
+  const clearFilters = () => {
+    setFilter(NO_FILTER);
+    setRating('ALL');
+  };
+
+  const editButtons = (stock: WatchedStock) => {
+    const { ticker } = stock.item;
+    const index = shown.findIndex(({ item }) => item.ticker === ticker);
+    const moveTo = (to: number) => to >= 0 && to < shown.length && reorder(movedTo(shown, index, to));
+    return (
+      <>
+        <GlyphButton label={`Move ${ticker} up`} icon="up" onPress={() => moveTo(index - 1)} />
+        <GlyphButton label={`Move ${ticker} down`} icon="down" onPress={() => moveTo(index + 1)} />
+        <GlyphButton
+          label={`Remove ${ticker}`}
+          icon="delete"
+          tone="negative"
+          onPress={() => remove(ticker)}
+        />
+      </>
+    );
+  };
+
+  const renderRow = (stock: WatchedStock, handle?: ReactNode) => (
+    <WatchRow stock={stock} control={editing ? editButtons(stock) : handle} onScan={scanner.start} />
+  );
+
+  const page = {
+    tab: true,
+    title: 'Watchlist',
+    subtitle: `${stocks.length} of ${WATCHLIST_LIMIT} stocks`,
+    query: { data: query.data && (pendingOrder ?? shown), error: query.error, refetch: query.refetch },
+    empty:
+      stocks.length > 0 ? (
+        <NoMatch onClear={clearFilters} />
+      ) : (
+        <NothingScanned icon="star" message="Scan a stock and tap + to add it." />
+      ),
+    children: (
+      <>
+        <ListNotices scans={shown.map(({ scan }) => scan)} />
+        {stocks.length > 0 && (
+          <>
+            <Choices label="Rating" options={RATING_CHOICES} value={rating} onChange={setRating} />
+            <StockFilters filter={filter} onChange={setFilter} hiddenByHalal={hiddenByHalal}>
+              <Chip role="switch" label="Edit" checked={editing} onPress={() => setEditing(!editing)} />
+            </StockFilters>
+          </>
+        )}
+        <ScanStatus scanner={scanner} />
+      </>
+    ),
+  };
+
+  // The rows show at once, and gain their gestures when that code arrives.
+  return GestureList ? (
+    <GestureList {...page} renderRow={renderRow} onReorder={reorder} onRemove={remove} />
+  ) : (
+    <ListScreen
+      {...page}
+      keyExtractor={({ item }) => item.ticker}
+      renderItem={({ item }) => renderRow(item)}
+    />
+  );
+}
