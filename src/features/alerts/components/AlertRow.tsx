@@ -1,0 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { Badge, type BadgeContent } from '@/components/ui/Badge';
+import { GlyphButton } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Choices';
+import { Wrap } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { LastPriceNote } from '@/features/scan/components/LastPriceNote';
+import { SampleBadge } from '@/features/scan/components/SampleBadge';
+import type { Priced } from '@/features/scan/lastPrices';
+import { exactPriceText } from '@/utils/money';
+import { momentText } from '@/utils/time';
+
+import { deleteAlert, setAlertActive } from '../alertStore';
+import { termsText, type PriceAlert } from '../priceAlert';
+
+const STATE_BADGES: Record<PriceAlert['state'], BadgeContent> = {
+  ACTIVE: { label: 'Active', tone: 'positive' },
+  TRIGGERED: { label: 'Triggered', tone: 'action' },
+  PAUSED: { label: 'Paused', tone: 'neutral' },
+};
+
+export function AlertRow({ alert, failure }: { alert: Priced<PriceAlert>; failure?: string }) {
+  const { id, ticker, state, currency, lastPrice, triggeredAt, triggeredPrice } = alert;
+  const isActive = state === 'ACTIVE';
+  const name = `${ticker} ${termsText(alert)}`;
+  const toggle = useMutation({ mutationFn: () => setAlertActive(id, !isActive) });
+  const removal = useMutation({ mutationFn: () => deleteAlert(id) });
+  return (
+    <Row edge={STATE_BADGES[state].tone}>
+      <Text variant="lead">{name}</Text>
+      <Wrap gap="xs">
+        <Badge {...STATE_BADGES[state]} />
+        <SampleBadge ticker={ticker} />
+      </Wrap>
+      {triggeredAt !== null && triggeredPrice !== null ? (
+        <Text
+          variant="small"
+          muted
+        >{`Reached ${exactPriceText(triggeredPrice, currency)} on ${momentText(triggeredAt)}`}</Text>
+      ) : (
+        <LastPriceNote lastPrice={lastPrice} failure={failure} />
+      )}
+      {lastPrice && lastPrice.currency !== currency && (
+        <Text variant="small" tone="caution">
+          {`The price is in ${lastPrice.currency} and this alert is in ${currency}, so it cannot trigger.`}
+        </Text>
+      )}
+      <Wrap spread>
+        <Chip
+          role="switch"
+          label={isActive ? 'On' : 'Off'}
+          spokenLabel={`Alert for ${name}`}
+          checked={isActive}
+          onPress={toggle.mutate}
+        />
+        <GlyphButton
+          label={`Delete alert for ${name}`}
+          icon="delete"
+          tone="negative"
+          onPress={removal.mutate}
+        />
+      </Wrap>
+    </Row>
+  );
+}
