@@ -1,0 +1,1 @@
+export { ReadNoticeScreen as default } from '@/features/disclaimer/components/ReadNoticeScreen';

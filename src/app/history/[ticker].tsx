@@ -1,0 +1,1 @@
+export { TickerHistoryScreen as default } from '@/features/history/components/TickerHistoryScreen';

@@ -1,0 +1,24 @@
+import { readSetup, type ProviderSetup } from '@/services/provider/providerSetup';
+import { useStored } from '@/services/queries/useStored';
+import { causeOf } from '@/utils/explainedError';
+
+export type SetupStatus = { name: string; host: string; key: 'present' | 'missing' | 'unneeded' } | null;
+
+/** What screens may know of the set-up. The key itself stays out of the cache. */
+function statusOf(setup: ProviderSetup | null): SetupStatus {
+  if (!setup) return null;
+  const { name, baseUrl, key } = setup.profile;
+  return { name, host: new URL(baseUrl).host, key: setup.key ? 'present' : key ? 'missing' : 'unneeded' };
+}
+
+const KEY_TEXT = { present: 'Key present', missing: 'No key', unneeded: 'No key needed' };
+
+export function useProviderSetup(): { status: SetupStatus | undefined; summary: string } {
+  const { data: status, error } = useStored(['providerStatus'], async () => statusOf(await readSetup()));
+  if (error) return { status: undefined, summary: causeOf(error) };
+  if (status === undefined) return { status, summary: 'Checking' };
+  return {
+    status,
+    summary: status ? `${status.name} (${status.host}). ${KEY_TEXT[status.key]}.` : 'No provider. No key.',
+  };
+}

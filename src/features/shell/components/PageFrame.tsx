@@ -1,0 +1,21 @@
+import type { PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { palette } from '@/constants/theme';
+
+/** Keeps every screen clear of the status bar and the keyboard. */
+export function PageFrame({ children }: PropsWithChildren) {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[styles.page, { paddingLeft: left, paddingRight: right, paddingTop: top }]}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { backgroundColor: palette.page, flex: 1 },
+});
