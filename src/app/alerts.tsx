@@ -1,1 +1,3 @@
-export { AlertsScreen as default } from '@/features/alerts/components/AlertsScreen';
+import { lateScreen } from '@/components/ui/lateScreen';
+
+export default lateScreen('AlertsScreen', () => import('@/features/alerts/components/AlertsScreen'));

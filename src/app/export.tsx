@@ -1,1 +1,3 @@
-export { ExportScreen as default } from '@/features/export/components/ExportScreen';
+import { lateScreen } from '@/components/ui/lateScreen';
+
+export default lateScreen('ExportScreen', () => import('@/features/export/components/ExportScreen'));

@@ -1,1 +1,3 @@
-export { HoldingScreen as default } from '@/features/portfolio/components/HoldingScreen';
+import { lateScreen } from '@/components/ui/lateScreen';
+
+export default lateScreen('HoldingScreen', () => import('@/features/portfolio/components/HoldingScreen'));

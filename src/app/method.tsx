@@ -1,1 +1,3 @@
-export { MethodScreen as default } from '@/features/rating/components/MethodScreen';
+import { lateScreen } from '@/components/ui/lateScreen';
+
+export default lateScreen('MethodScreen', () => import('@/features/rating/components/MethodScreen'));

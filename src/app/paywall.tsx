@@ -1,1 +1,3 @@
-export { PaywallScreen as default } from '@/features/premium/components/PaywallScreen';
+import { lateScreen } from '@/components/ui/lateScreen';
+
+export default lateScreen('PaywallScreen', () => import('@/features/premium/components/PaywallScreen'));

@@ -1,10 +1,9 @@
-import { v4 as uuid } from 'uuid';
-
 import { FakeBilling } from './billing/FakeBilling';
 import type { Billing } from './billing/types';
 import { FakeMarketDataSource } from './market-data/FakeMarketDataSource';
 import type { MarketDataSource } from './market-data/types';
 import { connectProvider, type ProviderConnection } from './provider/connection';
+import { randomId } from './randomId';
 
 type Services = {
   now: () => Date;
@@ -19,7 +18,7 @@ const now = () => services.now();
 /** The one place where the clock, the store and the data sources are chosen. Tests replace its members. */
 export const services: Services = {
   now: () => new Date(),
-  newId: () => uuid(),
+  newId: randomId,
   billing: new FakeBilling(now),
   samples: new FakeMarketDataSource(),
   connectProvider: () => connectProvider(now),

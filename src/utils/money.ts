@@ -44,7 +44,7 @@ export function readCurrency(typed: string): Reading<string> {
   const { currency, perMainUnit } = quotedUnit(code);
   return perMainUnit === 1
     ? { value: currency }
-    : { problem: `Enter ${currency}, with the amount in whole units, not hundredths.` };
+    : { problem: `Enter ${currency}, and the amount in its main unit, not in pence or cents.` };
 }
 
 function withCurrency(digits: string, currency: string): string {

@@ -1,1 +1,6 @@
-export { TickerHistoryScreen as default } from '@/features/history/components/TickerHistoryScreen';
+import { lateScreen } from '@/components/ui/lateScreen';
+
+export default lateScreen(
+  'TickerHistoryScreen',
+  () => import('@/features/history/components/TickerHistoryScreen'),
+);

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/features/settings/components/SettingsScreen';
+import { lateScreen } from '@/components/ui/lateScreen';
+
+export default lateScreen('SettingsScreen', () => import('@/features/settings/components/SettingsScreen'));

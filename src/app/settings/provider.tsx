@@ -1,1 +1,3 @@
-export { ProviderScreen as default } from '@/features/provider/components/ProviderScreen';
+import { lateScreen } from '@/components/ui/lateScreen';
+
+export default lateScreen('ProviderScreen', () => import('@/features/provider/components/ProviderScreen'));

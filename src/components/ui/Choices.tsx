@@ -28,7 +28,7 @@ export function Chip({ label, checked, onPress, role = 'checkbox', icon, spokenL
       style={[styles.chip, checked && styles.checked]}
     >
       {glyph && <Icon name={glyph} size={16} tone={checked ? 'action' : undefined} />}
-      <Text variant="strong" tone={checked ? 'action' : 'neutral'}>
+      <Text variant="badge" tone={checked ? 'action' : 'neutral'}>
         {label}
       </Text>
     </Tappable>
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     justifyContent: 'center',
     maxWidth: '100%',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
   },
   checked: { backgroundColor: tones.action.fill, borderColor: tones.action.line },
 });

@@ -12,7 +12,7 @@ export function Figure({ label, value, tone }: Props) {
   return (
     <Column gap="xxs" accessible style={{ maxWidth: '100%' }}>
       <Text variant="label">{label}</Text>
-      <Text variant="heading" tone={tone}>
+      <Text tabular variant="heading" tone={tone}>
         {value}
       </Text>
     </Column>
@@ -30,7 +30,7 @@ export function Fact({
     <Wrap spread accessible>
       <Text muted>{label}</Text>
       {children ?? (
-        <Text variant="strong" tone={tone}>
+        <Text tabular variant="strong" tone={tone}>
           {value}
         </Text>
       )}

@@ -8,7 +8,6 @@ const GLYPHS = {
   alert: ['bell', 'notifications'],
   back: ['chevron.left', 'arrow_back'],
   check: ['checkmark', 'check'],
-  close: ['xmark', 'close'],
   delete: ['trash', 'delete'],
   down: ['chevron.down', 'expand_more'],
   drag: ['line.3.horizontal', 'drag_handle'],
@@ -25,8 +24,9 @@ const GLYPHS = {
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type GlyphName = keyof typeof GLYPHS;
+export type IconProps = { name: GlyphName; tone?: Tone; size?: number };
 
-export function Icon({ name, tone, size = 20 }: { name: GlyphName; tone?: Tone; size?: number }) {
+export function Icon({ name, tone, size = 20 }: IconProps) {
   const [ios, material] = GLYPHS[name];
   return (
     <View aria-hidden>

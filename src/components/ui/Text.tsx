@@ -2,11 +2,25 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { palette, tones, typeScale, type Tone } from '@/constants/theme';
 
-type Props = TextProps & { variant?: keyof typeof typeScale; tone?: Tone; muted?: boolean };
+type Props = TextProps & {
+  variant?: keyof typeof typeScale;
+  tone?: Tone;
+  muted?: boolean;
+  tabular?: boolean;
+};
 
-export function Text({ variant = 'body', tone, muted = variant === 'label', style, ...rest }: Props) {
+export function Text({
+  variant = 'body',
+  tone,
+  muted = variant === 'label',
+  tabular,
+  style,
+  ...rest
+}: Props) {
   const ink = tone ? inks[tone] : muted && styles.muted;
-  return <NativeText {...rest} style={[styles.base, variants[variant], ink, style]} />;
+  return (
+    <NativeText {...rest} style={[styles.base, variants[variant], ink, tabular && styles.tabular, style]} />
+  );
 }
 
 export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 | 3 }) {
@@ -19,6 +33,8 @@ const inks = StyleSheet.create(
   Object.fromEntries(Object.entries(tones).map(([tone, { ink }]) => [tone, { color: ink }])),
 );
 const styles = StyleSheet.create({
-  base: { color: palette.text, flexShrink: 1, fontVariant: ['tabular-nums'], maxWidth: '100%' },
+  base: { color: palette.text, flexShrink: 1, maxWidth: '100%' },
   muted: { color: palette.muted },
+  // For figures only: it also widens the hyphens in prose.
+  tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -31,5 +31,5 @@ export function Toasts() {
 }
 
 const styles = StyleSheet.create({
-  toast: { maxWidth: size.content, paddingHorizontal: space.lg, width: '100%' },
+  toast: { maxWidth: size.content, paddingHorizontal: space.lg, pointerEvents: 'none', width: '100%' },
 });

@@ -63,8 +63,8 @@ export function moveText({
   score,
   rating,
 }: RatingMove): string {
-  const crossing = reachingIsEnough ? 'to' : rises ? 'above' : 'below';
-  const move = `${rises ? 'rose' : 'fell'} ${crossing} ${edgeText(factor, edge)}`;
-  const now = factorValueText(factor, value);
-  return `${RATINGS[rating].label} (score ${numberText(score)}) if ${FACTORS[factor].name.replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase())} ${move}; it is ${now}.`;
+  const crossing = reachingIsEnough ? '' : rises ? 'above ' : 'below ';
+  const move = `from ${factorValueText(factor, value)} to ${crossing}${edgeText(factor, edge)}`;
+  const outcome = `${RATINGS[rating].label} (score ${numberText(score)})`;
+  return `${FACTORS[factor].name} ${rises ? 'rising' : 'falling'} ${move} would give ${outcome}.`;
 }

@@ -3,6 +3,7 @@ import { countScan } from '@/features/premium/freeTier';
 import { selectAll, selectFirst, transaction } from '@/services/database/database';
 import type { SymbolMatch } from '@/services/market-data/types';
 import type { PageRange } from '@/services/queries/useStored';
+import { readTicker } from '@/utils/ticker';
 import { localDay } from '@/utils/time';
 
 import type { Scan } from './scanRecord';
@@ -88,10 +89,11 @@ export async function readNewestScans(
 
 export function searchSavedStocks(query: string, limit: number): Promise<SymbolMatch[]> {
   // instr() takes the query as plain text, where LIKE would read % and _ as wildcards.
+  // SQLite's upper() leaves accented letters alone, so the query is tried with those in both cases.
   return selectAll(
     `SELECT ticker, companyName AS name FROM newestScans
-     WHERE instr(ticker, ?1) OR instr(upper(companyName), ?1) OR instr(companyName, ?2)
-     ORDER BY ticker = ?1 DESC, instr(ticker, ?1) = 1 DESC, newestSeq DESC LIMIT ?3`,
-    [query.toUpperCase(), query, limit],
+     WHERE instr(ticker, ?1) = 1 OR instr(' ' || upper(companyName), ' ' || ?2) OR instr(' ' || upper(companyName), ' ' || upper(?3))
+     ORDER BY ticker = ?1 DESC, instr(ticker, ?1) = 1 DESC, newestSeq DESC LIMIT ?4`,
+    [readTicker(query).value ?? query, query.toUpperCase(), query.toLowerCase(), limit],
   );
 }

@@ -1,19 +1,14 @@
-import { RATING_BANDS, type Rating } from '@/features/rating/bands';
+import type { Rating } from '@/features/rating/bands';
 import type { StockFilter } from '@/features/scan/scanStore';
 
 import type { WatchedStock } from './watchStore';
 
-export type RatingChoice = Rating | 'ALL';
-
-export const RATING_CHOICES = Object.fromEntries([
-  ['ALL', 'All'],
-  ...RATING_BANDS.map(({ rating, label }) => [rating, label]),
-]) as Record<RatingChoice, string>;
-
-export function filterWatchlist(stocks: WatchedStock[], rating: RatingChoice, filter: StockFilter) {
+/** With no rating chosen, every rating shows. */
+export function filterWatchlist(stocks: WatchedStock[], ratings: Rating[], filter: StockFilter) {
   const otherwiseShown = stocks.filter(
     ({ scan }) =>
-      (rating === 'ALL' || scan?.rating === rating) && (!filter.undervaluedOnly || scan?.undervalued),
+      (ratings.length === 0 || (scan && ratings.includes(scan.rating))) &&
+      (!filter.undervaluedOnly || scan?.undervalued),
   );
   const shown = otherwiseShown.filter(({ scan }) => !filter.halalOnly || scan?.halalStatus === 'COMPLIANT');
   return { shown, hiddenByHalal: otherwiseShown.length - shown.length };

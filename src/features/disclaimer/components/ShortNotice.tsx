@@ -26,7 +26,7 @@ export function ShortNotice() {
 
 export function TopicNotice({ topic }: { topic: keyof typeof TOPIC_NOTICES }) {
   return (
-    <Text variant="small" tone="caution">
+    <Text variant="small" tone="neutral">
       {TOPIC_NOTICES[topic]}
     </Text>
   );

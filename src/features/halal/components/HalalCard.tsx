@@ -1,7 +1,7 @@
 import { Badge, type BadgeContent } from '@/components/ui/Badge';
 import { Bullets } from '@/components/ui/Bullets';
 import { Card } from '@/components/ui/Card';
-import { Column, Wrap } from '@/components/ui/Layout';
+import { Column, Inline, Wrap } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { TopicNotice } from '@/features/disclaimer/components/ShortNotice';
 import { MISSING } from '@/utils/numberText';
@@ -42,11 +42,13 @@ export function HalalCard({ halal, industry }: { halal: HalalResult; industry: s
 function ScreenLine({ name, finding, outcome }: { name: string; finding: string; outcome: BadgeContent }) {
   return (
     <Column gap="xxs" accessible role="group" aria-label={`${name}: ${finding}. ${outcome.label}.`}>
-      <Text variant="strong">{name}</Text>
-      <Wrap>
+      <Inline>
+        <Column grow>
+          <Text variant="strong">{name}</Text>
+        </Column>
         <Badge {...outcome} />
-        <Text muted>{finding}</Text>
-      </Wrap>
+      </Inline>
+      <Text muted>{finding}</Text>
     </Column>
   );
 }

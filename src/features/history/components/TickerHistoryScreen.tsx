@@ -3,17 +3,17 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { Badge } from '@/components/ui/Badge';
 import { GlyphButton } from '@/components/ui/Button';
-import { Wrap } from '@/components/ui/Layout';
+
 import { ListScreen } from '@/components/ui/Screen';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { ratingChangeText } from '@/features/rating/sinceLastScan';
 import { scoreText } from '@/features/rating/verdictText';
 import { ListNotices } from '@/features/scan/components/ListNotices';
 import { NothingScanned } from '@/features/scan/components/NothingScanned';
-import { SampleBadge } from '@/features/scan/components/SampleBadge';
+
 import { ScanRow } from '@/features/scan/components/ScanRow';
 import { useStoredPages } from '@/services/queries/useStored';
-import { readTicker } from '@/utils/ticker';
+import { isSampleTicker, readTicker, SAMPLE_LABEL } from '@/utils/ticker';
 import { momentText } from '@/utils/time';
 
 import { deleteScan, readTickerHistory, type HistoryEntry } from '../historyStore';
@@ -39,16 +39,14 @@ export function TickerHistoryScreen() {
   return (
     <ListScreen
       title={ticker || 'History'}
-      subtitle={newest?.companyName}
+      subtitle={[newest?.companyName, isSampleTicker(ticker) && SAMPLE_LABEL].filter(Boolean).join(' · ')}
+
       query={query}
       empty={<NothingScanned message="There are no saved scans of this stock." />}
       keyExtractor={({ id }) => id}
       onEndReached={readMore}
       renderItem={({ item }) => <EntryRow entry={item} onDelete={() => askToDelete(item)} />}
     >
-      <Wrap>
-        <SampleBadge ticker={ticker} />
-      </Wrap>
       <ListNotices scans={query.data} />
       {newest && <ScoreCard ticker={ticker} />}
       {dialog}

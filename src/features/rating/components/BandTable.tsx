@@ -31,7 +31,7 @@ export function BandTable({ factor, value = null }: { factor: FactorKey; value?:
                 <Text variant="strong" tone="action">{`This stock: ${factorValueText(factor, value)}`}</Text>
               )}
             </Column>
-            <Text variant="strong" tone={toneOfSign(band.points)}>
+            <Text tabular variant="strong" tone={toneOfSign(band.points)}>
               {signedText(band.points)}
             </Text>
           </Inline>

@@ -26,7 +26,9 @@ export function FactorRow({ factor, appraisal }: { factor: FactorKey; appraisal:
         <Inline>
           <Wrap spread grow>
             <Text variant="lead">{FACTORS[factor].name}</Text>
-            <Text variant="lead">{factorValueText(factor, value)}</Text>
+            <Text tabular variant="lead">
+              {factorValueText(factor, value)}
+            </Text>
           </Wrap>
           <Icon name={open ? 'up' : 'down'} tone="action" />
         </Inline>
@@ -50,7 +52,7 @@ function SubScoreBar({ points }: { points: number }) {
         />
         <View style={styles.zero} />
       </View>
-      <Text variant="strong" tone={tone} style={styles.points}>
+      <Text tabular variant="strong" tone={tone} style={styles.points}>
         {signedText(points)}
       </Text>
     </Inline>

@@ -14,14 +14,16 @@ export function ReasonsCard({ appraisal }: { appraisal: Appraisal }) {
   const sum = sumText(appraisal);
   return (
     <Card title="The six factors">
-      <Text muted>Each scores from −2 to +2. Tap one to see its bands.</Text>
+      <Text muted>Each scores −2 to +2. Tap one for its bands.</Text>
       {FACTOR_KEYS.map((factor) => (
         <FactorRow key={factor} factor={factor} appraisal={appraisal} />
       ))}
       {sum !== null && (
         <Column gap="xs" style={styles.sum}>
           <Text variant="label">How the score adds up</Text>
-          <Text variant="lead">{sum}</Text>
+          <Text tabular variant="lead">
+            {sum}
+          </Text>
           <Text variant="small" muted>{`Rounded to a whole number, and ${basisText(appraisal)}.`}</Text>
         </Column>
       )}

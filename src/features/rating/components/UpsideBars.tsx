@@ -18,7 +18,7 @@ export function UpsideBars({ price, target }: Props) {
         <Wrap gap="xs">
           <View style={[styles.bar, styles.key, styles.price]} />
           <Text variant="small" muted>
-            Price now
+            Price
           </Text>
         </Wrap>
         <Wrap gap="xs">

@@ -32,7 +32,9 @@ export function VerdictCard({ appraisal, showPrice, badges, children }: Props) {
           <Badge large label={label} tone={tone} />
           <Wrap>
             <Text variant="label">Score</Text>
-            <Text variant="title">{scoreText(appraisal)}</Text>
+            <Text tabular variant="title">
+              {scoreText(appraisal)}
+            </Text>
           </Wrap>
         </Wrap>
         <Text muted>

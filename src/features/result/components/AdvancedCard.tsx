@@ -36,7 +36,7 @@ function LockedRows() {
         </Fact>
       ))}
       <Wrap>
-        <Badge label="Unlocked by Premium" tone="premium" />
+        <Badge label="Part of Premium" tone="premium" />
       </Wrap>
     </>
   );

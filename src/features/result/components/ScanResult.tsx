@@ -49,7 +49,7 @@ export function ScanResult({ scan, previous }: ScanWithPrevious) {
       <ScanStatus scanner={scanner} />
       {scan.stale && (
         <Callout tone="caution" message="No connection – showing last saved result">
-          <Text variant="small">{`${age}, so it may be out of date.`}</Text>
+          <Text variant="small">{`${age}. It may be out of date.`}</Text>
         </Callout>
       )}
       <VerdictCard appraisal={scan} showPrice={(amount) => priceText(amount, scan.currency)} badges={badges}>

@@ -15,7 +15,7 @@ export function SampleCompanies({ onPick }: { onPick: (ticker: string) => void }
         <Heading>Sample companies</Heading>
         <Badge label={SAMPLE_LABEL} tone="caution" />
       </Wrap>
-      <Text muted>Fictional, with made-up figures. They need no provider.</Text>
+      <Text muted>Fictional companies that need no provider.</Text>
       <Wrap style={styles.grid}>
         {SAMPLE_SYMBOLS.map(({ ticker, name }) => (
           <Tappable key={ticker} onPress={() => onPick(ticker)} style={styles.tile}>
@@ -34,9 +34,8 @@ const styles = StyleSheet.create({
   grid: { alignItems: 'stretch', rowGap: space.sm },
   tile: {
     ...surface,
+    flexBasis: '45%',
     flexGrow: 1,
-    maxWidth: '100%',
-    minWidth: '45%',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },

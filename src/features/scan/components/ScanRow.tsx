@@ -43,7 +43,9 @@ export function ScanRow({
     >
       <Wrap spread>
         <Text variant="lead">{title}</Text>
-        <Text variant="lead">{priceText(scan.price, scan.currency)}</Text>
+        <Text tabular variant="lead">
+          {priceText(scan.price, scan.currency)}
+        </Text>
       </Wrap>
       <Text variant="small" muted>
         {detail ? `${detail} · ${age}` : age}

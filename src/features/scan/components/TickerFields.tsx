@@ -10,7 +10,7 @@ export function CurrencyField(field: Bound) {
   return (
     <Field
       label="Currency"
-      hint="In whole units: pounds, not pence."
+      hint="In its main unit: pounds, not pence."
       autoCapitalize="characters"
       {...field}
     />

@@ -1,8 +1,4 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { focusManager, QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
@@ -12,6 +8,7 @@ import { NoticeGate } from '@/features/disclaimer/components/NoticeGate';
 import { createQueryClient } from '@/services/queries/queryClient';
 import { causeOf } from '@/utils/explainedError';
 
+import { useFontsReady } from '../useFontsReady';
 import { AcceptedApp } from './AcceptedApp';
 import { PageFrame } from './PageFrame';
 
@@ -23,13 +20,13 @@ focusManager.setEventListener((onFocus) => {
 
 export function AppRoot() {
   const [client] = useState(() => createQueryClient((error) => showToast(causeOf(error), 'negative')));
-  const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold });
+  const fontsReady = useFontsReady();
   useEffect(() => () => client.clear(), [client]);
   return (
     <QueryClientProvider client={client}>
       <StatusBar style="light" />
       <PageFrame>
-        {(fontsLoaded || fontError) && (
+        {fontsReady && (
           <NoticeGate>
             <AcceptedApp />
           </NoticeGate>

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import { GlyphButton } from '@/components/ui/Button';
-import { Chip, Choices } from '@/components/ui/Choices';
+import { Chip } from '@/components/ui/Choices';
 import { ListScreen } from '@/components/ui/Screen';
+import type { Rating } from '@/features/rating/bands';
 import { ListNotices } from '@/features/scan/components/ListNotices';
 import { NothingScanned } from '@/features/scan/components/NothingScanned';
 import { ScanStatus } from '@/features/scan/components/ScanStatus';
@@ -11,8 +12,9 @@ import { useScanner } from '@/features/scan/useScanner';
 import { useLateCode } from '@/services/queries/useLateCode';
 
 import { useWatchlist } from '../useWatchlist';
-import { filterWatchlist, movedTo, RATING_CHOICES, type RatingChoice } from '../watchFilter';
+import { filterWatchlist, movedTo } from '../watchFilter';
 import { WATCHLIST_LIMIT, type WatchedStock } from '../watchStore';
+import { RatingFilter } from './RatingFilter';
 import { WatchRow } from './WatchRow';
 
 const loadGestures = () => import('./GestureList');
@@ -20,17 +22,17 @@ const loadGestures = () => import('./GestureList');
 export function WatchlistScreen() {
   const { query, remove, reorder, pendingOrder } = useWatchlist();
   const [filter, setFilter] = useStockFilter();
-  const [rating, setRating] = useState<RatingChoice>('ALL');
+  const [ratings, setRatings] = useState<Rating[]>([]);
   const [editing, setEditing] = useState(false);
   const scanner = useScanner('push');
 
   const stocks = query.data ?? [];
-  const { shown, hiddenByHalal } = filterWatchlist(stocks, rating, filter);
+  const { shown, hiddenByHalal } = filterWatchlist(stocks, ratings, filter);
   const GestureList = useLateCode('gestures', loadGestures, stocks.length > 0).data?.GestureList;
 
   const clearFilters = () => {
     setFilter(NO_FILTER);
-    setRating('ALL');
+    setRatings([]);
   };
 
   const editButtons = (stock: WatchedStock) => {
@@ -71,7 +73,7 @@ export function WatchlistScreen() {
         <ListNotices scans={shown.map(({ scan }) => scan)} />
         {stocks.length > 0 && (
           <>
-            <Choices label="Rating" options={RATING_CHOICES} value={rating} onChange={setRating} />
+            <RatingFilter chosen={ratings} onChange={setRatings} />
             <StockFilters filter={filter} onChange={setFilter} hiddenByHalal={hiddenByHalal}>
               <Chip role="switch" label="Edit" checked={editing} onPress={() => setEditing(!editing)} />
             </StockFilters>
