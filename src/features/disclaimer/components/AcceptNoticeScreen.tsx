@@ -1,4 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -17,6 +18,9 @@ const REWORDED = 'The wording of this notice has changed since you accepted it. 
 
 export function AcceptNoticeScreen({ reworded }: { reworded: boolean }) {
   const page = usePageStyle();
+  const client = useQueryClient();
+  // After "Delete all data", nothing from before may linger in memory either.
+  useEffect(() => client.removeQueries({ type: 'inactive' }), [client]);
   const accept = useMutation({ mutationFn: saveAcceptance, meta: { shownInline: true } });
   return (
     <View role="main" style={styles.fill}>

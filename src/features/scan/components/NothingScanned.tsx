@@ -8,7 +8,7 @@ export function NothingScanned({ message, icon = 'history' }: { message: string;
   return <EmptyCard icon={icon} message={message} action={{ label: 'Go to Scan', onPress: goToScan }} />;
 }
 
-export function goToScan(): void {
+function goToScan(): void {
   // From a tab there is no stack to dismiss.
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/');

@@ -1,21 +1,15 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { goToScan } from '@/features/scan/components/NothingScanned';
 
 import { deleteAllData } from '../deleteAllData';
 
 export function DeleteAllCard() {
-  const client = useQueryClient();
   const wipe = useMutation({
     mutationFn: deleteAllData,
-    onSuccess: () => {
-      goToScan();
-      void client.resetQueries();
-    },
   });
   const { ask, dialog } = useConfirm();
   const askToWipe = () =>

@@ -1,0 +1,41 @@
+const standIn = (name) => `<rootDir>/tests/support/standIns/${name}`;
+
+const shared = {
+  moduleNameMapper: {
+    '^@/services/provider/bundledProfile$|^\\./bundledProfile$': standIn('bundledProfile'),
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@react-native-async-storage/async-storage$': standIn('asyncStorage'),
+    '^@react-native-community/datetimepicker$': standIn('datePicker'),
+    '^expo-(background-task|task-manager)$': standIn('backgroundTasks'),
+    '^expo-(file-system|sharing)$': standIn('files'),
+    '^expo-notifications$': standIn('notifications'),
+    '^expo-sqlite$': standIn('sqlite'),
+    '^react-native-keychain$': standIn('keychain'),
+    '^react-native-worklets$': 'react-native-worklets/src/mock',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|uuid))',
+  ],
+  modulePathIgnorePatterns: ['<rootDir>/bench/.build'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+};
+
+const onPlatform = (platform) => ({
+  ...shared,
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  testEnvironment: '<rootDir>/tests/support/nativeEnvironment.js',
+  testMatch: ['<rootDir>/tests/app/**/*.test.ts'],
+});
+
+module.exports = {
+  testTimeout: 180_000,
+  projects: [
+    { ...shared, displayName: 'rules', testMatch: ['<rootDir>/tests/rules/**/*.test.ts'] },
+    onPlatform('ios'),
+    onPlatform('android'),
+  ],
+};

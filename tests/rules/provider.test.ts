@@ -1,0 +1,247 @@
+import { readFileSync } from 'node:fs';
+
+import { FakeMarketDataSource } from '@/services/market-data/FakeMarketDataSource';
+import { emptyFieldsOf, fetchStock } from '@/services/market-data/fetchStock';
+import { ProfileMarketDataSource, readProfile, searchProvider } from '@/services/market-data/providerKit';
+import { sourceFor } from '@/services/market-data/sourceFor';
+import { readSetup, removeKey, saveSetup } from '@/services/provider/providerSetup';
+import { services } from '@/services/wiring';
+
+import { clock } from '../support/clock';
+import { device } from '../support/device';
+import { KEY, startProvider } from '../support/loopbackProvider';
+import { withProvider } from '../support/records';
+
+const provider = withProvider({ connected: false });
+
+const parsed = (overrides) => readProfile(JSON.stringify(provider.profile(overrides))).value;
+const sourceWith = (overrides, key = KEY) => new ProfileMarketDataSource(parsed(overrides), key, clock.now);
+const fetched = (overrides, ticker = 'ACME') => fetchStock(sourceWith(overrides), ticker);
+const kindOf = (promise) =>
+  promise.then(
+    () => 'no failure',
+    (error) => error.kind,
+  );
+const replyWith = (status) => (response) => response.writeHead(status).end('{}');
+const TWO_REQUESTS = {
+  requests: {
+    stock: { path: '/stock/{symbol}' },
+    extra: { path: '/extra/{symbol}?from={from}', optional: true },
+  },
+  quoteRequests: ['stock'],
+};
+
+describe('requests', () => {
+  test('a scan sends each request once, and a quote sends only its own', async () => {
+    provider.stock('ACME');
+    const source = sourceWith(TWO_REQUESTS);
+    await fetchStock(source, 'ACME');
+    await source.getQuote('ACME');
+    expect([provider.asked('/stock/ACME'), provider.asked('/extra/ACME')]).toEqual([2, 1]);
+    expect(provider.requests.find(({ path }) => path === '/extra/ACME').query.get('from')).toBe('2026-08-10');
+  });
+
+  test('the key can go in a header, and a share class is spelt the provider’s way', async () => {
+    provider.stock('BRK-B');
+    await fetched({ key: { in: 'header', name: 'X-Key', prefix: 'Bearer ' }, classSeparator: '-' }, 'BRK.B');
+    expect(provider.requests[0].headers['x-key']).toBe(`Bearer ${KEY}`);
+    expect(provider.requests[0].query.size).toBe(0);
+  });
+
+  test('a redirect is never followed', async () => {
+    const elsewhere = await startProvider();
+    provider.route('/stock/ACME', (response) =>
+      response.writeHead(302, { location: `${elsewhere.url}/stock/ACME` }).end(),
+    );
+    expect(await kindOf(fetched())).toBe('badReply');
+    expect(elsewhere.requests).toEqual([]);
+    elsewhere.close();
+  });
+
+  test('search text stays text, and only valid real tickers come back', async () => {
+    provider.route('/search', [
+      { code: 'brk-b', title: 'Class B' },
+      { code: '^IDX' },
+      { code: 'FAKE.DEMO' },
+      null,
+    ]);
+    expect(await searchProvider(parsed(), KEY, 'a&b=$& #')).toEqual([{ ticker: 'BRK.B', name: 'Class B' }]);
+    expect(provider.requests[0].query.get('q')).toBe('a&b=$& #');
+  });
+});
+
+describe('fields', () => {
+  test.each([
+    ['GBp', 'GBP'],
+    ['GBX', 'GBP'],
+    ['ZAc', 'ZAR'],
+    ['ILA', 'ILS'],
+  ])('%s becomes %s', async (quoted, currency) => {
+    provider.stock('ACME', { currency: quoted, price: 243.08, analystTarget: 300, low52: 200 });
+    expect(await fetched()).toMatchObject({
+      currency,
+      targetCurrency: currency,
+      price: 2.4308,
+      analystTarget: 3,
+      low52: 2,
+      eps: 8.33,
+    });
+  });
+
+  test('junk is missing, percents lose float error, and 0 income beside cash is unreported', async () => {
+    provider.stock('ACME', {
+      peRatio: 'None',
+      industry: 'N/A',
+      impureIncome: 0,
+      roePct: (85 / 100 - 1) * 100,
+    });
+    const fields = { ...provider.profile().fields, beta: 'num(stock.nothing) * `100`' };
+    expect(await fetched({ fields })).toMatchObject({
+      peRatio: null,
+      industry: null,
+      impureIncome: null,
+      roePct: -15,
+      beta: null,
+    });
+  });
+
+  test('the guide’s example profile reads the guide’s example replies', async () => {
+    const blocks = [...readFileSync('docs/provider-profiles.md', 'utf8').matchAll(/```json\n(.*?)```/gs)];
+    const [replies, profile] = blocks.map(([, text]) => JSON.parse(text));
+    for (const [path, body] of Object.entries(replies)) provider.route(path, body);
+    const { value } = readProfile(JSON.stringify({ ...profile, baseUrl: provider.url }));
+    const data = await fetchStock(new ProfileMarketDataSource(value, KEY, clock.now), 'ACME');
+    expect(data).toMatchObject({
+      price: 50,
+      currency: 'USD',
+      profitMarginPct: 18.2,
+      marketCap: 5e9,
+      momentum6mPct: 25,
+    });
+    expect(emptyFieldsOf(data)).toEqual(['equity', 'beta', 'eps', 'low52', 'high52', 'dividendYieldPct']);
+    expect(await searchProvider(value, KEY, 'ac')).toEqual([{ ticker: 'ACME', name: 'Acme Widgets' }]);
+  });
+});
+
+describe('failures', () => {
+  test.each([
+    [401, 'badKey'],
+    [402, 'notInPlan'],
+    [403, 'notInPlan'],
+    [404, 'notFound'],
+    [429, 'rateLimit'],
+    [502, 'unreachable'],
+    [418, 'badReply'],
+    [200, 'badReply'],
+  ])('status %i with a text body is %s, is sent once, and leaks nothing', async (status, kind) => {
+    provider.fail('ACME', status);
+    const error = await fetched().catch((thrown) => thrown);
+    expect(error.kind).toBe(kind);
+    expect(`${error.stack} ${JSON.stringify(error)} ${error.cause}`).not.toMatch(
+      /secret-key|raw refusal|127\.0/,
+    );
+    expect(provider.requests).toHaveLength(1);
+  });
+
+  test.each([
+    [{ price: 0 }, 'notFound'],
+    [{ price: 'None' }, 'notFound'],
+    [{ currency: null }, 'badReply'],
+    [{ currency: 'dollars' }, 'badReply'],
+  ])('%j is %s', async (figures, kind) => {
+    provider.stock('ACME', figures);
+    expect(await kindOf(fetched())).toBe(kind);
+  });
+
+  test.each([
+    [403, 'no failure'],
+    [404, 'no failure'],
+    [429, 'rateLimit'],
+    [500, 'unreachable'],
+    [400, 'badReply'],
+  ])('status %i on an optional request gives %s', async (status, kind) => {
+    provider.stock('ACME');
+    provider.route('/extra/ACME', replyWith(status));
+    expect(await kindOf(fetched(TWO_REQUESTS))).toBe(kind);
+  });
+
+  test('of several failures, the one that matters most is reported', async () => {
+    provider.route('/extra/ACME', replyWith(429));
+    expect(await kindOf(fetched(TWO_REQUESTS))).toBe('rateLimit');
+  });
+
+  test('error rules see a 200, and an empty object does not match', async () => {
+    const errors = [{ kind: 'rateLimit', when: 'body.note' }];
+    provider.stock('ACME', { note: {} });
+    expect(await kindOf(fetched({ errors }))).toBe('no failure');
+    provider.stock('ACME', { note: 'slow down' });
+    expect(await kindOf(fetched({ errors }))).toBe('rateLimit');
+  });
+
+  test('a reply over 10 MB is refused, though its length is not declared', async () => {
+    provider.route('/stock/ACME', (response) => response.write(' '.repeat(11 * 1024 * 1024)));
+    await expect(fetched()).rejects.toThrow('larger than the limit of 10 MB');
+  });
+
+  test('the sample source fails in each of four ways', async () => {
+    const source = new FakeMarketDataSource();
+    for (const failure of ['notFound', 'rateLimit', 'unreachable']) {
+      source.failure = failure;
+      expect(await kindOf(fetchStock(source, 'ALDER.DEMO'))).toBe(failure);
+    }
+    source.failure = 'partial';
+    expect(await fetchStock(source, 'ALDER.DEMO')).toMatchObject({
+      price: 100,
+      peRatio: 12,
+      roePct: null,
+      debt: null,
+    });
+  });
+});
+
+describe('set-up', () => {
+  const text = (overrides) => JSON.stringify(provider.profile(overrides));
+
+  test('sample tickers never reach a provider, and real ones never get sample figures', async () => {
+    expect(await kindOf(sourceFor('ALDER', services))).toBe('noProvider');
+    await saveSetup(text(), KEY);
+    expect(await kindOf(fetchStock((await sourceFor('ZZZ.DEMO', services)).source, 'ZZZ.DEMO'))).toBe(
+      'notFound',
+    );
+    expect(provider.requests).toEqual([]);
+  });
+
+  test('the key survives an edit, and is forgotten when the host changes', async () => {
+    await saveSetup(text(), KEY);
+    expect(device.keychain.get('providerKey').accessible).toBe('AccessibleAfterFirstUnlockThisDeviceOnly');
+    await saveSetup(text({ name: 'Renamed' }), '');
+    expect((await readSetup()).key).toBe(KEY);
+    await saveSetup(text({ baseUrl: 'https://other.example.com' }), '');
+    expect(device.keychain.has('providerKey')).toBe(false);
+  });
+
+  test('an invalid profile or key leaves the saved ones', async () => {
+    await saveSetup(text(), KEY);
+    expect(await saveSetup('{', 'other')).toMatchObject({
+      profile: expect.stringContaining('not valid JSON'),
+    });
+    expect(await saveSetup(text({ name: 'Renamed' }), 'a b')).toMatchObject({
+      key: expect.stringContaining('no spaces'),
+    });
+    expect(await readSetup()).toMatchObject({ key: KEY, profile: { name: 'Loopback Data' } });
+  });
+
+  test('a built-in profile needs only a key, which is not given to a later build’s other host', async () => {
+    device.bundledProfile = text();
+    await saveSetup(device.bundledProfile, KEY);
+    expect((await services.connectProvider()).name).toBe('Loopback Data');
+    device.bundledProfile = text({ baseUrl: 'https://other.example.com' });
+    expect((await readSetup()).key).toBeNull();
+  });
+
+  test('without its key, a provider is not asked', async () => {
+    await saveSetup(text(), KEY);
+    await removeKey();
+    expect(await kindOf(services.connectProvider())).toBe('noProvider');
+  });
+});

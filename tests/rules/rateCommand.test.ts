@@ -1,0 +1,65 @@
+import { execFile } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { KEY } from '../support/loopbackProvider';
+import { withProvider } from '../support/records';
+
+const provider = withProvider({ connected: false });
+const folder = mkdtempSync(join(tmpdir(), 'rate-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+function rate(args, { profile = provider.profile(), key = KEY } = {}) {
+  const file = join(folder, 'profile.json');
+  writeFileSync(file, JSON.stringify(profile));
+  return new Promise((resolve) => {
+    const env = { ...process.env, PROVIDER_KEY: key };
+    execFile(
+      'npm',
+      ['run', '-s', 'rate', '--', '--profile', file, ...args],
+      { env },
+      (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
+    );
+  });
+}
+
+test('it prints the notice, the rating, the upside, the sentences and the empty fields', async () => {
+  provider.stock('ACME', { beta: null });
+  const { code, stdout } = await rate(['acme']);
+  expect(code).toBe(0);
+  expect(stdout).toMatch(
+    /^Not financial advice.*Strong Buy \(buy\), score 100.*upside \+30\.0%.*Empty fields: quotedAt, beta\n$/s,
+  );
+  expect(stdout.match(/^- /gm)).toHaveLength(6);
+});
+
+test('with --json it gives one line per ticker, carries on after failures and exits 1', async () => {
+  provider.stock('ACME');
+  provider.fail('BUSY', 429);
+  const { code, stdout, stderr } = await rate(['--json', 'BUSY', 'a b', 'ACME', 'fern.demo']);
+  expect(
+    stdout
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line)),
+  ).toMatchObject([
+    { ticker: 'BUSY', error: 'rateLimit' },
+    { ticker: 'a b', error: 'badTicker' },
+    { ticker: 'ACME', score: 100, source: 'Loopback Data' },
+    { ticker: 'FERN.DEMO', insufficientData: true, source: 'Sample data' },
+  ]);
+  expect(code).toBe(1);
+  expect(stderr).toContain('Not financial advice');
+  expect(stdout + stderr).not.toContain(KEY);
+});
+
+test('a missing key is noProvider, and an invalid profile stops it with the cause', async () => {
+  expect((await rate(['--json', 'ACME'], { key: '' })).stdout).toBe(
+    '{"ticker":"ACME","error":"noProvider"}\n',
+  );
+  expect(await rate(['ACME'], { profile: provider.profile({ extra: 1 }) })).toMatchObject({
+    code: 2,
+    stderr: expect.stringContaining('unknown key extra'),
+  });
+});

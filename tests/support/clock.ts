@@ -1,0 +1,7 @@
+let moment = new Date();
+
+export const clock = {
+  now: () => new Date(moment),
+  set: (localTime) => (moment = new Date(localTime)),
+  pass: (ms) => (moment = new Date(moment.getTime() + ms)),
+};

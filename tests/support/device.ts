@@ -1,0 +1,28 @@
+/** Everything a phone holds outside the app. The stand-ins read and write it, and tests inspect or break it. */
+export const device = {};
+
+export function resetDevice() {
+  Object.assign(device, {
+    preferences: new Map(),
+    keychain: new Map(),
+    databases: new Map(),
+    files: new Map(),
+    shared: [],
+    notified: [],
+    permission: 'undetermined',
+    grantsWhenAsked: true,
+    permissionPrompts: 0,
+    tapListeners: new Set(),
+    lastTap: null,
+    registeredTasks: new Map(),
+    bundledProfile: null,
+    // Set one of these to make that part fail. `sql` is [pattern, message].
+    broken: {},
+  });
+}
+
+export function failIfBroken(part) {
+  if (device.broken[part]) throw new Error(`raw ${part} failure`);
+}
+
+resetDevice();

@@ -1,0 +1,98 @@
+import { once } from 'node:events';
+import http from 'node:http';
+
+export const KEY = 'secret-key-4821';
+
+/** Scores 100, with every Halal ratio passing. */
+export const STRONG = {
+  price: 100,
+  currency: 'USD',
+  companyName: 'Acme Widgets',
+  sector: 'Technology',
+  industry: 'Semiconductors',
+  analystTarget: 130,
+  revenueGrowthPct: 25,
+  profitMarginPct: 22,
+  peRatio: 12,
+  roePct: 25,
+  momentum6mPct: 20,
+  equity: 500,
+  marketCap: 2000,
+  debt: 240,
+  cashAndSecurities: 180,
+  impureIncome: 12,
+  revenue: 800,
+  statementCurrency: 'USD',
+  targetCurrency: null,
+  quotedAt: null,
+  beta: 1.37,
+  eps: 8.33,
+  low52: 71.25,
+  high52: 104.75,
+  dividendYieldPct: 1.62,
+};
+
+export const SPARSE = { analystTarget: null, profitMarginPct: null, roePct: null, momentum6mPct: null };
+
+export function profileFor(baseUrl, overrides = {}) {
+  return {
+    name: 'Loopback Data',
+    baseUrl,
+    key: { in: 'query', name: 'apikey' },
+    requests: { stock: { path: '/stock/{symbol}' } },
+    search: { path: '/search?q={query}', rows: '[].{symbol: code, name: title}' },
+    fields: Object.fromEntries(Object.keys(STRONG).map((field) => [field, `stock.${field}`])),
+    ...overrides,
+  };
+}
+
+/** A real HTTP server on loopback. A route is a JSON body, or a function of the response for anything else. */
+export async function startProvider() {
+  const routes = new Map();
+  const requests = [];
+  const server = http.createServer((request, response) => {
+    const url = new URL(request.url, 'http://127.0.0.1');
+    response.setHeader('access-control-allow-origin', '*');
+    response.setHeader('access-control-allow-headers', '*');
+    if (request.method === 'OPTIONS') return response.end();
+    requests.push({ path: url.pathname, query: url.searchParams, headers: request.headers });
+
+    const key = url.searchParams.get('apikey') ?? request.headers['x-key']?.replace('Bearer ', '');
+    const route = routes.get(url.pathname);
+    if (key !== KEY) return response.writeHead(401).end(`{"message":"raw refusal of ${key}"}`);
+    if (route === undefined) return response.writeHead(404).end('{}');
+    return typeof route === 'function' ? route(response, url) : response.end(JSON.stringify(route));
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const url = `http://127.0.0.1:${server.address().port}`;
+
+  return {
+    url,
+    requests,
+    profile: (overrides) => profileFor(url, overrides),
+    asked: (path) => requests.filter((request) => request.path === path).length,
+    route: (path, reply) => routes.set(path, reply),
+    stock: (ticker, figures = {}) => routes.set(`/stock/${ticker}`, { ...STRONG, ...figures }),
+    fail: (ticker, status) =>
+      routes.set(`/stock/${ticker}`, (response) => response.writeHead(status).end(`raw refusal of ${KEY}`)),
+    drop: (ticker) => routes.set(`/stock/${ticker}`, (response) => response.destroy()),
+    /** Keeps replies back until the returned function is called. */
+    hold(ticker, figures = {}) {
+      const { promise, resolve } = deferred();
+      routes.set(`/stock/${ticker}`, (response) =>
+        promise.then(() => response.end(JSON.stringify({ ...STRONG, ...figures }))),
+      );
+      return resolve;
+    },
+    close() {
+      server.closeAllConnections();
+      server.close();
+    },
+  };
+}
+
+export function deferred() {
+  let resolve;
+  const promise = new Promise((settle) => (resolve = settle));
+  return { promise, resolve };
+}

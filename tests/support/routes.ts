@@ -1,0 +1,17 @@
+export const ROUTES = [
+  '/',
+  '/disclaimer',
+  '/result/none',
+  '/method',
+  '/watchlist',
+  '/history',
+  '/history/ACME',
+  '/portfolio',
+  '/holding',
+  '/alerts',
+  '/export',
+  '/paywall',
+  '/settings',
+  '/settings/provider',
+  '/no-such-page',
+];
