@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { judgeActivity } from '@/features/halal/activity';
 import { HALAL_RATIOS, ratioText } from '@/features/halal/ratios';

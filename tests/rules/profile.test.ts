@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readProfile } from '@/services/market-data/readProfile';
 import { momentOf, sixMonthChange, strictNumber } from '@/services/market-data/replyValues';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { bandOf, BANDS, FACTOR_KEYS } from '@/features/rating/bands';
 import { FACTORS, factorValueText, rangeText } from '@/features/rating/factors';

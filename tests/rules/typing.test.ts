@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readKey } from '@/services/market-data/readKey';
 import { Decimal } from '@/utils/decimal';

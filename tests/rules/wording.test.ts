@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { alertMessage } from '@/features/alerts/priceAlert';
 import * as wording from '@/features/disclaimer/wording';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 // Crowded around the multiples of 5, where every band edge lies.
 const figure = fc.oneof(

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FakeBilling } from '@/services/billing/FakeBilling';
 import { eraseDatabase } from '@/services/database/database';

@@ -1,1 +1,1 @@
-export { WatchlistScreen as default } from '@/features/watchlist/components/WatchlistScreen';
+export { WatchedStocksScreen as default } from '@/features/watchlist/components/WatchedStocksScreen';

@@ -1,3 +1,6 @@
 import { lateScreen } from '@/components/ui/lateScreen';
 
-export default lateScreen('SettingsScreen', () => import('@/features/settings/components/SettingsScreen'));
+export default lateScreen(
+  'SettingsMenuScreen',
+  () => import('@/features/settings/components/SettingsMenuScreen'),
+);

@@ -6,7 +6,7 @@ import { useStored } from '@/services/queries/useStored';
 
 import { readWatchlist, reorderWatchlist, unwatch, type WatchedStock } from './watchStore';
 
-export function useWatchlist() {
+export function useWatchedStocks() {
   const client = useQueryClient();
   const query = useStored(['watchlist'], readWatchlist);
   const removal = useMutation({

@@ -13,7 +13,7 @@ import { useProviderSetup } from '@/features/provider/useProviderSetup';
 import { DeleteAllCard } from './DeleteAllCard';
 import { NotificationCard } from './NotificationCard';
 
-export function SettingsScreen() {
+export function SettingsMenuScreen() {
   const links: [title: string, detail: string, href: Href][] = [
     ['Data provider', useProviderSetup().summary, '/settings/provider'],
     ['Price alerts', 'Create, pause and delete alerts. Premium.', '/alerts'],

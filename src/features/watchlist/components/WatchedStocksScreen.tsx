@@ -11,7 +11,7 @@ import { NO_FILTER, NoMatch, StockFilters, useStockFilter } from '@/features/sca
 import { useScanner } from '@/features/scan/useScanner';
 import { useLateCode } from '@/services/queries/useLateCode';
 
-import { useWatchlist } from '../useWatchlist';
+import { useWatchedStocks } from '../useWatchedStocks';
 import { filterWatchlist, movedTo } from '../watchFilter';
 import { WATCHLIST_LIMIT, type WatchedStock } from '../watchStore';
 import { RatingFilter } from './RatingFilter';
@@ -19,8 +19,8 @@ import { WatchRow } from './WatchRow';
 
 const loadGestures = () => import('./GestureList');
 
-export function WatchlistScreen() {
-  const { query, remove, reorder, pendingOrder } = useWatchlist();
+export function WatchedStocksScreen() {
+  const { query, remove, reorder, pendingOrder } = useWatchedStocks();
   const [filter, setFilter] = useStockFilter();
   const [ratings, setRatings] = useState<Rating[]>([]);
   const [editing, setEditing] = useState(false);
