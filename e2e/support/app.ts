@@ -76,6 +76,7 @@ export function driver(page, provider) {
   return app;
 }
 
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from this pattern. */
 export const test = base.extend({
   site: [
     async ({}, provide) => {
