@@ -11,6 +11,8 @@ const shared = {
     '^expo-notifications$': standIn('notifications'),
     '^expo-sqlite$': standIn('sqlite'),
     '^react-native-keychain$': standIn('keychain'),
+    // Metro bundles this library's source. Its prebuilt copy holds worklets of an older Reanimated.
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
     '^react-native-worklets$': 'react-native-worklets/src/mock',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
@@ -18,7 +20,7 @@ const shared = {
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|uuid))',
   ],
-  modulePathIgnorePatterns: ['<rootDir>/bench/.build'],
+
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
 };
 

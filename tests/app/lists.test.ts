@@ -4,7 +4,8 @@ import { readWatchlist, watch } from '@/features/watchlist/watchStore';
 
 import { eventually, fireEvent, gone, open, press, screen, sees } from '../support/app';
 import { device } from '../support/device';
-import { givenScan, MIDDLING, rowCount } from '../support/records';
+import { MIDDLING } from '../support/loopbackProvider';
+import { givenScan, rowCount } from '../support/records';
 
 const shownOrder = () =>
   screen
@@ -25,8 +26,7 @@ async function openWatchlist() {
 }
 
 describe('Watchlist', () => {
-  // Skipped: it times out under the Android preset, probably for the reason below.
-  test.skip('it starts empty, and Result adds to it and removes from it', async () => {
+  test('it starts empty, and Result adds to it and removes from it', async () => {
     await givenScan('ACME');
     await open('/watchlist');
     await sees('Scan a stock and tap + to add it.');
@@ -40,8 +40,7 @@ describe('Watchlist', () => {
     expect(await storedOrder()).toBe('');
   });
 
-  // The next three are skipped: under Jest the draggable list loses its rows once its data changes.
-  test.skip('a drop is stored', async () => {
+  test('a drop is stored', async () => {
     await openWatchlist();
     const list = screen.UNSAFE_getByType(DraggableFlatList);
     fireEvent(list, 'dragEnd', { data: [...list.props.data].reverse(), from: 0, to: 2 });
@@ -50,7 +49,7 @@ describe('Watchlist', () => {
     );
   });
 
-  test.skip('buttons reorder under a filter without moving hidden rows, and remove', async () => {
+  test('buttons reorder under a filter without moving hidden rows, and remove', async () => {
     await openWatchlist();
     await press('Strong Buy', 'checkbox');
     await gone('BBB');
@@ -62,7 +61,7 @@ describe('Watchlist', () => {
     expect(await storedOrder()).toBe('CCC,BBB');
   });
 
-  test.skip('a failed write says so, and the screen matches what is stored', async () => {
+  test('a failed write says so, and the screen matches what is stored', async () => {
     await openWatchlist();
     device.broken.sql = [/UPDATE watchItems/, 'database or disk is full'];
     await press('Edit', 'switch');

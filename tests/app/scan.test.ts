@@ -18,8 +18,8 @@ import {
 } from '../support/app';
 import { clock } from '../support/clock';
 import { device } from '../support/device';
-import { deferred, KEY } from '../support/loopbackProvider';
-import { givenScan, MIDDLING, rowCount, withProvider } from '../support/records';
+import { deferred, KEY, MIDDLING } from '../support/loopbackProvider';
+import { givenScan, rowCount, withProvider } from '../support/records';
 
 const provider = withProvider();
 
@@ -106,10 +106,7 @@ describe('Scan', () => {
   });
 
   test('a reply that trickles in is given up after 15 seconds', async () => {
-    provider.route('/stock/ACME', (response) => {
-      const drip = setInterval(() => response.write(' '), 500);
-      response.on('close', () => clearInterval(drip));
-    });
+    provider.trickle('ACME');
     await open();
     await submit('ACME');
     expect(

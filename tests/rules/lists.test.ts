@@ -15,8 +15,8 @@ import { readWatchlist, reorderWatchlist, watch } from '@/features/watchlist/wat
 import { DAY_MS, HOUR_MS } from '@/utils/time';
 
 import { clock } from '../support/clock';
-import { SPARSE } from '../support/loopbackProvider';
-import { givenScan, MIDDLING, rowCount } from '../support/records';
+import { MIDDLING, SPARSE } from '../support/loopbackProvider';
+import { givenScan, rowCount } from '../support/records';
 
 const PAGE = { limit: 50, offset: 0 };
 const order = async () => (await readWatchlist()).map(({ item }) => item.ticker);

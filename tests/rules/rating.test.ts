@@ -10,8 +10,8 @@ import { sumText } from '@/features/rating/verdictText';
 import { SAMPLE_STOCKS } from '@/services/market-data/sampleCompanies';
 
 import { anyFigures } from '../support/arbitraries';
-import { SPARSE, STRONG } from '../support/loopbackProvider';
-import { MIDDLING, scanOf } from '../support/records';
+import { MIDDLING, SPARSE, STRONG } from '../support/loopbackProvider';
+import { scanOf } from '../support/records';
 
 const rate = (figures = {}) => rateStock({ ...STRONG, ...figures });
 const asNumber = (text) => Number(text.replace('−', '-').replace(/[%,]/g, ''));

@@ -32,6 +32,16 @@ export const STRONG = {
   dividendYieldPct: 1.62,
 };
 
+/** Figures that rate Hold, with a score of 0. */
+export const MIDDLING = {
+  analystTarget: 102,
+  revenueGrowthPct: 4,
+  profitMarginPct: 6,
+  peRatio: 31,
+  roePct: 7,
+  momentum6mPct: 1,
+};
+
 export const SPARSE = { analystTarget: null, profitMarginPct: null, roePct: null, momentum6mPct: null };
 
 export function profileFor(baseUrl, overrides = {}) {
@@ -76,6 +86,11 @@ export async function startProvider() {
     fail: (ticker, status) =>
       routes.set(`/stock/${ticker}`, (response) => response.writeHead(status).end(`raw refusal of ${KEY}`)),
     drop: (ticker) => routes.set(`/stock/${ticker}`, (response) => response.destroy()),
+    trickle: (ticker) =>
+      routes.set(`/stock/${ticker}`, (response) => {
+        const drip = setInterval(() => response.write(' '), 500);
+        response.on('close', () => clearInterval(drip));
+      }),
     /** Keeps replies back until the returned function is called. */
     hold(ticker, figures = {}) {
       const { promise, resolve } = deferred();

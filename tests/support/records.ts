@@ -9,16 +9,6 @@ import { services } from '@/services/wiring';
 
 import { KEY, startProvider, STRONG } from './loopbackProvider';
 
-/** Figures that rate Hold, with a score of 0. */
-export const MIDDLING = {
-  analystTarget: 102,
-  revenueGrowthPct: 4,
-  profitMarginPct: 6,
-  peRatio: 31,
-  roePct: 7,
-  momentum6mPct: 1,
-};
-
 export function scanOf(ticker, figures = {}) {
   const origin = {
     id: services.newId(),
