@@ -28,7 +28,7 @@ const LAYERS = [
 ].map((layer) => `./src/${layer}`);
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'dist-native', '.expo', 'bench/.build', 'expo-env.d.ts'] },
+  { ignores: ['**/dist', 'dist-native', '**/.expo', 'expo-env.d.ts'] },
   expo,
   {
     files: ['src/**'],

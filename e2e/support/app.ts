@@ -3,6 +3,8 @@ import { test as base, expect } from '@playwright/test';
 import { KEY, startProvider } from '../../tests/support/loopbackProvider';
 import { serveExport } from './browser';
 
+const TOUCH_STEPS = 20;
+
 /** The app as a user drives it. Screens behind the current one stay in the page, so only visible text counts. */
 export function driver(page, provider) {
   const button = (name) => page.getByRole('button', { name, exact: typeof name === 'string' });
@@ -19,6 +21,10 @@ export function driver(page, provider) {
       await page.goto('/');
       await app.press('I understand');
       await app.sees('Recent scans');
+    },
+    async seed(counts) {
+      await page.goto('/?seed');
+      await page.evaluate((wanted) => window.seed(wanted), counts);
     },
     async connect(overrides = {}, key = KEY) {
       await page.goto('/settings/provider');
@@ -71,6 +77,29 @@ export function driver(page, provider) {
       const [file] = await Promise.all([page.waitForEvent('download'), app.press('Export')]);
       return Buffer.concat(await (await file.createReadStream()).toArray()).toString();
     },
+    async deleteAllData() {
+      for (const name of ['Settings', 'Delete all data', 'Delete everything']) await app.press(name);
+      await app.sees('I understand');
+    },
+    /** Waits for a screen with a title and nothing left loading. */
+    async settled() {
+      await expect(page.locator('h1').filter({ visible: true }).first()).toBeVisible();
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
+    },
+    /** A finger's path over the screen, as real touch events. */
+    async touch(target, { x = 0, y = 0 }) {
+      const box = await target.boundingBox();
+      const cdp = await page.context().newCDPSession(page);
+      const at = (share) => [{ x: box.x + box.width / 2 + x * share, y: box.y + box.height / 2 + y * share }];
+      for (let step = 0; step <= TOUCH_STEPS; step += 1) {
+        const type = step === 0 ? 'touchStart' : 'touchMove';
+        await cdp.send('Input.dispatchTouchEvent', { type, touchPoints: at(step / TOUCH_STEPS) });
+        await page.waitForTimeout(step === 0 ? 300 : 30);
+      }
+      await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    },
+    /** What a screen reader is given. */
+    spoken: () => page.locator('body').ariaSnapshot(),
     foreground: () => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange'))),
   };
   return app;
@@ -80,7 +109,7 @@ export function driver(page, provider) {
 export const test = base.extend({
   site: [
     async ({}, provide) => {
-      const site = await serveExport(() => 'dist');
+      const site = await serveExport('dist');
       await provide(site);
       site.close();
     },

@@ -18,11 +18,17 @@ export const launchOptions = {
 
 export const PHONE = { viewport: { width: 390, height: 844 }, isMobile: true, hasTouch: true };
 
-/** Serves a web export on loopback, as any static host would. `folderOf` can switch exports on one origin. */
-export async function serveExport(folderOf) {
-  const server = http.createServer((request, response) =>
-    sirv(folderOf(), { single: true, dev: true, ignores: false })(request, response),
-  );
+const SEED_EXPORT = 'bench/apps/seed/dist';
+
+/** Serves a web export on loopback, as any static host would, with the seed page on the same origin. */
+export async function serveExport(folder) {
+  const app = sirv(folder, { single: true, dev: true, ignores: false });
+  const seedPage = sirv(SEED_EXPORT, { dev: true });
+  const server = http.createServer((request, response) => {
+    const isSeeding =
+      request.url === '/?seed' || (request.url !== '/' && existsSync(SEED_EXPORT + request.url));
+    (isSeeding ? seedPage : app)(request, response);
+  });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     url: `http://127.0.0.1:${server.address().port}`,

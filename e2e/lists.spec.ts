@@ -1,0 +1,75 @@
+import { expect, test } from './support/app';
+
+const expectOrder = (app, tickers) =>
+  expect(app.button(/Scanned/)).toHaveText(tickers.map((ticker) => new RegExp(`^${ticker}`)));
+
+test.describe('Watchlist', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.start();
+    for (const ticker of ['ALDER', 'CORVA', 'ORRIN'])
+      await app.scanAndReturn(`${ticker}.DEMO`, { watch: true });
+    await page.goto('/watchlist');
+    await expect(page.getByTestId('drag-ORRIN.DEMO')).toBeVisible();
+  });
+
+  test('rows are dragged into order by touch, and stay so', async ({ app, page }) => {
+    await app.touch(page.getByTestId('drag-ALDER.DEMO'), { y: 130 });
+    await expectOrder(app, ['CORVA', 'ALDER', 'ORRIN']);
+    await app.touch(page.getByTestId('drag-ORRIN.DEMO'), { y: -240 });
+    await expectOrder(app, ['ORRIN', 'CORVA', 'ALDER']);
+    await page.reload();
+    await expectOrder(app, ['ORRIN', 'CORVA', 'ALDER']);
+  });
+
+  test('a swipe removes a row, and a short one does not', async ({ app, page }) => {
+    await app.touch(app.button(/^ALDER/), { x: -25 });
+    await app.touch(app.button(/^CORVA/), { x: -150 });
+    await app.sees('CORVA.DEMO removed from your watchlist');
+    await expect(page).toHaveURL('/watchlist');
+    await page.reload();
+    await expectOrder(app, ['ALDER', 'ORRIN']);
+  });
+
+  test('a drag under a filter leaves the hidden row in its place', async ({ app, page }) => {
+    await page.getByRole('checkbox', { name: 'Strong Buy' }).click();
+    await expectOrder(app, ['ALDER', 'ORRIN']);
+    await app.touch(page.getByTestId('drag-ALDER.DEMO'), { y: 130 });
+    await expectOrder(app, ['ORRIN', 'ALDER']);
+    await page.reload();
+    await expectOrder(app, ['ORRIN', 'CORVA', 'ALDER']);
+  });
+});
+
+test('a full watchlist scrolls by touch, to its last row', async ({ app, page }) => {
+  await app.seed({ scans: 100, stocks: 100, watched: 100 });
+  await app.start();
+  await app.tab('Watchlist');
+  await expect(page.getByTestId('drag-S2')).toBeVisible();
+  await app.touch(app.button(/^S2 /), { y: -400 });
+  await expect(app.button(/^S0 /)).not.toBeInViewport();
+  await expect(page).toHaveURL('/watchlist');
+  await expect(async () => {
+    await page.mouse.move(100, 400);
+    await page.mouse.wheel(0, 2000);
+    await expect(app.button(/^S99 /)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+});
+
+test('a ticker’s history draws its chart, and deleting asks first', async ({ app, page }) => {
+  await app.seed({ scans: 3 });
+  await app.start();
+  await app.tab('History');
+  await app.press(/^S0/);
+  await app.sees('Strong Buy→Buy');
+  await expect(page.getByTestId('score-chart')).toContainText(/−100.*\+100/);
+  await app
+    .button(/^Delete scan/)
+    .first()
+    .click();
+  await app.press('Delete');
+  await app.sees(/^2 scores, from 100/);
+  await app.press('Back');
+  await app.press('Clear history');
+  await app.press('Clear all');
+  await app.sees('Your scans will be kept here.');
+});
