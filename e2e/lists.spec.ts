@@ -40,19 +40,27 @@ test.describe('Watchlist', () => {
   });
 });
 
-test('a full watchlist scrolls by touch, to its last row', async ({ app, page }) => {
+test('a full watchlist scrolls by touch, and a row at its far end drops where it is put', async ({
+  app,
+  page,
+}) => {
   await app.seed({ scans: 100, stocks: 100, watched: 100 });
   await app.start();
   await app.tab('Watchlist');
   await expect(page.getByTestId('drag-S2')).toBeVisible();
-  await app.touch(app.button(/^S2 /), { y: -400 });
+  // A tap on a handle starts a drag that goes nowhere, and must not leave the list stuck.
+  await page.getByTestId('drag-S1').tap();
+  await app.touch(app.button(/^S3 /), { y: -550 });
   await expect(app.button(/^S0 /)).not.toBeInViewport();
   await expect(page).toHaveURL('/watchlist');
+
   await expect(async () => {
     await page.mouse.move(100, 400);
     await page.mouse.wheel(0, 2000);
-    await expect(app.button(/^S99 /)).toBeInViewport({ timeout: 200 });
+    await expect(app.button(/^S99 /)).toBeInViewport({ ratio: 1, timeout: 200 });
   }).toPass({ intervals: [50] });
+  await app.touch(page.getByTestId('drag-S97'), { y: -110 });
+  await expect(page.getByRole('main')).toContainText(/S95 Company.*S97 Company.*S96 Company.*S98 Company/);
 });
 
 test('a ticker’s history draws its chart, and deleting asks first', async ({ app, page }) => {

@@ -49,7 +49,11 @@ async function migrate(sql: Sql): Promise<void> {
 
 async function opened(): Promise<Sql> {
   connection ??= await openDatabaseAsync(FILE_NAME);
-  if (!isMigrated) await migrate(connection);
+  if (!isMigrated) {
+    // One tab holds the file anyway, and the lock spares each query a look at the disk.
+    if (process.env.EXPO_OS === 'web') await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+    await migrate(connection);
+  }
   isMigrated = true;
   return connection;
 }
