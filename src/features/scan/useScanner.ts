@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 import { planQuery } from '@/features/premium/usePlan';
 
 import { runScan, type ScanOutcome } from './runScan';
+import { savedScanQuery } from './savedScanQuery';
 
 type Attempt = { typed: string; isLeft: boolean };
 
@@ -28,7 +29,10 @@ export function useScanner(open: 'push' | 'replace', onScanned?: () => void) {
     meta: { shownInline: true },
     mutationFn: async (attempt: Attempt) => {
       const { isPremium } = await client.ensureQueryData(planQuery);
-      return runScan(attempt.typed, isPremium, () => attempt.isLeft);
+      const outcome = await runScan(attempt.typed, isPremium, () => attempt.isLeft);
+      // Read now, ahead of the lists that the save makes stale, so that Result opens whole.
+      if ('id' in outcome) await client.prefetchQuery(savedScanQuery(outcome.id));
+      return outcome;
     },
   });
 

@@ -1,10 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { NothingScanned } from '@/features/scan/components/NothingScanned';
-import { readScan } from '@/features/scan/scanStore';
-import { useStored } from '@/services/queries/useStored';
+import { savedScanQuery } from '@/features/scan/savedScanQuery';
 
 import { ScanResult } from './ScanResult';
 
@@ -12,7 +12,7 @@ const VERDICT_HEIGHT = 420;
 
 export function ResultScreen() {
   const { id, stale } = useLocalSearchParams<{ id: string; stale?: string }>();
-  const query = useStored(['scan', id], () => readScan(id));
+  const query = useQuery(savedScanQuery(id));
   if (query.data)
     return <ScanResult scan={{ ...query.data.scan, stale: stale === '1' }} previous={query.data.previous} />;
   return (

@@ -1,0 +1,9 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import { STORED } from '@/services/queries/queryClient';
+
+import { readScan } from './scanStore';
+
+export function savedScanQuery(id: string) {
+  return queryOptions({ queryKey: [STORED, 'scan', id], queryFn: () => readScan(id) });
+}
