@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { ROUTES } from '../tests/support/routes';
 import { expect, test } from './support/app';
@@ -63,6 +63,9 @@ for (const plan of ['free', 'Premium'])
         const findings = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
         expect.soft(findings, name).toEqual([]);
 
+        const pageSize = await page.locator('html').evaluate((html) => [html.scrollWidth, html.scrollHeight]);
+        expect.soft(pageSize, name).toEqual([width, 844]);
+
         const restore = await doubleTextSize(page);
         await expect.soft.poll(() => cutOffTexts(page), { message: name, timeout: 3000 }).toEqual([]);
         await restore();
@@ -70,7 +73,7 @@ for (const plan of ['free', 'Premium'])
     });
 
 test('the app works by keyboard alone', async ({ app, page }) => {
-  const use = async (target, key = 'Enter') => {
+  const operate = async (target, key = 'Enter') => {
     await expect(target).toBeVisible();
     for (
       let tabs = 0;
@@ -83,48 +86,48 @@ test('the app works by keyboard alone', async ({ app, page }) => {
     if (key) await page.keyboard.press(key);
   };
   const typeInto = async (name, text) => {
-    await use(app.field(name), null);
+    await operate(app.field(name), null);
     await page.keyboard.type(text);
   };
   const tab = (name) => page.getByRole('tab', { name });
 
   await page.goto('/');
-  await use(app.button('I understand'));
+  await operate(app.button('I understand'));
   for (const ticker of ['alder.demo', 'bryn.demo']) {
     await typeInto('Ticker', `${ticker}\n`);
-    await use(app.button('Add to watchlist'), 'Space');
-    await use(app.button(/^Profit margin/));
+    await operate(app.button('Add to watchlist'), 'Space');
+    await operate(app.button(/^Profit margin/));
     await app.sees('This stock:');
-    await use(app.button('Back'));
+    await operate(app.button('Back'));
   }
-  await use(tab('Watchlist'));
+  await operate(tab('Watchlist'));
   await expect(page.getByTestId('drag-BRYN.DEMO')).toBeVisible();
-  await use(page.getByRole('switch', { name: 'Edit' }), 'Space');
-  await use(app.button('Move BRYN.DEMO up'));
+  await operate(page.getByRole('switch', { name: 'Edit' }), 'Space');
+  await operate(app.button('Move BRYN.DEMO up'));
   await expect(app.button(/Scanned/)).toHaveText([/^BRYN/, /^ALDER/]);
-  await use(app.button('Remove ALDER.DEMO'));
+  await operate(app.button('Remove ALDER.DEMO'));
   await expect(app.button(/Scanned/)).toHaveText([/^BRYN/]);
 
-  await use(tab('Portfolio'), 'Space');
-  await use(app.button('See Premium'));
-  await use(app.button('Start free trial'));
-  await use(app.button('Add holding'));
+  await operate(tab('Portfolio'), 'Space');
+  await operate(app.button('See Premium'));
+  await operate(app.button('Start free trial'));
+  await operate(app.button('Add holding'));
   await typeInto('Ticker', 'orrin.demo');
   await typeInto('Shares', '10');
   await typeInto('Average cost', '100');
-  await use(app.button('Save holding'));
+  await operate(app.button('Save holding'));
   await app.sees('$1,200.00');
 
-  await use(app.button('Settings'));
-  await use(app.button(/^Export data/));
-  await use(page.getByRole('radio', { name: 'JSON' }), 'Space');
-  await use(app.button('Export'));
+  await operate(app.button('Settings'));
+  await operate(app.button(/^Export data/));
+  await operate(page.getByRole('radio', { name: 'JSON' }), 'Space');
+  await operate(app.button('Export'));
   await app.sees('Exported 2 records.');
-  await use(app.button('Back'));
-  await use(app.button('Delete all data'));
-  await use(app.button('Cancel'), 'Escape');
+  await operate(app.button('Back'));
+  await operate(app.button('Delete all data'));
+  await operate(app.button('Cancel'), 'Escape');
   await expect(app.button('Cancel')).toHaveCount(0);
-  await use(app.button('Delete all data'));
-  await use(app.button('Delete everything'));
+  await operate(app.button('Delete all data'));
+  await operate(app.button('Delete everything'));
   await app.sees('I understand');
 });

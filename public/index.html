@@ -16,8 +16,11 @@
         overflow: hidden;
         background: #0f172a;
       }
+      /* A toast waits below the screen, and a phone's browser would scroll to it. */
       #root {
         display: flex;
+        overflow: hidden;
+        position: relative;
       }
       :focus-visible {
         outline: 3px solid #38bdf8 !important;

@@ -27,7 +27,7 @@ export function showToast(message: string, tone: Tone): void {
 
 export function Toasts() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={config} position="bottom" bottomOffset={bottom + size.row + space.xl} />;
+  return <Toast type="note" config={config} position="bottom" bottomOffset={bottom + size.row + space.xl} />;
 }
 
 const styles = StyleSheet.create({

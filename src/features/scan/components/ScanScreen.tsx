@@ -29,7 +29,7 @@ export function ScanScreen() {
       <Column gap="xs">
         <Field
           label="Ticker"
-          placeholder="Ticker or company name"
+          placeholder="Ticker or company"
           autoCapitalize="characters"
           enterKeyHint="search"
           maxLength={MAX_QUERY_LENGTH}
