@@ -17,6 +17,9 @@ test.each([
   ['CRLF', pretty.replaceAll('\n', '\r\n')],
   ['no-break spaces', pretty.replace(/^ +/gm, '\u00A0')],
   ['spaces around it and in its values', ` \n${pretty.replace('/v1"', '/v1 "')}\t\n`],
+  ['a code fence', `\`\`\`json\n${pretty}\n\`\`\`\n`],
+  ['a capital in the key’s place', pretty.replace('"query"', '"Query "')],
+  ['a line break in its name', pretty.replace('Loopback Data', 'Loopback\\r\\nData\\u0000')],
   ['a comment and a trailing comma', `// mine\n${pretty.replace(/\n}$/, ',\n}')}`],
 ])('a profile saved with %s reads the same', (_how, text) => {
   expect(readProfile(text)).toEqual({ value: readProfile(pretty).value });

@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import { expressionFault } from './expressions';
 import { PROVIDER_FAILURES } from './failures';
+import { oneLine } from './replyValues';
 import { NUMBER_FUNDAMENTALS, TEXT_FUNDAMENTALS } from './types';
 
 const MAX_REQUESTS = 12;
@@ -40,7 +41,7 @@ const optionalFields = Object.fromEntries(
 ) as Record<(typeof OPTIONAL_FIELDS)[number], z.ZodOptional<typeof expression>>;
 
 const keyPlacement = z.strictObject({
-  in: z.enum(['query', 'header']),
+  in: filled.toLowerCase().pipe(z.enum(['query', 'header'])),
   name: filled.regex(/^[\w.-]+$/, 'may hold only letters, digits, “_”, “.” and “-”'),
   prefix: z
     .string()
@@ -59,7 +60,8 @@ const requests = z
 
 export const profileSchema = z
   .strictObject({
-    name: filled.max(60, 'may have at most 60 characters'),
+    // It is shown as each scan's source, on screens, in exports and at the terminal.
+    name: z.string().transform(oneLine).pipe(filled.max(60, 'may have at most 60 characters')),
     baseUrl: checked(baseUrlFault),
     key: keyPlacement.optional(),
     classSeparator: z.string().max(1, 'must be one character, or empty').default('.'),

@@ -6,6 +6,8 @@ import type { Reading } from '@/utils/reading';
 import { profileSchema, type ProviderProfile } from './profileSchema';
 
 const MAX_BYTES = 64 * 1024;
+// Copied along with an example from a page of Markdown.
+const CODE_FENCE = /^\uFEFF?```\w*/gm;
 
 function issueText(issue: ZodIssue): string {
   const place = issue.path.join('.') || 'The profile';
@@ -20,7 +22,7 @@ function issueText(issue: ZodIssue): string {
 function parseText(text: string): Reading<unknown> {
   try {
     // JSON5 takes what editors and pasting add: a BOM, odd spaces, comments and trailing commas.
-    return { value: JSON5.parse(text) };
+    return { value: JSON5.parse(text.replace(CODE_FENCE, '')) };
   } catch (error) {
     const { lineNumber, columnNumber } = error as { lineNumber: number; columnNumber: number };
     const hint = /[“”]/.test(text) ? ' Use straight quotes, not curly ones.' : '';

@@ -14,13 +14,15 @@ export function strictNumber(value: unknown): number | null {
   return typeof number === 'number' && Number.isFinite(number) ? number + 0 : null;
 }
 
-/** Text without control characters, or null for the words that providers send in place of nothing. */
+/** Without line breaks, terminal codes or other control characters. */
+export function oneLine(text: string): string {
+  return text.replace(/[\u0000-\u001F\u007F-\u009F\u202A-\u202E\u2066-\u2069]+/g, ' ').trim();
+}
+
+/** One line of text, or null for the words that providers send in place of nothing. */
 export function plainText(value: unknown): string | null {
   if (typeof value !== 'string') return null;
-  const text = value
-    .slice(0, MAX_TEXT_LENGTH)
-    .replace(/[\u0000-\u001F\u007F-\u009F\u202A-\u202E\u2066-\u2069]+/g, ' ')
-    .trim();
+  const text = oneLine(value.slice(0, MAX_TEXT_LENGTH));
   return /^(?:none|null|n\/?a|unknown|not available|-*)$/i.test(text) ? null : text;
 }
 
