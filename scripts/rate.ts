@@ -5,13 +5,11 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { SHORT_NOTICE } from '@/features/disclaimer/wording';
-import { buildScan } from '@/features/scan/scanRecord';
+import { lookUpStock } from '@/features/scan/lookUpStock';
 import { MarketDataError } from '@/services/market-data/failures';
 import { FakeMarketDataSource } from '@/services/market-data/FakeMarketDataSource';
-import { fetchStock } from '@/services/market-data/fetchStock';
 import { ProfileMarketDataSource, readProfile } from '@/services/market-data/providerKit';
 import { readKey } from '@/services/market-data/readKey';
-import { sourceFor } from '@/services/market-data/sourceFor';
 import type { NamedSource } from '@/services/market-data/types';
 import { BUNDLED_PROFILE } from '@/services/provider/bundledProfile';
 import { ExplainedError, explainFailure } from '@/utils/explainedError';
@@ -21,6 +19,8 @@ import { readTicker } from '@/utils/ticker';
 import { scanReport } from './scanReport';
 
 const USAGE = 'Usage: npm run -s rate -- [--profile FILE] [--json] TICKER...   (key in PROVIDER_KEY)';
+
+const now = () => new Date();
 
 function required<T>({ value, problem }: Reading<T>, place: string): T {
   if (problem !== undefined) throw new ExplainedError(`${place}: ${problem}`);
@@ -38,7 +38,7 @@ async function openProvider(file: string | undefined): Promise<NamedSource | nul
   const typedKey = process.env.PROVIDER_KEY;
   if (profile.key && !typedKey) return null;
   const key = typedKey ? required(readKey(typedKey), 'PROVIDER_KEY') : '';
-  return { name: profile.name, source: new ProfileMarketDataSource(profile, key, () => new Date()) };
+  return { name: profile.name, source: new ProfileMarketDataSource(profile, key, now) };
 }
 
 async function rate(ticker: string | undefined, provider: NamedSource | null) {
@@ -46,13 +46,12 @@ async function rate(ticker: string | undefined, provider: NamedSource | null) {
   const connectProvider = async () =>
     provider ??
     Promise.reject(new MarketDataError('noProvider', 'A real ticker needs --profile FILE and PROVIDER_KEY'));
-  const { name, source } = await sourceFor(ticker, { samples: new FakeMarketDataSource(), connectProvider });
-  const data = await fetchStock(source, ticker);
-  const scan = buildScan(
-    { id: randomUUID(), ticker, scannedAt: new Date().toISOString(), source: name },
-    data,
-  );
-  return { scan, data };
+  return lookUpStock(ticker, {
+    samples: new FakeMarketDataSource(),
+    connectProvider,
+    now,
+    newId: randomUUID,
+  });
 }
 
 async function main() {

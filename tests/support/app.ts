@@ -59,4 +59,4 @@ export function everythingShown(node = screen.toJSON()) {
   return [aria, accessibilityLabel, everythingShown(node.children)].filter(Boolean).join('\n');
 }
 
-export { act, fireEvent, screen };
+export { fireEvent, screen };

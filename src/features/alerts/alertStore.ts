@@ -4,7 +4,7 @@ import { services } from '@/services/wiring';
 
 import type { AlertTerms, PriceAlert } from './priceAlert';
 
-export type FiredAlert = PriceAlert & { triggeredAt: string; triggeredPrice: number };
+type FiredAlert = PriceAlert & { triggeredAt: string; triggeredPrice: number };
 
 export async function readAlerts(): Promise<Priced<PriceAlert>[]> {
   return withLastPrices(await selectAll<PriceAlert>('SELECT * FROM alerts ORDER BY rowid DESC'));

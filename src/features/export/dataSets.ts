@@ -16,7 +16,7 @@ import type { ExportEntry } from './formats';
 const BATCH_SIZE = 250;
 
 export type DataSet = 'watchlist' | 'history' | 'portfolio';
-export type EntryBatch = { entries: ExportEntry[]; total: number };
+type EntryBatch = { entries: ExportEntry[]; total: number };
 
 const sampleMark = (ticker: string) => (isSampleTicker(ticker) ? SAMPLE_LABEL : null);
 

@@ -20,7 +20,7 @@ export type Holding = {
 };
 
 export type HoldingValues = Omit<Holding, 'id'>;
-export type TypedHolding = Record<keyof HoldingValues, string>;
+type TypedHolding = Record<keyof HoldingValues, string>;
 
 function readDay(day: string, latest: string): Reading<string> {
   if (!isValid(noonOf(day)) || localDay(noonOf(day)) !== day) return { problem: 'Enter a whole date.' };

@@ -2,7 +2,7 @@ import { readSetup, type ProviderSetup } from '@/services/provider/providerSetup
 import { useStored } from '@/services/queries/useStored';
 import { causeOf } from '@/utils/explainedError';
 
-export type SetupStatus = { name: string; host: string; key: 'present' | 'missing' | 'unneeded' } | null;
+type SetupStatus = { name: string; host: string; key: 'present' | 'missing' | 'unneeded' } | null;
 
 /** What screens may know of the set-up. The key itself stays out of the cache. */
 function statusOf(setup: ProviderSetup | null): SetupStatus {

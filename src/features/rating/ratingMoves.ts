@@ -16,7 +16,7 @@ import { ratingOf, scoreOf } from './score';
 const MOVES_SHOWN = 3;
 
 /** One factor crossing `edge` into the next band, and the rating that would follow. */
-export type RatingMove = {
+type RatingMove = {
   factor: FactorKey;
   value: number;
   edge: number;

@@ -1,23 +1,14 @@
 import { freeScansLeft } from '@/features/premium/freeTier';
 import { failureKindOf, MarketDataError } from '@/services/market-data/failures';
-import { fetchStock } from '@/services/market-data/fetchStock';
-import { sourceFor } from '@/services/market-data/sourceFor';
 import { services } from '@/services/wiring';
 import { readTicker } from '@/utils/ticker';
 import { localDay } from '@/utils/time';
 
-import { buildScan, type Scan } from './scanRecord';
+import { lookUpStock } from './lookUpStock';
+import type { Scan } from './scanRecord';
 import { newestScanId, saveScan } from './scanStore';
 
 export type ScanOutcome = { kind: 'saved' | 'stale'; id: string } | { kind: 'limit' | 'left' };
-
-/** Fetches and rates one typed ticker, and stores nothing. */
-export async function lookUpStock(ticker: string) {
-  const { name, source } = await sourceFor(ticker, services);
-  const data = await fetchStock(source, ticker);
-  const origin = { id: services.newId(), ticker, scannedAt: services.now().toISOString(), source: name };
-  return { data, scan: buildScan(origin, data) };
-}
 
 export function tickerOrFail(typed: string): string {
   const { value } = readTicker(typed);
@@ -43,7 +34,7 @@ export async function runScan(
 
   let scan: Scan;
   try {
-    ({ scan } = await lookUpStock(ticker));
+    ({ scan } = await lookUpStock(ticker, services));
   } catch (error) {
     return lastSavedOrFail(ticker, error);
   }

@@ -72,7 +72,7 @@ export async function newestScanId(ticker: string): Promise<string | null> {
 }
 
 export type StockFilter = { halalOnly: boolean; undervaluedOnly: boolean };
-export type NewestScan = ScanSummary & { scanCount: number };
+type NewestScan = ScanSummary & { scanCount: number };
 
 /** Each ticker's newest scan, the most recent first. */
 export async function readNewestScans(

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-export type TextFile = { name: string; text: string; mimeType: string; uti: string };
+type TextFile = { name: string; text: string; mimeType: string; uti: string };
 
 const folder = () => new Directory(Paths.cache, 'exports');
 

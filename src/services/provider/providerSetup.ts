@@ -12,7 +12,7 @@ import { BUNDLED_PROFILE } from './bundledProfile';
 type StoredKey = { origin: string; key: string };
 
 export type ProviderSetup = { profile: ProviderProfile; key: string | null };
-export type SetupProblems = { profile?: string; key?: string };
+type SetupProblems = { profile?: string; key?: string };
 
 const originOf = (profile: ProviderProfile) => new URL(profile.baseUrl).origin;
 
