@@ -1,3 +1,4 @@
+import { deferred } from '../tests/support/loopbackProvider';
 import { expect, test } from './support/app';
 
 const expectOrder = (app, tickers) =>
@@ -62,6 +63,22 @@ test('a full watchlist scrolls by touch, and a row at its far end drops where it
   await app.touch(page.getByTestId('drag-S97'), { y: -110 });
   await expect(page.getByRole('main')).toContainText(/S95 Company.*S97 Company.*S96 Company.*S98 Company/);
 });
+
+for (const [scans, summary] of [
+  [1, 'One score so far'],
+  [1000, '933 scores'],
+]) {
+  test(`the chart is drawn when its code arrives late: ${summary}`, async ({ app, page }) => {
+    const summaryShown = deferred();
+    await page.route('**/ScoreChart-*.js', (route) => summaryShown.promise.then(() => route.continue()));
+    await app.seed({ scans });
+    await app.start();
+    await page.goto('/history/S0');
+    await app.sees(summary);
+    summaryShown.resolve();
+    await expect(page.getByTestId('score-chart')).toContainText(/−100.*\+100/);
+  });
+}
 
 test('a ticker’s history draws its chart, and deleting asks first', async ({ app, page }) => {
   await app.seed({ scans: 3 });

@@ -7,6 +7,7 @@ export const palette = {
   fieldBorder: '#64748B',
   text: '#F8FAFC',
   muted: '#94A3B8',
+  scrim: '#000000B3',
 } as const;
 
 /** `ink` reaches 4.5:1 on its own fill and on every surface; `line` is for borders and bars. */

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 
-import { size } from '@/constants/theme';
+import { palette, size, space } from '@/constants/theme';
 
 import { Button } from './Button';
 import { Card } from './Card';
@@ -20,7 +20,9 @@ export function ConfirmSheet({ question, onClose }: { question: Question; onClos
       aria-label={question.title}
       animationIn="fadeIn"
       animationInTiming={1}
-      backdropTransitionInTiming={1}
+      // The library's own backdrop logs an error under React 19 in a browser.
+      hasBackdrop={false}
+      style={styles.backdrop}
       onBackButtonPress={onClose}
     >
       <ScrollView style={styles.sheet}>
@@ -35,5 +37,6 @@ export function ConfirmSheet({ question, onClose }: { question: Question; onClos
 }
 
 const styles = StyleSheet.create({
+  backdrop: { backgroundColor: palette.scrim, margin: 0, padding: space.lg },
   sheet: { alignSelf: 'center', flexGrow: 0, maxWidth: size.content / 2, width: '100%' },
 });

@@ -21,7 +21,15 @@ export function Loaded<T>({ query, height = size.row, children }: Props<T>) {
     );
   }
   if (query.data === undefined) {
-    return <View role="progressbar" aria-label="Loading" style={[styles.placeholder, { height }]} />;
+    // The key stops React reusing this view for the content, which in a browser would then get no onLayout.
+    return (
+      <View
+        key="placeholder"
+        role="progressbar"
+        aria-label="Loading"
+        style={[styles.placeholder, { height }]}
+      />
+    );
   }
   return children(query.data);
 }
