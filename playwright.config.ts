@@ -5,6 +5,7 @@ import { launchOptions, PHONE } from './e2e/support/browser';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

@@ -4,6 +4,13 @@ import { expect, test } from './support/app';
 const expectOrder = (app, tickers) =>
   expect(app.button(/Scanned/)).toHaveText(tickers.map((ticker) => new RegExp(`^${ticker}`)));
 
+/** A dropped row shows before it is stored. Result's read waits behind that write, so the reload cannot beat it. */
+async function reopen(app, page) {
+  await app.press(/^ALDER/);
+  await app.sees('The six factors');
+  await page.goto('/watchlist');
+}
+
 test.describe('Watchlist', () => {
   test.beforeEach(async ({ app, page }) => {
     await app.start();
@@ -18,7 +25,7 @@ test.describe('Watchlist', () => {
     await expectOrder(app, ['CORVA', 'ALDER', 'ORRIN']);
     await app.touch(page.getByTestId('drag-ORRIN.DEMO'), { y: -240 });
     await expectOrder(app, ['ORRIN', 'CORVA', 'ALDER']);
-    await page.reload();
+    await reopen(app, page);
     await expectOrder(app, ['ORRIN', 'CORVA', 'ALDER']);
   });
 
@@ -27,7 +34,7 @@ test.describe('Watchlist', () => {
     await app.touch(app.button(/^CORVA/), { x: -150 });
     await app.sees('CORVA.DEMO removed from your watchlist');
     await expect(page).toHaveURL('/watchlist');
-    await page.reload();
+    await reopen(app, page);
     await expectOrder(app, ['ALDER', 'ORRIN']);
   });
 
@@ -36,7 +43,7 @@ test.describe('Watchlist', () => {
     await expectOrder(app, ['ALDER', 'ORRIN']);
     await app.touch(page.getByTestId('drag-ALDER.DEMO'), { y: 130 });
     await expectOrder(app, ['ORRIN', 'ALDER']);
-    await page.reload();
+    await reopen(app, page);
     await expectOrder(app, ['ORRIN', 'CORVA', 'ALDER']);
   });
 });
