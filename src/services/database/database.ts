@@ -16,6 +16,7 @@ export type Sql = Pick<SQLiteDatabase, 'getAllAsync' | 'getFirstAsync' | 'runAsy
 
 let connection: SQLiteDatabase | null = null;
 let isMigrated = false;
+let firstFailure: unknown;
 let queue: Promise<unknown> = Promise.resolve();
 
 /** One piece of work at a time: statements that overlap a transaction would become part of it. */
@@ -47,8 +48,20 @@ async function migrate(sql: Sql): Promise<void> {
   }
 }
 
+async function connect(): Promise<SQLiteDatabase> {
+  try {
+    const database = await openDatabaseAsync(FILE_NAME);
+    firstFailure = undefined;
+    return database;
+  } catch (error) {
+    // In a browser, only the first failure names its cause.
+    firstFailure ??= error;
+    throw firstFailure;
+  }
+}
+
 async function opened(): Promise<Sql> {
-  connection ??= await openDatabaseAsync(FILE_NAME);
+  connection ??= await connect();
   if (!isMigrated) {
     // One tab holds the file anyway, and the lock spares each query a look at the disk.
     if (process.env.EXPO_OS === 'web') await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
@@ -80,7 +93,7 @@ export function transaction<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
 }
 
 async function close(): Promise<void> {
-  await (connection ?? (await openDatabaseAsync(FILE_NAME))).closeAsync();
+  await (connection ?? (await connect())).closeAsync();
   connection = null;
   isMigrated = false;
 }

@@ -2,8 +2,12 @@ import { ExplainedError } from '@/utils/explainedError';
 
 const CAUSES: [RegExp, string][] = [
   [
-    /Access ?Handle|NoModificationAllowed|Invalid VFS state/i,
+    /another open Access Handle|NoModificationAllowed/i,
     'The app is open in another tab. Close that tab, then reload this one.',
+  ],
+  [
+    /navigator\.storage not available/,
+    'This browser offers no storage here. Open the app over HTTPS or on localhost.',
   ],
   [
     /is full|QuotaExceeded/i,
