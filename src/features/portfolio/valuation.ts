@@ -16,35 +16,43 @@ export type CurrencyTotal = {
   leftOut: number;
 };
 
-function valuationOf(cost: Exact, value: Exact): Valuation {
+type Amounts = Pick<Valuation, 'cost' | 'value'>;
+
+function valuationOf({ cost, value }: Amounts): Valuation {
   const gain = value.minus(cost);
   return { cost, value, gain, gainPct: cost.eq(0) ? null : gain.times(100).div(cost) };
 }
 
 /** Null without a price in the holding's own currency: a price is never relabelled. */
-export function valueHolding({ shares, avgCost, currency, lastPrice }: Priced<Holding>): Valuation | null {
+function amountsOf({ shares, avgCost, currency, lastPrice }: Priced<Holding>): Amounts | null {
   if (lastPrice?.currency !== currency) return null;
-  return valuationOf(toMainUnits(avgCost, currency).times(shares), Decimal(lastPrice.price).times(shares));
+  return {
+    cost: toMainUnits(avgCost, currency).times(shares),
+    value: Decimal(lastPrice.price).times(shares),
+  };
+}
+
+export function valueHolding(holding: Priced<Holding>): Valuation | null {
+  const amounts = amountsOf(holding);
+  return amounts && valuationOf(amounts);
 }
 
 /** One total per currency. Sample holdings get their own, so that made-up prices never enter a real total. */
 export function totalsOf(holdings: Priced<Holding>[]): CurrencyTotal[] {
-  const totals = new Map<string, CurrencyTotal>();
+  const totals = new Map<string, Omit<CurrencyTotal, 'valuation'> & { sum: Amounts | null }>();
   for (const holding of holdings) {
     const { currency } = holding;
     const isSample = isSampleTicker(holding.ticker);
     const key = `${currency} ${isSample}`;
-    const total = totals.get(key) ?? { currency, isSample, valuation: null, leftOut: 0 };
-    const own = valueHolding(holding);
-    if (!own) total.leftOut += 1;
-    else
-      total.valuation = valuationOf(
-        own.cost.plus(total.valuation?.cost ?? 0),
-        own.value.plus(total.valuation?.value ?? 0),
-      );
+    const total = totals.get(key) ?? { currency, isSample, sum: null, leftOut: 0 };
+    const own = amountsOf(holding);
+    if (own)
+      total.sum = { cost: own.cost.plus(total.sum?.cost ?? 0), value: own.value.plus(total.sum?.value ?? 0) };
+    else total.leftOut += 1;
     totals.set(key, total);
   }
-  return [...totals.values()];
+  // The percent is a long division, so it is taken once per total.
+  return [...totals.values()].map(({ sum, ...total }) => ({ ...total, valuation: sum && valuationOf(sum) }));
 }
 
 export function gainText({ gain, gainPct }: Valuation, currency: string): string {
