@@ -22,4 +22,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Brackets tell a browser to compile each module while it downloads, off the main thread.
+config.transformer.minifierConfig.output.wrap_func_args = true;
+
 module.exports = config;
