@@ -133,6 +133,15 @@ describe('Alerts', () => {
     expect(device.notified).toHaveLength(1);
   });
 
+  test('a notification tapped while the app is open leads to Alerts', async () => {
+    const app = await open();
+    await sees('Recent scans');
+    await eventually(() => expect(device.tapListeners.size).toBe(1));
+    device.tapListeners.forEach((listener) => listener());
+    await sees('New alert');
+    expect(app.getPathname()).toBe('/alerts');
+  });
+
   test('with permission denied, a background trigger is a banner at next open, until dismissed', async () => {
     await givenAlert();
     device.permission = 'denied';
