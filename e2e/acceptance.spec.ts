@@ -1,9 +1,8 @@
 import Papa from 'papaparse';
 
+import { DAY_MS } from '../src/utils/time';
 import { SPARSE } from '../tests/support/loopbackProvider';
 import { expect, test } from './support/app';
-
-const DAY_MS = 86_400_000;
 
 test('1. Disclaimer: it comes first, and accepting leads to Scan', async ({ app, page }) => {
   await page.goto('/');
@@ -16,8 +15,7 @@ test('1. Disclaimer: it comes first, and accepting leads to Scan', async ({ app,
 test.describe(() => {
   test.beforeEach(async ({ app, provider }) => {
     provider.stock('ACME');
-    await app.start();
-    await app.connect();
+    await app.startConnected();
   });
 
   test('2. Scoring: six top figures give 100, Strong Buy and six sentences', async ({ app, page }) => {

@@ -16,8 +16,7 @@ async function tour({ app, page, provider }, plan, check) {
   };
   await page.goto('/');
   await visit('the gate');
-  await app.start();
-  await app.connect();
+  await app.startConnected();
   provider.stock('ACME', { companyName: LONG_NAME, price: 712345.67, analystTarget: 901234, debt: 800 });
   if (plan === 'Premium') {
     await app.startTrial();
@@ -89,7 +88,6 @@ test('the app works by keyboard alone', async ({ app, page }) => {
     await operate(app.field(name), null);
     await page.keyboard.type(text);
   };
-  const tab = (name) => page.getByRole('tab', { name });
 
   await page.goto('/');
   await operate(app.button('I understand'));
@@ -100,7 +98,7 @@ test('the app works by keyboard alone', async ({ app, page }) => {
     await app.sees('This stock:');
     await operate(app.button('Back'));
   }
-  await operate(tab('Watchlist'));
+  await operate(app.tabButton('Watchlist'));
   await expect(page.getByTestId('drag-BRYN.DEMO')).toBeVisible();
   await operate(page.getByRole('switch', { name: 'Edit' }), 'Space');
   await operate(app.button('Move BRYN.DEMO up'));
@@ -108,7 +106,7 @@ test('the app works by keyboard alone', async ({ app, page }) => {
   await operate(app.button('Remove ALDER.DEMO'));
   await expect(app.button(/Scanned/)).toHaveText([/^BRYN/]);
 
-  await operate(tab('Portfolio'), 'Space');
+  await operate(app.tabButton('Portfolio'), 'Space');
   await operate(app.button('See Premium'));
   await operate(app.button('Start free trial'));
   await operate(app.button('Add holding'));

@@ -3,8 +3,7 @@ import { driver, expect, test } from './support/app';
 
 test.beforeEach(async ({ app, provider }) => {
   provider.stock('ACME');
-  await app.start();
-  await app.connect();
+  await app.startConnected();
 });
 
 async function expectNothingSaved(app) {

@@ -1,8 +1,7 @@
 import { expect, test } from './support/app';
 
 test.beforeEach(async ({ app }) => {
-  await app.start();
-  await app.connect();
+  await app.startConnected();
   await app.startTrial();
 });
 

@@ -1,11 +1,11 @@
+import { DAY_MS } from '../src/utils/time';
 import { expect, test } from './support/app';
 
 const PREMIUM_VALUES = /1\.37|8\.33|71\.25|104\.75|1\.62|Halal: |12\.0% ?;/;
 
 test('no premium value is in a free user’s page or accessibility tree', async ({ app, page, provider }) => {
   provider.stock('ACME');
-  await app.start();
-  await app.connect();
+  await app.startConnected();
   await app.scan('ACME');
   await app.press('Add to watchlist');
   await app.sees('added to your watchlist');
@@ -68,7 +68,7 @@ test('a lapse with the app open locks holdings, and subscribing brings them back
   await app.startTrial();
   await app.addHolding({ Ticker: 'ORRIN.DEMO', Shares: '10', 'Average cost': '100' });
   await app.sees('$1,200.00');
-  await page.clock.fastForward(7 * 86_400_000);
+  await page.clock.fastForward(7 * DAY_MS);
   await app.press('See Premium');
   await app.press('Subscribe');
   await app.sees('$1,200.00');

@@ -1,10 +1,11 @@
 import { KEY } from '../tests/support/loopbackProvider';
 import { ROUTES } from '../tests/support/routes';
 import { expect, test } from './support/app';
+import { SEED_PAGE } from './support/browser';
 
 /** Everything on disk for this origin, as text. The page must be one that has no database open. */
 async function storedText(page) {
-  await page.goto('/?seed');
+  await page.goto(SEED_PAGE);
   return page.evaluate(async () => {
     const textOf = async (handle) =>
       handle.kind === 'file'
@@ -21,8 +22,7 @@ async function storedText(page) {
 test.beforeEach(({ provider }) => provider.stock('ACME'));
 
 async function useEverything(app) {
-  await app.start();
-  await app.connect();
+  await app.startConnected();
   await app.startTrial();
   await app.scanAndReturn('ACME', { watch: true });
   await app.addHolding({ Ticker: 'ACME', Shares: '1', 'Average cost': '1' });

@@ -17,8 +17,7 @@ test('with no provider, a real ticker leads to Try the formula', async ({ app })
 test.describe(() => {
   test.beforeEach(async ({ app, provider }) => {
     provider.stock('ACME');
-    await app.start();
-    await app.connect();
+    await app.startConnected();
   });
 
   test('the whole verdict and its notice fit the first screen', async ({ app }) => {

@@ -1,8 +1,9 @@
 import { expect, test } from './support/app';
+import { SEED_PAGE } from './support/browser';
 
 test('a first start that was cut short does not stop later writes', async ({ app, page }) => {
   // What expo-sqlite leaves when the page closes as it makes its pool of files.
-  await page.goto('/?seed');
+  await page.goto(SEED_PAGE);
   await page.evaluate(async () => {
     const root = await navigator.storage.getDirectory();
     const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });

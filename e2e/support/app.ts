@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { KEY, startProvider } from '../../tests/support/loopbackProvider';
-import { serveExport } from './browser';
+import { SEED_PAGE, serveExport } from './browser';
 
 const TOUCH_STEPS = 20;
 
@@ -10,20 +10,22 @@ export function driver(page, provider) {
   const button = (name) => page.getByRole('button', { name, exact: typeof name === 'string' });
   const text = (wanted) => page.getByText(wanted).filter({ visible: true });
   const field = (name) => page.getByRole('textbox', { name, exact: true });
+  const tabButton = (name) => page.getByRole('tab', { name });
   const app = {
     button,
     text,
     field,
+    tabButton,
     press: (name) => button(name).click(),
     sees: (wanted) => expect(text(wanted).first()).toBeVisible(),
-    tab: (name) => page.getByRole('tab', { name }).click(),
+    tab: (name) => tabButton(name).click(),
     async start() {
       await page.goto('/');
       await app.press('I understand');
       await app.sees('Recent scans');
     },
     async seed(counts) {
-      await page.goto('/?seed');
+      await page.goto(SEED_PAGE);
       await page.evaluate((wanted) => window.seed(wanted), counts);
     },
     async connect(overrides = {}, key = KEY) {
@@ -33,6 +35,10 @@ export function driver(page, provider) {
       await app.press('Save provider');
       await app.sees('Key present');
       await page.goto('/');
+    },
+    async startConnected() {
+      await app.start();
+      await app.connect();
     },
     async startTrial() {
       await page.goto('/paywall');

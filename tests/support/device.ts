@@ -10,7 +10,6 @@ export function resetDevice() {
     shared: [],
     notified: [],
     permission: 'undetermined',
-    grantsWhenAsked: true,
     permissionPrompts: 0,
     tapListeners: new Set(),
     lastTap: null,

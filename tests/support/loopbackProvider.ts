@@ -1,5 +1,4 @@
-import { once } from 'node:events';
-import http from 'node:http';
+import { serveOnLoopback } from './loopbackServer';
 
 export const KEY = 'secret-key-4821';
 
@@ -60,7 +59,7 @@ export function profileFor(baseUrl, overrides = {}) {
 export async function startProvider() {
   const routes = new Map();
   const requests = [];
-  const server = http.createServer((request, response) => {
+  const server = await serveOnLoopback((request, response) => {
     const url = new URL(request.url, 'http://127.0.0.1');
     response.setHeader('access-control-allow-origin', '*');
     response.setHeader('access-control-allow-headers', '*');
@@ -73,13 +72,11 @@ export async function startProvider() {
     if (route === undefined) return response.writeHead(404).end('{}');
     return typeof route === 'function' ? route(response, url) : response.end(JSON.stringify(route));
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const url = `http://127.0.0.1:${server.address().port}`;
 
   return {
-    url,
+    ...server,
     requests,
-    profile: (overrides) => profileFor(url, overrides),
+    profile: (overrides) => profileFor(server.url, overrides),
     asked: (path) => requests.filter((request) => request.path === path).length,
     route: (path, reply) => routes.set(path, reply),
     stock: (ticker, figures = {}) => routes.set(`/stock/${ticker}`, { ...STRONG, ...figures }),
@@ -98,10 +95,6 @@ export async function startProvider() {
         promise.then(() => response.end(JSON.stringify({ ...STRONG, ...figures }))),
       );
       return resolve;
-    },
-    close() {
-      server.closeAllConnections();
-      server.close();
     },
   };
 }

@@ -16,7 +16,7 @@ export async function getPermissionsAsync() {
 export async function requestPermissionsAsync() {
   if (device.permission === 'undetermined') {
     device.permissionPrompts += 1;
-    device.permission = device.grantsWhenAsked ? 'granted' : 'denied';
+    device.permission = 'granted';
   }
   return getPermissionsAsync();
 }

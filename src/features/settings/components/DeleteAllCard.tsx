@@ -8,9 +8,7 @@ import { useConfirm } from '@/components/ui/useConfirm';
 import { deleteAllData } from '../deleteAllData';
 
 export function DeleteAllCard() {
-  const wipe = useMutation({
-    mutationFn: deleteAllData,
-  });
+  const wipe = useMutation({ mutationFn: deleteAllData });
   const { ask, dialog } = useConfirm();
   const askToWipe = () =>
     ask({
