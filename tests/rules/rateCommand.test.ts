@@ -1,28 +1,9 @@
-import { execFile } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { KEY } from '../support/loopbackProvider';
 import { withProvider } from '../support/records';
+import { runRate } from '../support/runRate';
 
 const provider = withProvider({ connected: false });
-const folder = mkdtempSync(join(tmpdir(), 'rate-'));
-afterAll(() => rmSync(folder, { recursive: true }));
-
-function rate(args, { profile = provider.profile(), key = KEY } = {}) {
-  const file = join(folder, 'profile.json');
-  writeFileSync(file, JSON.stringify(profile));
-  return new Promise((resolve) => {
-    const env = { ...process.env, PROVIDER_KEY: key };
-    execFile(
-      'npm',
-      ['run', '-s', 'rate', '--', '--profile', file, ...args],
-      { env },
-      (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
-    );
-  });
-}
+const rate = (args, options) => runRate(args, { profile: provider.profile(), ...options });
 
 test('it prints the notice, the rating, the upside, the sentences and the empty fields', async () => {
   provider.stock('ACME', { beta: null });
