@@ -13,6 +13,8 @@ const LAYERS = [
     'premium',
     'rating',
     'halal',
+    'prices',
+    'saved-scans',
     'scan',
     'watchlist',
     'history',
@@ -34,6 +36,15 @@ module.exports = defineConfig([
     files: ['src/**'],
     rules: {
       'no-console': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', 'parent', 'sibling'],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',

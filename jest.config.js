@@ -18,7 +18,7 @@ const shared = {
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|uuid))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|uuid|p-queue|p-timeout))',
   ],
 
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],

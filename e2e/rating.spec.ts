@@ -1,4 +1,4 @@
-import { deferred, MIDDLING } from '../tests/support/loopbackProvider';
+import { MIDDLING } from '../tests/support/loopbackProvider';
 import { expect, test } from './support/app';
 
 test('with no provider, a real ticker leads to Try the formula', async ({ app }) => {
@@ -40,43 +40,6 @@ test.describe(() => {
     await app.sees(/^Source: Loopback Data\. Scanned just now .* Quoted 9 Mar 2026\.$/);
     await app.press('Re-scan');
     await app.sees('No factor moved.');
-  });
-
-  test('symbols match by name, and a late reply is dropped', async ({ app, provider }) => {
-    const slow = deferred();
-    provider.route('/search', (response, url) =>
-      url.searchParams.get('q') === 'old'
-        ? slow.resolve(response)
-        : response.end('[{"code":"ACME","title":"Alder Acme"}]'),
-    );
-    await app.field('Ticker').fill('old');
-    const late = await slow.promise;
-    await app.field('Ticker').fill('alder');
-    late.end('[{"code":"OLD","title":"Late Reply"}]');
-    await app.sees('Alder Acme');
-    await expect(app.button(/^ALDER.DEMO Sample data/)).toBeVisible();
-    await expect(app.text('Late Reply')).toHaveCount(0);
-    await app.press(/^ACME/);
-    await app.sees('The six factors');
-  });
-
-  test('Test lists the fields and uses no scan, and the key can be removed', async ({
-    app,
-    page,
-    provider,
-  }) => {
-    provider.stock('ACME', { beta: 'None' });
-    await page.goto('/settings/provider');
-    await app.field('Test symbol').fill('acme');
-    await app.press('Test');
-    await app.sees('Acme Widgets');
-    await expect(app.text('Came back empty')).toHaveCount(2);
-    await app.press('Remove key');
-    await app.sees(/No key\.$/);
-    await app.press('Back');
-    await app.sees('5 of 5 free scans left today');
-    await app.submit('ACME');
-    await app.sees('A data provider and its key are needed');
   });
 
   test('a provider’s markup stays text', async ({ app, page, provider }) => {

@@ -1,7 +1,7 @@
 import { TOPIC_NOTICES } from '@/features/disclaimer/wording';
 import { factorValueText } from '@/features/rating/factors';
 import { sumText, verdictLine } from '@/features/rating/verdictText';
-import type { Scan } from '@/features/scan/scanRecord';
+import type { Scan } from '@/features/saved-scans/scanRecord';
 import { emptyFieldsOf } from '@/services/market-data/fetchStock';
 import type { StockData } from '@/services/market-data/types';
 import { priceText } from '@/utils/money';

@@ -7,7 +7,14 @@ export function readTicker(typed: string): Reading<string> {
   const text = tidyTyping(typed);
   // Dots alone would walk up the provider's URL path.
   if (!/^[A-Z0-9.-]{1,10}$/i.test(text) || /^[.-]+$/.test(text)) return { problem: TICKER_RULE };
-  return { value: text.toUpperCase().replace(/(.)-([ABC])$/, '$1.$2') };
+  return { value: respellShareClass(text.toUpperCase(), '-', '.') };
+}
+
+/** Swaps the mark before a final share class, as between BRK.B and BRK-B. Other suffixes are untouched. */
+export function respellShareClass(symbol: string, from: string, to: string): string {
+  return symbol.replace(/(?<=.)(.)([ABC])$/, (suffix, mark, shareClass) =>
+    mark === from ? to + shareClass : suffix,
+  );
 }
 
 export function isSampleTicker(ticker: string): boolean {

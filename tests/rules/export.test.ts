@@ -2,7 +2,7 @@ import { marked } from 'marked';
 import { parse } from 'papaparse';
 
 import { runExport } from '@/features/export/runExport';
-import { refreshPrices } from '@/features/scan/refreshPrices';
+import { refreshPrices } from '@/features/prices/refreshPrices';
 import { watch } from '@/features/watchlist/watchStore';
 
 import { device } from '../support/device';

@@ -8,8 +8,9 @@ import {
   deleteScan,
   readScorePoints,
   readTickerHistory,
-} from '@/features/history/historyStore';
-import { readNewestScans, readScan, searchSavedStocks } from '@/features/scan/scanStore';
+} from '@/features/saved-scans/scanHistory';
+import { readNewestScans, searchSavedStocks } from '@/features/saved-scans/scanStore';
+import { readScan } from '@/features/saved-scans/wholeScans';
 import { filterWatchlist } from '@/features/watchlist/watchFilter';
 import { readWatchlist, reorderWatchlist, watch } from '@/features/watchlist/watchStore';
 import { DAY_MS, HOUR_MS } from '@/utils/time';

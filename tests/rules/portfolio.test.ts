@@ -1,7 +1,7 @@
 import { asTyped, readHolding } from '@/features/portfolio/holding';
 import { deleteHolding, readHoldings } from '@/features/portfolio/holdingStore';
 import { gainText, totalsOf, valueHolding } from '@/features/portfolio/valuation';
-import { refreshPrices } from '@/features/scan/refreshPrices';
+import { refreshPrices } from '@/features/prices/refreshPrices';
 import { amountText } from '@/utils/money';
 import { allValues } from '@/utils/reading';
 import { MINUTE_MS } from '@/utils/time';

@@ -1,6 +1,6 @@
 import { loadPlan } from '@/features/premium/entitlement';
 import { freeScansLeft } from '@/features/premium/freeTier';
-import { deleteScan } from '@/features/history/historyStore';
+import { deleteScan } from '@/features/saved-scans/scanHistory';
 import { runScan } from '@/features/scan/runScan';
 import { services } from '@/services/wiring';
 import { DAY_MS } from '@/utils/time';

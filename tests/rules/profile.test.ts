@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import * as fc from 'fast-check';
 
-import { readProfile } from '@/services/market-data/readProfile';
-import { momentOf, sixMonthChange, strictNumber } from '@/services/market-data/replyValues';
+import { readProfile } from '@/services/provider/readProfile';
+import { momentOf, sixMonthChange, strictNumber } from '@/services/provider/replyValues';
 
 import { profileFor } from '../support/loopbackProvider';
 

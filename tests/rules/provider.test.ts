@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { FakeMarketDataSource } from '@/services/market-data/FakeMarketDataSource';
 import { emptyFieldsOf, fetchStock } from '@/services/market-data/fetchStock';
-import { ProfileMarketDataSource, readProfile, searchProvider } from '@/services/market-data/providerKit';
+import { ProfileMarketDataSource, readProfile, searchProvider } from '@/services/provider/providerKit';
 import { sourceFor } from '@/services/market-data/sourceFor';
 import { readSetup, removeKey, saveSetup } from '@/services/provider/providerSetup';
 import { services } from '@/services/wiring';

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { readAlerts } from '@/features/alerts/alertStore';
-import { readScansAfter } from '@/features/history/historyStore';
+import { readScansAfter } from '@/features/saved-scans/wholeScans';
 import { readHoldings } from '@/features/portfolio/holdingStore';
 import { freeScansLeft } from '@/features/premium/freeTier';
 import { runScan } from '@/features/scan/runScan';

@@ -1,8 +1,8 @@
 import { addAlert } from '@/features/alerts/alertStore';
 import { saveAcceptance } from '@/features/disclaimer/acceptance';
 import { saveHolding } from '@/features/portfolio/holdingStore';
-import { buildScan } from '@/features/scan/scanRecord';
-import { saveScan } from '@/features/scan/scanStore';
+import { buildScan } from '@/features/saved-scans/scanRecord';
+import { saveScan } from '@/features/saved-scans/scanStore';
 import { selectFirst } from '@/services/database/database';
 import { saveSetup } from '@/services/provider/providerSetup';
 import { services } from '@/services/wiring';

@@ -1,4 +1,4 @@
-import { changeTracked, withLastPrices, type LastPrice, type Priced } from '@/features/scan/lastPrices';
+import { changeTracked, withLastPrices, type LastPrice, type Priced } from '@/features/prices/lastPrices';
 import { change, selectAll } from '@/services/database/database';
 import { services } from '@/services/wiring';
 

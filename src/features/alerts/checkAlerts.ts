@@ -1,7 +1,7 @@
 import { readAcceptance } from '@/features/disclaimer/acceptance';
 import { loadPlan } from '@/features/premium/entitlement';
-import type { LastPrice } from '@/features/scan/lastPrices';
-import { refreshPrices, type PriceFailures } from '@/features/scan/refreshPrices';
+import type { LastPrice } from '@/features/prices/lastPrices';
+import { refreshPrices, type PriceFailures } from '@/features/prices/refreshPrices';
 import { notifications } from '@/services/notifications/notifications';
 
 import { claimAlert, clearBanner, readActiveAlerts } from './alertStore';

@@ -1,5 +1,5 @@
-import { readLastPrices } from '@/features/scan/lastPrices';
-import { refreshPrices } from '@/features/scan/refreshPrices';
+import { readLastPrices } from '@/features/prices/lastPrices';
+import { refreshPrices } from '@/features/prices/refreshPrices';
 import { notifications } from '@/services/notifications/notifications';
 
 import { addAlert, readAlerts } from './alertStore';

@@ -1,12 +1,13 @@
-import { countScans, readScansAfter } from '@/features/history/historyStore';
 import type { Holding } from '@/features/portfolio/holding';
 import { readHoldings } from '@/features/portfolio/holdingStore';
 import { valueHolding } from '@/features/portfolio/valuation';
+import type { Priced } from '@/features/prices/lastPrices';
 import { FACTOR_KEYS, RATINGS } from '@/features/rating/bands';
 import { FACTORS } from '@/features/rating/factors';
-import type { Priced } from '@/features/scan/lastPrices';
-import type { Scan } from '@/features/scan/scanRecord';
-import type { ScanSummary } from '@/features/scan/scanStore';
+import { countScans } from '@/features/saved-scans/scanHistory';
+import type { Scan } from '@/features/saved-scans/scanRecord';
+import type { ScanSummary } from '@/features/saved-scans/scanStore';
+import { readScansAfter } from '@/features/saved-scans/wholeScans';
 import { readWatchlist, type WatchedStock } from '@/features/watchlist/watchStore';
 import { toMainUnits } from '@/utils/money';
 import { isSampleTicker, SAMPLE_LABEL } from '@/utils/ticker';
@@ -91,7 +92,7 @@ export async function readDataSet(dataSet: DataSet, take: (batch: EntryBatch) =>
   const total = await countScans();
   let rows = await readScansAfter(0, BATCH_SIZE);
   for (let last = rows.at(-1); last; last = rows.at(-1)) {
-    take({ entries: rows.map(({ scan }) => scanEntry(scan)), total });
+    take({ entries: rows.flatMap(({ scan }) => (scan ? [scanEntry(scan)] : [])), total });
     rows = await readScansAfter(last.seq, BATCH_SIZE);
   }
 }

@@ -78,3 +78,18 @@ export function judgeActivity({ companyName, sector, industry }: CompanyLabels):
   const business = firstIn(words, AMBIGUOUS) ?? firstIn(wordsOf(sector), [FINANCIAL, ...EXCLUDED]);
   return business ? { finding: 'ambiguous', business } : { finding: 'allowed' };
 }
+
+export function activityReason(activity: Activity): string[] {
+  switch (activity.finding) {
+    case 'excluded':
+      return [`The industry is an excluded one: ${activity.business}.`];
+    case 'ambiguous':
+      return [
+        `Companies of this kind can involve ${activity.business}, and the label alone cannot settle it.`,
+      ];
+    case 'unknown':
+      return ['No readable industry was reported, so the line of business could not be checked.'];
+    case 'allowed':
+      return [];
+  }
+}

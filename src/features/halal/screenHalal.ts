@@ -1,4 +1,4 @@
-import { judgeActivity, type Activity, type CompanyLabels } from './activity';
+import { activityReason, judgeActivity, type Activity, type CompanyLabels } from './activity';
 import { fractionOf, HALAL_RATIOS, outcomeOf, ratioText, type HalalRatio, type HalalRatios } from './ratios';
 
 export type HalalStatus = 'COMPLIANT' | 'NON_COMPLIANT' | 'DOUBTFUL' | 'UNKNOWN';
@@ -15,21 +15,6 @@ type HalalInput = CompanyLabels &
     currency: string;
     statementCurrency: string | null;
   };
-
-function activityReason(activity: Activity): string[] {
-  switch (activity.finding) {
-    case 'excluded':
-      return [`The industry is an excluded one: ${activity.business}.`];
-    case 'ambiguous':
-      return [
-        `Companies of this kind can involve ${activity.business}, and the label alone cannot settle it.`,
-      ];
-    case 'unknown':
-      return ['No readable industry was reported, so the line of business could not be checked.'];
-    case 'allowed':
-      return [];
-  }
-}
 
 function ratioReason(ratio: HalalRatio, ratios: HalalRatios, sameCurrency: boolean): string[] {
   const { name, base, limitPct } = ratio;

@@ -1,7 +1,6 @@
+import type { ScorePoint } from '@/features/saved-scans/scanHistory';
 import { countText, numberText } from '@/utils/numberText';
 import { dayText, localDay } from '@/utils/time';
-
-import type { ScorePoint } from './historyStore';
 
 const pointText = ({ score, scannedAt }: ScorePoint) =>
   `${numberText(score)} on ${dayText(localDay(new Date(scannedAt)))}`;

@@ -1,4 +1,4 @@
-import { changeTracked, withLastPrices, type Priced } from '@/features/scan/lastPrices';
+import { changeTracked, withLastPrices, type Priced } from '@/features/prices/lastPrices';
 import { selectAll, selectFirst } from '@/services/database/database';
 
 import type { Holding } from './holding';

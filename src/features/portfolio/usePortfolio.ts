@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
-import { refreshPrices } from '@/features/scan/refreshPrices';
+import { refreshPrices } from '@/features/prices/refreshPrices';
 import { refreshStored } from '@/services/queries/queryClient';
 import { useStored } from '@/services/queries/useStored';
 import { MINUTE_MS } from '@/utils/time';

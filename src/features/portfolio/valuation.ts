@@ -1,4 +1,4 @@
-import type { Priced } from '@/features/scan/lastPrices';
+import type { Priced } from '@/features/prices/lastPrices';
 import { Decimal, type Exact } from '@/utils/decimal';
 import { currencyPlaces, toMainUnits } from '@/utils/money';
 import { numberText, percentText } from '@/utils/numberText';

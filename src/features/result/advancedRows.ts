@@ -1,4 +1,4 @@
-import type { Scan } from '@/features/scan/scanRecord';
+import type { Scan } from '@/features/saved-scans/scanRecord';
 import { priceText } from '@/utils/money';
 import { MISSING, numberText, percentText } from '@/utils/numberText';
 

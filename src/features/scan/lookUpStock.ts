@@ -1,7 +1,6 @@
+import { buildScan } from '@/features/saved-scans/scanRecord';
 import { fetchStock } from '@/services/market-data/fetchStock';
 import { sourceFor, type Sources } from '@/services/market-data/sourceFor';
-
-import { buildScan } from './scanRecord';
 
 type Needs = Sources & { now: () => Date; newId: () => string };
 

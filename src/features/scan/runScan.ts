@@ -1,12 +1,12 @@
 import { freeScansLeft } from '@/features/premium/freeTier';
+import type { Scan } from '@/features/saved-scans/scanRecord';
+import { newestScanId, saveScan } from '@/features/saved-scans/scanStore';
 import { failureKindOf, MarketDataError } from '@/services/market-data/failures';
 import { services } from '@/services/wiring';
 import { readTicker } from '@/utils/ticker';
 import { localDay } from '@/utils/time';
 
 import { lookUpStock } from './lookUpStock';
-import type { Scan } from './scanRecord';
-import { newestScanId, saveScan } from './scanStore';
 
 export type ScanOutcome = { kind: 'saved' | 'stale'; id: string } | { kind: 'limit' | 'left' };
 

@@ -5,8 +5,8 @@ import { Keyboard } from 'react-native';
 
 import { planQuery } from '@/features/premium/usePlan';
 
+import { savedScanQuery } from '@/features/saved-scans/savedScanQuery';
 import { runScan, type ScanOutcome } from './runScan';
-import { savedScanQuery } from './savedScanQuery';
 
 type Attempt = { typed: string; isLeft: boolean };
 

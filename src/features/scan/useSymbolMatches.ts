@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
+import { searchSavedStocks } from '@/features/saved-scans/scanStore';
 import type { SymbolMatch } from '@/services/market-data/types';
 import { useStored } from '@/services/queries/useStored';
 import { services } from '@/services/wiring';
@@ -8,7 +9,6 @@ import { isSampleTicker } from '@/utils/ticker';
 import { MINUTE_MS } from '@/utils/time';
 
 import { MATCHES_SHOWN, matchSamples, mergeMatches } from './matchSymbols';
-import { searchSavedStocks } from './scanStore';
 
 const PAUSE_MS = 300;
 

@@ -1,5 +1,5 @@
 import type { Rating } from '@/features/rating/bands';
-import type { StockFilter } from '@/features/scan/scanStore';
+import type { StockFilter } from '@/features/saved-scans/scanStore';
 
 import type { WatchedStock } from './watchStore';
 

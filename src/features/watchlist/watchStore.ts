@@ -1,4 +1,4 @@
-import { withFlags, type ScanSummary } from '@/features/scan/scanStore';
+import { withFlags, type ScanSummary } from '@/features/saved-scans/scanStore';
 import { change, selectAll, selectFirst, transaction } from '@/services/database/database';
 import { services } from '@/services/wiring';
 import { ExplainedError } from '@/utils/explainedError';

@@ -2,11 +2,11 @@ import { ExplainedError } from '@/utils/explainedError';
 import type { Reading } from '@/utils/reading';
 
 import { MarketDataError } from '../market-data/failures';
-import type { ProviderProfile } from '../market-data/profileSchema';
-import { readKey } from '../market-data/readKey';
 import { readPreference, removePreference, writePreference } from '../preferences';
 import { readSecret, removeSecret, writeSecret } from '../secrets/secrets';
 import { BUNDLED_PROFILE } from './bundledProfile';
+import type { ProviderProfile } from './profileSchema';
+import { readKey } from './readKey';
 
 /** A key is stored with the host it was given for, and is used for no other. */
 type StoredKey = { origin: string; key: string };
@@ -18,7 +18,7 @@ const originOf = (profile: ProviderProfile) => new URL(profile.baseUrl).origin;
 
 export function loadProviderKit() {
   // In a browser this code is itself a download, so it fails when offline.
-  return import('../market-data/providerKit').catch(() => {
+  return import('./providerKit').catch(() => {
     throw new MarketDataError('unreachable', 'No connection');
   });
 }
@@ -54,4 +54,10 @@ export async function saveSetup(profileText: string, typedKey: string): Promise<
 
 export function removeKey(): Promise<void> {
   return removeSecret('providerKey');
+}
+
+/** A built-in profile comes back in place of a pasted one, with no key. */
+export async function removeProvider(): Promise<void> {
+  await removeKey();
+  await removePreference('providerProfile');
 }

@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
 import { showToast } from '@/components/ui/Toasts';
-import { CurrencyField, TickerField } from '@/features/scan/components/TickerFields';
-import { useStockDraft } from '@/features/scan/useStockDraft';
+import { CurrencyField, TickerField } from '@/features/prices/components/TickerFields';
+import { useStockDraft } from '@/features/prices/useStockDraft';
 
 import { createAlert, remarkOnAlert } from '../createAlert';
 import { DIRECTIONS, readAlertTerms, type AlertTerms } from '../priceAlert';

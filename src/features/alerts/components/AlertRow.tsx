@@ -5,10 +5,10 @@ import { GlyphButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choices';
 import { Wrap } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
+import { SampleBadge } from '@/components/ui/SampleBadge';
 import { Text } from '@/components/ui/Text';
-import { LastPriceNote } from '@/features/scan/components/LastPriceNote';
-import { SampleBadge } from '@/features/scan/components/SampleBadge';
-import type { Priced } from '@/features/scan/lastPrices';
+import { LastPriceNote } from '@/features/prices/components/LastPriceNote';
+import type { Priced } from '@/features/prices/lastPrices';
 import { exactPriceText } from '@/utils/money';
 import { momentText } from '@/utils/time';
 

@@ -4,15 +4,19 @@ import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { ListScreen } from '@/components/ui/Screen';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { ListNotices } from '@/features/scan/components/ListNotices';
-import { NothingScanned } from '@/features/scan/components/NothingScanned';
-import { ScanRow } from '@/features/scan/components/ScanRow';
-import { NO_FILTER, NoMatch, StockFilters, useStockFilter } from '@/features/scan/components/StockFilters';
-import { readNewestScans } from '@/features/scan/scanStore';
+import { ListNotices } from '@/features/saved-scans/components/ListNotices';
+import { NothingScanned } from '@/features/saved-scans/components/NothingScanned';
+import { ScanRow } from '@/features/saved-scans/components/ScanRow';
+import {
+  NO_FILTER,
+  NoMatch,
+  StockFilters,
+  useStockFilter,
+} from '@/features/saved-scans/components/StockFilters';
+import { clearHistory, countHiddenByHalal, countScans } from '@/features/saved-scans/scanHistory';
+import { readNewestScans } from '@/features/saved-scans/scanStore';
 import { useStored, useStoredPages } from '@/services/queries/useStored';
 import { countText } from '@/utils/numberText';
-
-import { clearHistory, countHiddenByHalal, countScans } from '../historyStore';
 
 export function HistoryScreen() {
   const [filter, setFilter] = useStockFilter();

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Loaded } from '@/components/ui/Loaded';
 import { Text } from '@/components/ui/Text';
+import { readScorePoints } from '@/features/saved-scans/scanHistory';
 import { useLateCode } from '@/services/queries/useLateCode';
 import { useStored } from '@/services/queries/useStored';
 
 import { chartSummary } from '../chartSummary';
-import { readScorePoints } from '../historyStore';
 
 const HEIGHT = 200;
 

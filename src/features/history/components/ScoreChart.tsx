@@ -3,10 +3,9 @@ import { LineChart } from 'react-native-chart-kit/v2';
 
 import { palette, tones, typeface } from '@/constants/theme';
 import { MAX_SCORE } from '@/features/rating/bands';
+import type { ScorePoint } from '@/features/saved-scans/scanHistory';
 import { signedText } from '@/utils/numberText';
 import { dayText, localDay } from '@/utils/time';
-
-import type { ScorePoint } from '../historyStore';
 
 const MAX_DOTS = 30;
 

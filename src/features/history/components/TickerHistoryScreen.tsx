@@ -8,15 +8,15 @@ import { ListScreen } from '@/components/ui/Screen';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { ratingChangeText } from '@/features/rating/sinceLastScan';
 import { scoreText } from '@/features/rating/verdictText';
-import { ListNotices } from '@/features/scan/components/ListNotices';
-import { NothingScanned } from '@/features/scan/components/NothingScanned';
+import { ListNotices } from '@/features/saved-scans/components/ListNotices';
+import { NothingScanned } from '@/features/saved-scans/components/NothingScanned';
 
-import { ScanRow } from '@/features/scan/components/ScanRow';
+import { ScanRow } from '@/features/saved-scans/components/ScanRow';
+import { deleteScan, readTickerHistory, type HistoryEntry } from '@/features/saved-scans/scanHistory';
 import { useStoredPages } from '@/services/queries/useStored';
 import { isSampleTicker, readTicker, SAMPLE_LABEL } from '@/utils/ticker';
 import { momentText } from '@/utils/time';
 
-import { deleteScan, readTickerHistory, type HistoryEntry } from '../historyStore';
 import { ScoreCard } from './ScoreCard';
 
 export function TickerHistoryScreen() {

@@ -7,7 +7,7 @@ import { Fact } from '@/components/ui/Figure';
 import { Wrap } from '@/components/ui/Layout';
 import { palette, radius, space } from '@/constants/theme';
 import { PremiumGate } from '@/features/premium/components/PremiumGate';
-import type { Scan } from '@/features/scan/scanRecord';
+import type { Scan } from '@/features/saved-scans/scanRecord';
 
 import { ADVANCED_ROWS } from '../advancedRows';
 

@@ -2,7 +2,7 @@ import { Bullets } from '@/components/ui/Bullets';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { changesBetween } from '@/features/rating/sinceLastScan';
-import type { Scan } from '@/features/scan/scanRecord';
+import type { Scan } from '@/features/saved-scans/scanRecord';
 import { momentText } from '@/utils/time';
 
 export function ChangesCard({ before, after }: { before: Scan; after: Scan }) {

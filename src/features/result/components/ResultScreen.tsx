@@ -3,8 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
-import { NothingScanned } from '@/features/scan/components/NothingScanned';
-import { savedScanQuery } from '@/features/scan/savedScanQuery';
+import { NothingScanned } from '@/features/saved-scans/components/NothingScanned';
+import { savedScanQuery } from '@/features/saved-scans/savedScanQuery';
 
 import { ScanResult } from './ScanResult';
 

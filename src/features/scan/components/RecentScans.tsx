@@ -1,11 +1,11 @@
 import { Column } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Heading, Text } from '@/components/ui/Text';
-import { useStored } from '@/services/queries/useStored';
 
-import { readNewestScans } from '../scanStore';
-import { ListNotices } from './ListNotices';
-import { ScanRow } from './ScanRow';
+import { ListNotices } from '@/features/saved-scans/components/ListNotices';
+import { ScanRow } from '@/features/saved-scans/components/ScanRow';
+import { readNewestScans } from '@/features/saved-scans/scanStore';
+import { useStored } from '@/services/queries/useStored';
 
 const RECENT = { limit: 5, offset: 0 };
 

@@ -1,9 +1,9 @@
 import { Column, Wrap } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
+import { SampleBadge } from '@/components/ui/SampleBadge';
 import { Heading, Text } from '@/components/ui/Text';
 
 import { useSymbolMatches } from '../useSymbolMatches';
-import { SampleBadge } from './SampleBadge';
 
 type Props = { query: string; askProvider: boolean; onPick: (ticker: string) => void };
 

@@ -1,5 +1,5 @@
 import { Screen } from '@/components/ui/Screen';
-import { NothingScanned } from '@/features/scan/components/NothingScanned';
+import { NothingScanned } from '@/features/saved-scans/components/NothingScanned';
 
 export function MissingPageScreen() {
   return (

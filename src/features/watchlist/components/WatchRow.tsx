@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Wrap } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
+import { SampleBadge } from '@/components/ui/SampleBadge';
 import { Text } from '@/components/ui/Text';
-import { SampleBadge } from '@/features/scan/components/SampleBadge';
-import { ScanRow } from '@/features/scan/components/ScanRow';
+import { ScanRow } from '@/features/saved-scans/components/ScanRow';
 
 import type { WatchedStock } from '../watchStore';
 

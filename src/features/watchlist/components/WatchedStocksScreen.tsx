@@ -4,10 +4,15 @@ import { GlyphButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choices';
 import { ListScreen } from '@/components/ui/Screen';
 import type { Rating } from '@/features/rating/bands';
-import { ListNotices } from '@/features/scan/components/ListNotices';
-import { NothingScanned } from '@/features/scan/components/NothingScanned';
+import { ListNotices } from '@/features/saved-scans/components/ListNotices';
+import { NothingScanned } from '@/features/saved-scans/components/NothingScanned';
+import {
+  NO_FILTER,
+  NoMatch,
+  StockFilters,
+  useStockFilter,
+} from '@/features/saved-scans/components/StockFilters';
 import { ScanStatus } from '@/features/scan/components/ScanStatus';
-import { NO_FILTER, NoMatch, StockFilters, useStockFilter } from '@/features/scan/components/StockFilters';
 import { useScanner } from '@/features/scan/useScanner';
 import { useLateCode } from '@/services/queries/useLateCode';
 

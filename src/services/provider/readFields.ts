@@ -1,11 +1,11 @@
 import { Decimal } from '@/utils/decimal';
 import { isCurrencyCode, quotedUnit } from '@/utils/money';
 
+import { MarketDataError } from '../market-data/failures';
+import { NUMBER_FUNDAMENTALS, type Fundamentals, type Quote } from '../market-data/types';
 import { evaluate } from './expressions';
-import { MarketDataError } from './failures';
 import type { ProviderProfile } from './profileSchema';
 import { momentOf, plainText, strictNumber } from './replyValues';
-import { NUMBER_FUNDAMENTALS, type Fundamentals, type Quote } from './types';
 
 type FieldExpressions = ProviderProfile['fields'];
 type Unit = ReturnType<typeof quotedUnit>;

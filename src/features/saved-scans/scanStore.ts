@@ -6,6 +6,7 @@ import type { PageRange } from '@/services/queries/useStored';
 import { readTicker } from '@/utils/ticker';
 import { localDay } from '@/utils/time';
 
+import { encodeScan } from './scanCodec';
 import type { Scan } from './scanRecord';
 
 /** What a list row shows of a scan. */
@@ -46,23 +47,9 @@ export function saveScan(scan: Scan, isPremium: boolean): Promise<boolean> {
         ],
       ],
     );
-    await sql.runAsync('INSERT INTO scanRecords VALUES (?, ?)', [lastInsertRowId, JSON.stringify(scan)]);
+    await sql.runAsync('INSERT INTO scanRecords VALUES (?, ?)', [lastInsertRowId, encodeScan(scan)]);
     return true;
   });
-}
-
-export type ScanWithPrevious = { scan: Scan; previous: Scan | null };
-
-export async function readScan(id: string): Promise<ScanWithPrevious | null> {
-  const rows = await selectAll<{ record: string }>(
-    `SELECT record FROM scans wanted
-     JOIN scans ON scans.ticker = wanted.ticker AND scans.seq <= wanted.seq
-     JOIN scanRecords ON scanRecords.seq = scans.seq
-     WHERE wanted.id = ? ORDER BY scans.seq DESC LIMIT 2`,
-    [id],
-  );
-  const [scan, previous = null] = rows.map(({ record }): Scan => JSON.parse(record));
-  return scan ? { scan, previous } : null;
 }
 
 export async function newestScanId(ticker: string): Promise<string | null> {

@@ -1,10 +1,10 @@
-import { isSampleTicker, readTicker } from '@/utils/ticker';
+import { isSampleTicker, readTicker, respellShareClass } from '@/utils/ticker';
 
+import type { SymbolMatch } from '../market-data/types';
 import { evaluate } from './expressions';
 import type { ProviderProfile } from './profileSchema';
 import { requestJson } from './providerRequest';
 import { plainText } from './replyValues';
-import type { SymbolMatch } from './types';
 
 export async function searchProvider(
   profile: ProviderProfile,
@@ -20,9 +20,7 @@ export async function searchProvider(
   );
   const rows = evaluate(profile.search.rows, reply);
   return (Array.isArray(rows) ? rows : []).flatMap((row) => {
-    const symbol = String(row?.symbol ?? '').replace(/(.)([ABC])$/, (suffix, separator, shareClass) =>
-      separator === profile.classSeparator ? `.${shareClass}` : suffix,
-    );
+    const symbol = respellShareClass(String(row?.symbol ?? ''), profile.classSeparator, '.');
     const ticker = readTicker(symbol).value;
     return ticker && !isSampleTicker(ticker) ? [{ ticker, name: plainText(row.name) ?? '' }] : [];
   });

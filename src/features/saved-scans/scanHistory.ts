@@ -1,8 +1,7 @@
 import type { Rating } from '@/features/rating/bands';
-import type { Scan } from '@/features/scan/scanRecord';
-import { withFlags, type ScanSummary } from '@/features/scan/scanStore';
 import { change, selectAll, selectFirst, transaction } from '@/services/database/database';
 import type { PageRange } from '@/services/queries/useStored';
+import { withFlags, type ScanSummary } from './scanStore';
 
 const CHART_SLICES = 50;
 
@@ -57,15 +56,6 @@ export async function readScorePoints(ticker: string): Promise<{ points: ScorePo
     [ticker, span.first, span.last, sliceSize],
   );
   return { points, count: span.count };
-}
-
-/** Whole records, oldest first. Pass the last `seq` seen to continue. */
-export async function readScansAfter(seq: number, limit: number): Promise<{ seq: number; scan: Scan }[]> {
-  const rows = await selectAll<{ seq: number; record: string }>(
-    'SELECT seq, record FROM scanRecords WHERE seq > ? ORDER BY seq LIMIT ?',
-    [seq, limit],
-  );
-  return rows.map((row) => ({ seq: row.seq, scan: JSON.parse(row.record) }));
 }
 
 export async function deleteScan(id: string): Promise<void> {

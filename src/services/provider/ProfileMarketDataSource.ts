@@ -1,12 +1,13 @@
 import { subMonths } from 'date-fns/subMonths';
 
+import { respellShareClass } from '@/utils/ticker';
 import { localDay } from '@/utils/time';
 
-import { allOrWorst, failureKindOf } from './failures';
+import { allOrWorst, failureKindOf } from '../market-data/failures';
+import type { Fundamentals, MarketDataSource, Quote } from '../market-data/types';
 import type { ProviderProfile } from './profileSchema';
 import { requestJson } from './providerRequest';
 import { fundamentalsFrom, quoteFrom } from './readFields';
-import type { Fundamentals, MarketDataSource, Quote } from './types';
 
 const SERIES_MONTHS = 7;
 
@@ -32,10 +33,7 @@ export class ProfileMarketDataSource implements MarketDataSource {
   }
 
   private async replies(ticker: string, only?: string[]): Promise<object> {
-    const symbol = ticker.replace(
-      /\.([ABC])$/,
-      (_suffix, shareClass) => this.profile.classSeparator + shareClass,
-    );
+    const symbol = respellShareClass(ticker, '.', this.profile.classSeparator);
     const from = localDay(subMonths(this.now(), SERIES_MONTHS));
     const requests = Object.entries(this.profile.requests).filter(([name]) => only?.includes(name) ?? true);
     const entries = await allOrWorst(

@@ -1,9 +1,9 @@
 import { z } from 'zod/v3';
 
+import { PROVIDER_FAILURES } from '../market-data/failures';
+import { NUMBER_FUNDAMENTALS, TEXT_FUNDAMENTALS } from '../market-data/types';
 import { expressionFault } from './expressions';
-import { PROVIDER_FAILURES } from './failures';
 import { oneLine } from './replyValues';
-import { NUMBER_FUNDAMENTALS, TEXT_FUNDAMENTALS } from './types';
 
 const MAX_REQUESTS = 12;
 const OPTIONAL_FIELDS = ['quotedAt', ...TEXT_FUNDAMENTALS, ...NUMBER_FUNDAMENTALS] as const;
@@ -58,6 +58,8 @@ const requests = z
     'needs a path with {symbol}',
   );
 
+const allowed = z.number().int('must be a whole number').min(1, 'must be 1 or more').optional();
+
 export const profileSchema = z
   .strictObject({
     // It is shown as each scan's source, on screens, in exports and at the terminal.
@@ -68,6 +70,7 @@ export const profileSchema = z
     requests,
     quoteRequests: z.array(filled).min(1, 'must name a request').optional(),
     errors: z.array(z.strictObject({ kind: z.enum(PROVIDER_FAILURES), when: expression })).default([]),
+    limits: z.strictObject({ perSecond: allowed, perMinute: allowed, perDay: allowed }).optional(),
     search: z.strictObject({ path: pathWith('{query}'), rows: expression }).optional(),
     fields: z.strictObject({ price: expression, currency: expression, ...optionalFields }),
   })

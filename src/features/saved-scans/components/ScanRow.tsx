@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { Wrap } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
+import { SampleBadge } from '@/components/ui/SampleBadge';
 import { Text } from '@/components/ui/Text';
 import { HALAL_BADGES } from '@/features/halal/halalText';
 import { PremiumGate } from '@/features/premium/components/PremiumGate';
@@ -13,7 +14,6 @@ import { priceText } from '@/utils/money';
 import { ageText } from '@/utils/time';
 
 import type { ScanSummary } from '../scanStore';
-import { SampleBadge } from './SampleBadge';
 
 type Props = {
   scan: ScanSummary;
