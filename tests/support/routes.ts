@@ -12,6 +12,7 @@ export const ROUTES = [
   '/export',
   '/paywall',
   '/settings',
+  '/settings/connect',
   '/settings/provider',
   '/no-such-page',
 ];

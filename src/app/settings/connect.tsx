@@ -1,0 +1,3 @@
+import { lateScreen } from '@/components/ui/lateScreen';
+
+export default lateScreen('ConnectScreen', () => import('@/features/provider/components/ConnectScreen'));
