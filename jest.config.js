@@ -7,6 +7,7 @@ const shared = {
     '^@react-native-async-storage/async-storage$': standIn('asyncStorage'),
     '^@react-native-community/datetimepicker$': standIn('datePicker'),
     '^expo-(background-task|task-manager)$': standIn('backgroundTasks'),
+    '^expo-document-picker$': standIn('documentPicker'),
     '^expo-(file-system|sharing)$': standIn('files'),
     '^expo-notifications$': standIn('notifications'),
     '^expo-sqlite$': standIn('sqlite'),

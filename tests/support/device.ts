@@ -8,6 +8,8 @@ export function resetDevice() {
     databases: new Map(),
     files: new Map(),
     shared: [],
+    // What the user picks next: { name, content }, as text or bytes. Null cancels the picker.
+    documentToPick: null,
     notified: [],
     permission: 'undetermined',
     permissionPrompts: 0,

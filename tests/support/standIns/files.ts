@@ -3,29 +3,50 @@ import { device, failIfBroken } from '../device';
 export const Paths = { cache: { uri: 'file:///cache' } };
 
 class Entry {
-  constructor(parent, name) {
-    this.uri = `${parent.uri}/${name}`;
+  constructor(...parts) {
+    this.uri = parts.map((part) => part.uri ?? part).join('/');
   }
 }
 
 export class Directory extends Entry {
+  #files = () => [...device.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+
   get exists() {
-    return [...device.files.keys()].some((uri) => uri.startsWith(this.uri));
+    return this.#files().length > 0;
   }
   delete() {
-    for (const uri of [...device.files.keys()]) if (uri.startsWith(this.uri)) device.files.delete(uri);
+    if (!this.exists) throw new Error('The directory does not exist');
+    for (const uri of this.#files()) device.files.delete(uri);
   }
 }
 
 export class File extends Entry {
-  create({ overwrite }) {
-    if (device.files.has(this.uri) && !overwrite) throw new Error('The file exists');
+  #content() {
+    failIfBroken('files');
+    if (!this.exists) throw new Error('The file does not exist');
+    return Buffer.from(device.files.get(this.uri));
+  }
+
+  get exists() {
+    return device.files.has(this.uri);
+  }
+  get size() {
+    return this.exists ? this.#content().length : 0;
+  }
+  create({ overwrite } = {}) {
+    if (this.exists && !overwrite) throw new Error('The file exists');
     device.files.set(this.uri, '');
   }
-  write(text) {
+  write(text, { append } = {}) {
     failIfBroken('files');
-    device.files.set(this.uri, text);
+    device.files.set(this.uri, append ? (device.files.get(this.uri) ?? '') + text : text);
   }
+  delete() {
+    if (!device.files.delete(this.uri)) throw new Error('The file does not exist');
+  }
+  bytes = async () => Uint8Array.from(this.#content());
+  arrayBuffer = async () => (await this.bytes()).buffer;
+  text = async () => this.#content().toString();
 }
 
 export async function shareAsync(uri, options) {
