@@ -29,8 +29,11 @@ export const TEXT_FUNDAMENTALS = [
 /** Amounts are in the currency's main unit. */
 export type Quote = { price: number; currency: string; quotedAt: string | null };
 
+/** Why a price series gave no momentum: no price from six months back, or a jump from one unit to another. */
+export type SeriesFault = 'noStart' | 'unitChange';
+
 export type Fundamentals = Record<(typeof NUMBER_FUNDAMENTALS)[number], number | null> &
-  Record<(typeof TEXT_FUNDAMENTALS)[number], string | null>;
+  Record<(typeof TEXT_FUNDAMENTALS)[number], string | null> & { seriesFault?: SeriesFault };
 
 export type StockData = Quote & Fundamentals;
 

@@ -7,10 +7,21 @@ import {
   type JSONValue,
 } from '@jmespath-community/jmespath';
 
-import { sixMonthChange, strictNumber } from './replyValues';
+import type { SeriesFault } from '../market-data/types';
+import { seriesFaultOf, sixMonthChange, strictNumber } from './replyValues';
+
+// To an expression a faulty series is null, so that `change_6m(a) || b` works. The reason goes beside it.
+const seriesFaults: SeriesFault[] = [];
+
+function changeNotingFault(pairs: unknown): number | null {
+  const change = sixMonthChange(pairs);
+  const fault = change === null && seriesFaultOf(pairs);
+  if (fault) seriesFaults.push(fault);
+  return change;
+}
 
 register('num', ([value]) => strictNumber(value), [{ types: [TYPE_ANY] }]);
-register('change_6m', ([pairs]) => sixMonthChange(pairs), [{ types: [TYPE_ANY] }]);
+register('change_6m', ([pairs]) => changeNotingFault(pairs), [{ types: [TYPE_ANY] }]);
 
 function unknownFunctionIn(node: unknown): string | undefined {
   if (typeof node !== 'object' || node === null) return undefined;
@@ -32,11 +43,18 @@ export function expressionFault(expression: string): string | null {
 
 /** An expression that fails on missing data gives null. */
 export function evaluate(expression: string | undefined, data: unknown): unknown {
+  seriesFaults.length = 0;
   try {
     return expression === undefined ? null : search(data as JSONValue, expression);
   } catch {
     return null;
   }
+}
+
+/** What was wrong with the price series that an expression reads, if anything. */
+export function seriesFaultIn(expression: string | undefined, data: unknown): SeriesFault | undefined {
+  evaluate(expression, data);
+  return seriesFaults[0];
 }
 
 /** By JMESPath's own rules, in which an empty list or object is false. */

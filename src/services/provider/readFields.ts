@@ -3,7 +3,7 @@ import { isCurrencyCode, quotedUnit } from '@/utils/money';
 
 import { MarketDataError } from '../market-data/failures';
 import { NUMBER_FUNDAMENTALS, type Fundamentals, type Quote } from '../market-data/types';
-import { evaluate } from './expressions';
+import { evaluate, seriesFaultIn } from './expressions';
 import type { ProviderProfile } from './profileSchema';
 import { momentOf, plainText, strictNumber } from './replyValues';
 
@@ -65,5 +65,6 @@ export function fundamentalsFrom(fields: FieldExpressions, replies: object): Fun
     impureIncome: impureUnreported ? null : numbers.impureIncome,
     targetCurrency: targetUnit?.currency ?? null,
     statementCurrency: read.unit('statementCurrency')?.currency ?? null,
+    seriesFault: numbers.momentum6mPct === null ? seriesFaultIn(fields.momentum6mPct, replies) : undefined,
   };
 }

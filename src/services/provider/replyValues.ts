@@ -1,9 +1,16 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import { Decimal } from '@/utils/decimal';
+import { DAY_MS } from '@/utils/time';
+
+import type { SeriesFault } from '../market-data/types';
 
 const MAX_TEXT_LENGTH = 200;
-const LAST_UNIX_SECOND = Date.UTC(2200, 0) / 1000;
+// Only one unit can put a Unix time between these years, and none puts a date written as 20270105 there.
+const UNIX_YEARS = { from: Date.UTC(1980, 0), to: Date.UTC(2200, 0) };
+const UNITS_PER_SECOND = [1, 1e3, 1e6, 1e9];
+const MAX_DAYS_EARLY = 35;
+const UNIT_CHANGE_TIMES = 20;
 
 /** A finite number or a plain numeric string. Anything else is missing, never 0. */
 export function strictNumber(value: unknown): number | null {
@@ -26,10 +33,17 @@ export function plainText(value: unknown): string | null {
   return /^(?:none|null|n\/?a|unknown|not available|-*)$/i.test(text) ? null : text;
 }
 
-/** ISO text or Unix seconds. Text with no zone is read as UTC, so that it means the same on every device. */
+function unixMoment(count: number): Date | null {
+  const time = UNITS_PER_SECOND.map((units) => Math.round((count / units) * 1000)).find(
+    (ms) => ms >= UNIX_YEARS.from && ms < UNIX_YEARS.to,
+  );
+  return time === undefined ? null : new Date(time);
+}
+
+/** ISO text or a Unix time. Text with no zone is read as UTC, so that it means the same on every device. */
 export function momentOf(value: unknown): Date | null {
-  const seconds = strictNumber(value);
-  if (seconds !== null) return seconds > 0 && seconds < LAST_UNIX_SECOND ? new Date(seconds * 1000) : null;
+  const count = strictNumber(value);
+  if (count !== null) return unixMoment(count);
   const parts = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:[\d:.]+) ?(Z|[-+][\d:]+)?)?$/.exec(plainText(value) ?? '');
   if (!parts) return null;
   const [, day, time = '00:00', zone = 'Z'] = parts;
@@ -44,8 +58,10 @@ function sixMonthsBefore(moment: Date): number {
   return Date.UTC(year, month, Math.min(moment.getUTCDate(), lastDate) + 1) - 1;
 }
 
-/** The percent change over six months in `[date, price]` pairs of any order. */
-export function sixMonthChange(pairs: unknown): number | null {
+const differInUnit = (a: number, b: number) =>
+  Decimal(Math.min(a, b)).times(UNIT_CHANGE_TIMES).lte(Math.max(a, b));
+
+function changeOrFault(pairs: unknown): { change: number | null; fault?: SeriesFault } {
   const newestFirst = (Array.isArray(pairs) ? pairs : [])
     .flatMap((pair: unknown) => {
       const [at, price] = Array.isArray(pair) ? [momentOf(pair[0]), strictNumber(pair[1])] : [];
@@ -53,8 +69,25 @@ export function sixMonthChange(pairs: unknown): number | null {
     })
     .sort((a, b) => b.at.getTime() - a.at.getTime());
   const [newest] = newestFirst;
-  if (!newest) return null;
+  if (!newest) return { change: null };
+
   const cutoff = sixMonthsBefore(newest.at);
   const start = newestFirst.find(({ at }) => at.getTime() <= cutoff);
-  return start ? Decimal(newest.price).minus(start.price).times(100).div(start.price).toNumber() : null;
+  if (!start || Math.floor((cutoff - start.at.getTime()) / DAY_MS) > MAX_DAYS_EARLY)
+    return { change: null, fault: 'noStart' };
+
+  const prices = newestFirst.slice(0, newestFirst.indexOf(start) + 1).map(({ price }) => price);
+  if (prices.some((price, i) => differInUnit(price, prices[i + 1] ?? price)))
+    return { change: null, fault: 'unitChange' };
+  return { change: Decimal(newest.price).minus(start.price).times(100).div(start.price).toNumber() };
+}
+
+/** The percent change over six months in `[date, price]` pairs of any order. */
+export function sixMonthChange(pairs: unknown): number | null {
+  return changeOrFault(pairs).change;
+}
+
+/** Why pairs that hold prices give no six-month change. */
+export function seriesFaultOf(pairs: unknown): SeriesFault | undefined {
+  return changeOrFault(pairs).fault;
 }
