@@ -58,6 +58,10 @@ export const surface = {
   borderWidth: 1,
 } as const;
 
+export function tintedSurface(tone: Tone) {
+  return { ...surface, backgroundColor: tones[tone].fill, borderColor: tones[tone].line };
+}
+
 export const fieldSurface = {
   ...typeScale.input,
   backgroundColor: palette.inset,

@@ -1,17 +1,23 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, tones, type Tone } from '@/constants/theme';
+import { space, tintedSurface, type Tone } from '@/constants/theme';
 
+import { announce } from './announce';
+import { useReveal } from './FeedbackArea';
 import { Text } from './Text';
 
 type Props = PropsWithChildren<{ message: string; tone?: Tone }>;
 
-/** A message that a screen reader announces when it appears, with any actions under it. */
+/** A message that comes into view and is announced when it appears, with any actions under it. */
 export function Callout({ message, tone = 'negative', children }: Props) {
+  // The action tone is progress, whose updates are not news.
+  const news = tone === 'action' ? tone : message;
+  const speak = useEffectEvent(() => announce(message));
+  useEffect(() => speak(), [news]);
   return (
-    <View style={[styles.box, { backgroundColor: tones[tone].fill, borderColor: tones[tone].line }]}>
-      <Text role="alert" accessibilityLiveRegion="polite" variant="strong">
+    <View ref={useReveal(news, tone === 'negative')} style={[styles.box, tintedSurface(tone)]}>
+      <Text role="alert" variant="strong">
         {message}
       </Text>
       {children}
@@ -20,5 +26,5 @@ export function Callout({ message, tone = 'negative', children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  box: { borderRadius: radius.card, borderWidth: 1, gap: space.sm, padding: space.md },
+  box: { gap: space.sm, padding: space.md },
 });

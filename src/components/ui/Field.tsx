@@ -1,16 +1,22 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { fieldSurface, palette, space, tones } from '@/constants/theme';
 
+import { announce } from './announce';
+import { useNoteAction, useReveal } from './FeedbackArea';
 import { Column, Inline } from './Layout';
 import { Text } from './Text';
 
-export type FieldLabels = { label: string; problem?: string; hint?: string };
+/** `submits` counts a form's attempts, so that a problem which is still there is shown again. */
+export type FieldLabels = { label: string; problem?: string; hint?: string; submits?: number };
 
-export function Labelled({ label, problem, hint, children }: PropsWithChildren<FieldLabels>) {
+export function Labelled({ label, problem, hint, submits = 0, children }: PropsWithChildren<FieldLabels>) {
+  useEffect(() => {
+    if (problem !== undefined) announce(`${label}: ${problem}`);
+  }, [label, problem, submits]);
   return (
-    <Column gap="xs">
+    <Column ref={useReveal(problem === undefined ? null : submits, true)} gap="xs">
       <Text variant="label">{label}</Text>
       {children}
       {problem !== undefined && (
@@ -31,11 +37,13 @@ export function Field({
   label,
   problem,
   hint,
+  submits,
   beside,
   ...input
 }: FieldLabels & TextInputProps & { beside?: ReactNode }) {
+  const noteAction = useNoteAction();
   return (
-    <Labelled label={label} problem={problem} hint={hint}>
+    <Labelled label={label} problem={problem} hint={hint} submits={submits}>
       <Inline>
         <TextInput
           aria-label={label}
@@ -47,6 +55,10 @@ export function Field({
           placeholderTextColor={palette.muted}
           spellCheck={false}
           {...input}
+          onSubmitEditing={(event) => {
+            noteAction?.();
+            input.onSubmitEditing?.(event);
+          }}
           style={[styles.input, input.multiline && styles.tall, problem !== undefined && styles.invalid]}
         />
         {beside}

@@ -1,8 +1,9 @@
+import type { RefAttributes } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { space } from '@/constants/theme';
 
-type Props = ViewProps & { gap?: keyof typeof space; grow?: boolean };
+type Props = ViewProps & RefAttributes<View> & { gap?: keyof typeof space; grow?: boolean };
 
 export function Column({ gap = 'sm', grow, style, ...rest }: Props) {
   return <View {...rest} style={[gaps[gap], grow && styles.grow, style]} />;

@@ -1,35 +1,34 @@
-import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { FlatList, ScrollView, StyleSheet, type FlatListProps } from 'react-native';
 
 import { space } from '@/constants/theme';
 
+import { FeedbackArea } from './FeedbackArea';
 import { Column } from './Layout';
 import { Loaded, type Loading } from './Loaded';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
 import { usePageStyle } from './usePageStyle';
 
-/** Each new `scrollsToTopOn` value brings the top into view, for a message that appears there. */
 export function Screen({
   children,
   scrollsToTopOn,
   ...header
 }: PropsWithChildren<HeaderProps & { scrollsToTopOn?: unknown }>) {
   const scroller = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (scrollsToTopOn) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [scrollsToTopOn]);
   return (
-    <ScrollView
-      ref={scroller}
-      role="main"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={usePageStyle()}
-    >
-      <Column gap="md">
-        <ScreenHeader {...header} />
-        {children}
-      </Column>
-    </ScrollView>
+    <FeedbackArea scroller={scroller}>
+      <ScrollView
+        ref={scroller}
+        role="main"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={usePageStyle()}
+      >
+        <Column gap="md">
+          <ScreenHeader {...header} />
+          {children}
+        </Column>
+      </ScrollView>
+    </FeedbackArea>
   );
 }
 
@@ -58,7 +57,12 @@ export function useListPage<T>({ query, empty, children, ...header }: ListPage<T
 type ListProps<T> = ListPage<T> & Pick<FlatListProps<T>, 'renderItem' | 'keyExtractor' | 'onEndReached'>;
 
 export function ListScreen<T>({ renderItem, keyExtractor, onEndReached, ...page }: ListProps<T>) {
-  return <FlatList {...useListPage(page)} {...{ renderItem, keyExtractor, onEndReached }} />;
+  const list = useRef<FlatList<T>>(null);
+  return (
+    <FeedbackArea scroller={list}>
+      <FlatList ref={list} {...useListPage(page)} {...{ renderItem, keyExtractor, onEndReached }} />
+    </FeedbackArea>
+  );
 }
 
 function RowGap() {

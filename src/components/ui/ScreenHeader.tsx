@@ -10,6 +10,7 @@ export type HeaderProps = {
   subtitle?: string;
   /** A tab has the Settings gear; any other screen has a back button. */
   tab?: boolean;
+  /** At the end of the title's line, before any gear. */
   control?: ReactNode;
 };
 
@@ -29,11 +30,12 @@ export function ScreenHeader({ title, subtitle, tab, control }: HeaderProps) {
             {title}
           </Heading>
         </Column>
-        {tab ? (
-          <GlyphButton label="Settings" icon="settings" onPress={() => router.navigate('/settings')} />
-        ) : (
-          control
-        )}
+        <Inline>
+          {control}
+          {tab && (
+            <GlyphButton label="Settings" icon="settings" onPress={() => router.navigate('/settings')} />
+          )}
+        </Inline>
       </Inline>
       {subtitle ? <Text muted>{subtitle}</Text> : null}
     </Column>

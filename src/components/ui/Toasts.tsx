@@ -1,35 +1,115 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { size, space, type Tone } from '@/constants/theme';
+import { size, space, tintedSurface, type Tone } from '@/constants/theme';
 
-import { Callout } from './Callout';
+import { announce } from './announce';
+import { Button } from './Button';
+import { Inline } from './Layout';
+import { Text } from './Text';
 
-const config: ToastConfig = {
-  note: ({ text1 = '', isVisible, props }) =>
-    isVisible && (
-      <View style={styles.toast}>
-        <Callout message={text1} tone={props.tone} />
-      </View>
-    ),
-};
+type ToastAction = { label: string; onPress: () => void };
+type Note = { message: string; tone: Tone; action?: ToastAction };
 
-export function showToast(message: string, tone: Tone): void {
+const BRIEF_MS = 3000;
+const LONG_MS = 8000;
+// Sliding in would pass over the content and the tabs.
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
+export function showToast(message: string, tone: Tone, action?: ToastAction): void {
   Toast.show({
     type: 'note',
-    text1: message,
-    props: { tone },
-    visibilityTime: tone === 'negative' ? 8000 : 3000,
+    props: { message, tone, action },
+    visibilityTime: tone === 'negative' || action ? LONG_MS : BRIEF_MS,
   });
-  AccessibilityInfo.announceForAccessibility(message);
+  announce(action ? `${message}. ${action.label} is at the end of the screen.` : message);
+}
+
+const RoomContext = createContext({
+  toastHeight: 0,
+  setToastHeight: (_height: number) => {},
+  setBarHeight: (_height: number | null) => {},
+});
+
+const config: ToastConfig = { note: ({ isVisible, props }) => isVisible && <ToastNote {...props} /> };
+
+/** Shows toasts in room of their own under `children`, so that they cover nothing. */
+export function ToastFrame({ children }: PropsWithChildren) {
+  const { bottom } = useSafeAreaInsets();
+  const [toastHeight, setToastHeight] = useState(0);
+  const [barHeight, setBarHeight] = useState<number | null>(null);
+  const room = barHeight === null && toastHeight > 0 ? toastHeight + bottom : 0;
+  return (
+    <RoomContext value={{ toastHeight, setToastHeight, setBarHeight }}>
+      <View style={styles.fill}>
+        <View style={[styles.fill, { marginBottom: room }]}>{children}</View>
+        <Toast
+          type="note"
+          config={config}
+          position="bottom"
+          bottomOffset={barHeight ?? bottom}
+          animationConfig={AT_ONCE}
+          // The page's frame does that, on Android too.
+          avoidKeyboard={false}
+          swipeable={false}
+        />
+      </View>
+    </RoomContext>
+  );
+}
+
+/** Goes around a bar at the bottom of a screen, which then stays in place with toasts above it. */
+export function BelowToasts({ children }: PropsWithChildren) {
+  const { toastHeight, setBarHeight } = use(RoomContext);
+  const [height, setHeight] = useState(0);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    setBarHeight(height);
+    return () => setBarHeight(null);
+  }, [height, isFocused, setBarHeight]);
+  return (
+    <View
+      style={{ marginTop: isFocused ? toastHeight : 0 }}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      {children}
+    </View>
+  );
+}
+
+function ToastNote({ message, tone, action }: Note) {
+  const { setToastHeight } = use(RoomContext);
+  useEffect(() => () => setToastHeight(0), [setToastHeight]);
+  const act = () => {
+    Toast.hide();
+    action?.onPress();
+  };
+  return (
+    <View
+      testID="toast"
+      style={styles.toast}
+      onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)}
+    >
+      <Inline style={[styles.note, tintedSurface(tone)]}>
+        <Text role="alert" variant="strong" style={styles.fill}>
+          {message}
+        </Text>
+        {action && <Button label={action.label} onPress={act} />}
+      </Inline>
+    </View>
+  );
 }
 
 export function Toasts() {
-  const { bottom } = useSafeAreaInsets();
-  return <Toast type="note" config={config} position="bottom" bottomOffset={bottom + size.row + space.xl} />;
+  return null;
 }
 
 const styles = StyleSheet.create({
-  toast: { maxWidth: size.content, paddingHorizontal: space.lg, pointerEvents: 'none', width: '100%' },
+  fill: { flex: 1 },
+  toast: { maxWidth: size.content, padding: space.sm, width: '100%' },
+  note: { minHeight: size.touch, paddingHorizontal: space.md, paddingVertical: space.sm },
 });

@@ -8,7 +8,8 @@ export function useDraft<Values>(
   read: (typed: Record<keyof Values, string>) => Readings<Values>,
 ) {
   const [edits, setEdits] = useState<Partial<typeof initial>>({});
-  const [submitted, setSubmitted] = useState(false);
+  const [submits, setSubmits] = useState(0);
+  const submitted = submits > 0;
   const typed = { ...initial, ...edits };
   const readings = read(typed);
 
@@ -16,19 +17,21 @@ export function useDraft<Values>(
     typed,
     values: allValues(readings),
     submitted,
+    submits,
     edited: Object.keys(edits).length > 0,
     field: (name: keyof Values) => ({
       value: typed[name],
       problem: submitted ? readings[name].problem : undefined,
+      submits,
       onChangeText: (text: string) => setEdits((current) => ({ ...current, [name]: text })),
     }),
     submit: (): Values | null => {
-      setSubmitted(true);
+      setSubmits((count) => count + 1);
       return allValues(readings);
     },
     reset: () => {
       setEdits({});
-      setSubmitted(false);
+      setSubmits(0);
     },
   };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type GlyphName } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { BelowToasts } from '@/components/ui/Toasts';
 import { usePageStyle } from '@/components/ui/usePageStyle';
 import { radius, space, surface, tones } from '@/constants/theme';
 
@@ -15,7 +16,16 @@ const TABS: { name: string; label: string; icon: GlyphName }[] = [
 ];
 
 export function MainTabs() {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <BottomBar {...props} />} />;
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (
+        <BelowToasts>
+          <BottomBar {...props} />
+        </BelowToasts>
+      )}
+    />
+  );
 }
 
 function BottomBar({ state, navigation, insets }: BottomTabBarProps) {

@@ -2,9 +2,10 @@
 import { useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureHandlerRootView, type FlatList } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { FeedbackArea } from '@/components/ui/FeedbackArea';
 import { Icon } from '@/components/ui/Icon';
 import { useListPage, type ListPage } from '@/components/ui/Screen';
 import { radius, size, space, tones } from '@/constants/theme';
@@ -16,26 +17,32 @@ const DRAG_FROM = 8;
 
 export type GestureListProps = ListPage<WatchedStock> & {
   renderRow: (stock: WatchedStock, handle: ReactNode) => ReactNode;
+  /** False under another sort than the user's own: rows have no handle, and can still be swiped. */
+  draggable?: boolean;
   onReorder: (stocks: WatchedStock[]) => void;
   onRemove: (ticker: string) => void;
 };
 
-export function GestureList({ renderRow, onReorder, onRemove, ...page }: GestureListProps) {
+export function GestureList({ renderRow, draggable = true, onReorder, onRemove, ...page }: GestureListProps) {
+  const list = useRef<FlatList<WatchedStock>>(null);
   return (
     <GestureHandlerRootView>
-      <DraggableFlatList
-        {...useListPage(page)}
-        containerStyle={styles.fill}
-        // Without a threshold the list's own pan would take the swipe.
-        activationDistance={DRAG_FROM}
-        keyExtractor={({ item }) => item.ticker}
-        onDragEnd={({ data, from, to }) => from !== to && onReorder(data)}
-        renderItem={({ item: stock, drag }) => (
-          <RemovableRow onRemove={() => onRemove(stock.item.ticker)}>
-            {renderRow(stock, <DragHandle ticker={stock.item.ticker} onDrag={drag} />)}
-          </RemovableRow>
-        )}
-      />
+      <FeedbackArea scroller={list}>
+        <DraggableFlatList
+          ref={list}
+          {...useListPage(page)}
+          containerStyle={styles.fill}
+          // Without a threshold the list's own pan would take the swipe.
+          activationDistance={DRAG_FROM}
+          keyExtractor={({ item }) => item.ticker}
+          onDragEnd={({ data, from, to }) => from !== to && onReorder(data)}
+          renderItem={({ item: stock, drag }) => (
+            <RemovableRow onRemove={() => onRemove(stock.item.ticker)}>
+              {renderRow(stock, draggable && <DragHandle ticker={stock.item.ticker} onDrag={drag} />)}
+            </RemovableRow>
+          )}
+        />
+      </FeedbackArea>
     </GestureHandlerRootView>
   );
 }
