@@ -8,11 +8,11 @@ export async function freeScansLeft(day: string): Promise<number> {
   return Math.max(0, FREE_SCANS_PER_DAY - (usage?.scansUsed ?? 0));
 }
 
-/** Counts one scan inside the transaction that saves it. False, with nothing counted, at a free user's limit. */
-export async function countScan(sql: Sql, day: string, isPremium: boolean): Promise<boolean> {
+/** Counts one scan inside the transaction that saves it. False, with nothing counted, at the limit. */
+export async function countFreeScan(sql: Sql, day: string): Promise<boolean> {
   const { changes } = await sql.runAsync(
-    'INSERT INTO usage VALUES (?, 1) ON CONFLICT (date) DO UPDATE SET scansUsed = scansUsed + 1 WHERE ? OR scansUsed < ?',
-    [day, Number(isPremium), FREE_SCANS_PER_DAY],
+    'INSERT INTO usage VALUES (?, 1) ON CONFLICT (date) DO UPDATE SET scansUsed = scansUsed + 1 WHERE scansUsed < ?',
+    [day, FREE_SCANS_PER_DAY],
   );
   return changes > 0;
 }

@@ -1,7 +1,7 @@
 import type { Rating } from '@/features/rating/bands';
 import { change, selectAll, selectFirst, transaction } from '@/services/database/database';
 import type { PageRange } from '@/services/queries/useStored';
-import { withFlags, type ScanSummary } from './scanStore';
+import { withFlags, type ScanSummary } from './scanSummary';
 
 const CHART_SLICES = 50;
 

@@ -1,5 +1,4 @@
-import type { HalalStatus } from '@/features/halal/screenHalal';
-import { countScan } from '@/features/premium/freeTier';
+import { countFreeScan } from '@/features/premium/freeTier';
 import { selectAll, selectFirst, transaction } from '@/services/database/database';
 import type { SymbolMatch } from '@/services/market-data/types';
 import type { PageRange } from '@/services/queries/useStored';
@@ -8,44 +7,18 @@ import { localDay } from '@/utils/time';
 
 import { encodeScan } from './scanCodec';
 import type { Scan } from './scanRecord';
+import { SUMMARY_FIELDS, withFlags, type ScanSummary } from './scanSummary';
 
-/** What a list row shows of a scan. */
-export type ScanSummary = Pick<
-  Scan,
-  | 'id'
-  | 'ticker'
-  | 'companyName'
-  | 'scannedAt'
-  | 'price'
-  | 'currency'
-  | 'score'
-  | 'rating'
-  | 'insufficientData'
-  | 'undervalued'
-> & { halalStatus: HalalStatus };
+export type { ScanSummary };
 
-/** SQLite gives booleans back as 0 and 1. */
-export function withFlags<Row extends ScanSummary>(row: Row): Row {
-  return { ...row, insufficientData: Boolean(row.insufficientData), undervalued: Boolean(row.undervalued) };
-}
-
-/** Saves and counts in one transaction. False, with nothing saved, at a free user's limit. */
+/** Saves, and on the free plan counts, in one transaction. False, with nothing saved, at that plan's limit. */
 export function saveScan(scan: Scan, isPremium: boolean): Promise<boolean> {
   return transaction(async (sql) => {
-    if (!(await countScan(sql, localDay(new Date(scan.scannedAt)), isPremium))) return false;
+    if (!isPremium && !(await countFreeScan(sql, localDay(new Date(scan.scannedAt))))) return false;
+    const values = SUMMARY_FIELDS.map((field) => scan[field]);
     const { lastInsertRowId } = await sql.runAsync(
-      `INSERT INTO scans (id, ticker, companyName, scannedAt, quotedAt, price, currency, score, rating,
-         insufficientData, undervalued, halalStatus) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-      [
-        ...[scan.id, scan.ticker, scan.companyName, scan.scannedAt, scan.quotedAt, scan.price, scan.currency],
-        ...[
-          scan.score,
-          scan.rating,
-          Number(scan.insufficientData),
-          Number(scan.undervalued),
-          scan.halal.status,
-        ],
-      ],
+      `INSERT INTO scans (halalStatus, ${SUMMARY_FIELDS}) VALUES (?, ${values.map(() => '?')})`,
+      [scan.halal.status, ...values],
     );
     await sql.runAsync('INSERT INTO scanRecords VALUES (?, ?)', [lastInsertRowId, encodeScan(scan)]);
     return true;

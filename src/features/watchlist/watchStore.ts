@@ -1,5 +1,5 @@
-import { withFlags, type ScanSummary } from '@/features/saved-scans/scanStore';
-import { change, selectAll, selectFirst, transaction } from '@/services/database/database';
+import { withFlags, type ScanSummary } from '@/features/saved-scans/scanSummary';
+import { change, selectAll, selectFirst, transaction, type Sql } from '@/services/database/database';
 import { services } from '@/services/wiring';
 import { ExplainedError } from '@/utils/explainedError';
 
@@ -12,7 +12,7 @@ export type WatchedStock = { item: WatchItem; scan: ScanSummary | null };
 export async function readWatchlist(): Promise<WatchedStock[]> {
   const rows = await selectAll<ScanSummary & Omit<WatchItem, 'lastScanId'>>(
     `SELECT scans.*, watchItems.* FROM watchItems
-     LEFT JOIN stocks USING (ticker) LEFT JOIN scans ON scans.seq = stocks.newestSeq ORDER BY sortOrder`,
+     LEFT JOIN stocks USING (ticker) LEFT JOIN comparedScans scans ON scans.seq = stocks.newestSeq ORDER BY sortOrder`,
   );
   return rows.map(({ addedAt, sortOrder, ...scan }) => ({
     item: { ticker: scan.ticker, addedAt, sortOrder, lastScanId: scan.id },
@@ -24,20 +24,55 @@ export async function isWatched(ticker: string): Promise<boolean> {
   return (await selectFirst('SELECT 1 FROM watchItems WHERE ticker = ?', [ticker])) !== null;
 }
 
-export function watch(ticker: string): Promise<void> {
+/** What became of each ticker that was offered to the watchlist. */
+export type Additions = { added: string[]; duplicates: string[]; pastLimit: string[] };
+
+const WATCHLIST_FULL = `Watchlist is full (${WATCHLIST_LIMIT})`;
+
+async function sortOut(sql: Sql, tickers: string[]): Promise<Additions> {
+  const items = await sql.getAllAsync<WatchItem>('SELECT ticker FROM watchItems');
+  const taken = new Set(items.map(({ ticker }) => ticker));
+  const additions: Additions = { added: [], duplicates: [], pastLimit: [] };
+  for (const ticker of tickers) {
+    const hasRoom = items.length + additions.added.length < WATCHLIST_LIMIT;
+    additions[taken.has(ticker) ? 'duplicates' : hasRoom ? 'added' : 'pastLimit'].push(ticker);
+    taken.add(ticker);
+  }
+  return additions;
+}
+
+/** Adds at the end of the list, in the order given. */
+export function watchAll(tickers: string[]): Promise<Additions> {
   return transaction(async (sql) => {
-    const items = await sql.getAllAsync<WatchItem>(
-      'SELECT ticker, sortOrder FROM watchItems ORDER BY sortOrder',
+    const additions = await sortOut(sql, tickers);
+    await sql.runAsync(
+      `INSERT INTO watchItems
+       SELECT value, ?, key + (SELECT ifnull(MAX(sortOrder) + 1, 0) FROM watchItems) FROM json_each(?)`,
+      [services.now().toISOString(), JSON.stringify(additions.added)],
     );
-    if (items.some((item) => item.ticker === ticker))
-      throw new ExplainedError(`${ticker} is already on your watchlist`);
-    if (items.length >= WATCHLIST_LIMIT) throw new ExplainedError(`Watchlist is full (${WATCHLIST_LIMIT})`);
-    const sortOrder = (items.at(-1)?.sortOrder ?? -1) + 1;
-    await sql.runAsync('INSERT INTO watchItems VALUES (?, ?, ?)', [
-      ticker,
-      services.now().toISOString(),
-      sortOrder,
-    ]);
+    return additions;
+  });
+}
+
+export async function watch(ticker: string): Promise<void> {
+  const { duplicates, pastLimit } = await watchAll([ticker]);
+  if (duplicates.length > 0) throw new ExplainedError(`${ticker} is already on your watchlist`);
+  if (pastLimit.length > 0) throw new ExplainedError(WATCHLIST_FULL);
+}
+
+/** Undoes a removal, putting the row back in its place. */
+export function restoreWatched({ ticker, addedAt, sortOrder }: WatchItem): Promise<void> {
+  return transaction(async (sql) => {
+    const { duplicates, pastLimit } = await sortOut(sql, [ticker]);
+    if (duplicates.length > 0) return;
+    if (pastLimit.length > 0) throw new ExplainedError(WATCHLIST_FULL);
+    // Room is made only if a later row took the place, so that other removed rows still find theirs.
+    await sql.runAsync(
+      `UPDATE watchItems SET sortOrder = sortOrder + 1
+       WHERE sortOrder >= ?1 AND ?1 IN (SELECT sortOrder FROM watchItems)`,
+      [sortOrder],
+    );
+    await sql.runAsync('INSERT INTO watchItems VALUES (?, ?, ?)', [ticker, addedAt, sortOrder]);
   });
 }
 

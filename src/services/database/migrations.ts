@@ -86,4 +86,34 @@ export const MIGRATIONS: readonly string[] = [
       WHERE ticker = OLD.ticker;
   END;
   `,
+  `
+  -- Lists show and sort by upside. A damaged record leaves its row without one.
+  ALTER TABLE scans ADD COLUMN analystTarget REAL;
+  ALTER TABLE scans ADD COLUMN upsidePct REAL;
+  UPDATE scans SET
+      analystTarget = iif(json_type(record, '$.analystTarget') IN ('integer', 'real'), record ->> 'analystTarget', NULL),
+      upsidePct = iif(json_type(record, '$.upsidePct') IN ('integer', 'real'), record ->> 'upsidePct', NULL)
+    FROM scanRecords WHERE scanRecords.seq = scans.seq AND json_valid(record);
+
+  -- Each scan beside the verdicts before it. One with insufficient data has no rating to compare.
+  CREATE VIEW comparedScans AS
+    SELECT *,
+      (SELECT rating FROM scans earlier WHERE earlier.ticker = scans.ticker AND earlier.seq < scans.seq
+        AND NOT earlier.insufficientData AND NOT scans.insufficientData ORDER BY earlier.seq DESC LIMIT 1) AS previousRating,
+      (SELECT undervalued FROM scans earlier WHERE earlier.ticker = scans.ticker AND earlier.seq < scans.seq
+        AND NOT earlier.insufficientData AND NOT scans.insufficientData ORDER BY earlier.seq DESC LIMIT 1) AS wasUndervalued,
+      (SELECT halalStatus FROM scans earlier WHERE earlier.ticker = scans.ticker AND earlier.seq < scans.seq
+        ORDER BY earlier.seq DESC LIMIT 1) AS previousHalalStatus
+    FROM scans;
+
+  -- When each held or alerted ticker's price was last asked for, and why that failed.
+  CREATE TABLE priceChecks (ticker TEXT PRIMARY KEY, attemptedAt TEXT, failure TEXT);
+
+  -- A scan's quote is stored as it arrives, like any other, and no longer when the scan is saved.
+  DROP TRIGGER scanAdded;
+  CREATE TRIGGER scanAdded AFTER INSERT ON scans BEGIN
+    INSERT INTO stocks VALUES (NEW.ticker, NEW.seq, 1)
+      ON CONFLICT (ticker) DO UPDATE SET newestSeq = NEW.seq, scanCount = scanCount + 1;
+  END;
+  `,
 ];
