@@ -7,7 +7,7 @@ const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF
 const THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 
 const SYMBOLS: Record<string, string> = { USD: '$', GBP: '£', EUR: '€', JPY: '¥' };
-const MAIN_UNIT_OF: Record<string, string> = { GBX: 'GBP', ZAC: 'ZAR', ILA: 'ILS' };
+const MAIN_UNIT_OF: Record<string, string> = { GBX: 'GBP', ZAC: 'ZAR', ILA: 'ILS', KWF: 'KWD' };
 const SMALL_PRICE_BELOW = 10;
 const SMALL_PRICE_DIGITS = 8;
 
@@ -27,11 +27,13 @@ export function toMainUnits(minorAmount: Numeric, currency: string): Exact {
   return Decimal(minorAmount).div(10 ** currencyPlaces(currency));
 }
 
-/** The currency behind a quoted code, and how many quoted units make one of it: 100 for pence and cents. */
+/** The currency behind a quoted code, and how many quoted units make one of it: 100 for pence, 1,000 for fils. */
 export function quotedUnit(code: string): { currency: string; perMainUnit: number } {
   const upper = code === 'GBp' ? 'GBX' : code.toUpperCase();
   const main = MAIN_UNIT_OF[upper];
-  return main ? { currency: main, perMainUnit: 100 } : { currency: upper, perMainUnit: 1 };
+  return main
+    ? { currency: main, perMainUnit: 10 ** currencyPlaces(main) }
+    : { currency: upper, perMainUnit: 1 };
 }
 
 export function isCurrencyCode(text: string): boolean {
@@ -44,7 +46,7 @@ export function readCurrency(typed: string): Reading<string> {
   const { currency, perMainUnit } = quotedUnit(code);
   return perMainUnit === 1
     ? { value: currency }
-    : { problem: `Enter ${currency}, and the amount in its main unit, not in pence or cents.` };
+    : { problem: `Enter ${currency}, and the amount in its main unit, not in pence, cents or fils.` };
 }
 
 function withCurrency(digits: string, currency: string): string {
@@ -68,4 +70,14 @@ export function priceText(price: Numeric, currency: string): string {
   return Decimal(price).abs().lt(SMALL_PRICE_BELOW)
     ? exactPriceText(Decimal(price).prec(SMALL_PRICE_DIGITS), currency)
     : amountText(price, currency);
+}
+
+/** A price with the fewest digits at which `shares` × it gives the value shown. */
+export function priceTextFor(shares: Numeric, price: Numeric, currency: string): string {
+  const valueAt = (each: Exact) => each.times(shares).round(currencyPlaces(currency));
+  const exact = Decimal(price);
+  let places = currencyPlaces(currency);
+  while (!valueAt(exact.round(places)).eq(valueAt(exact))) places += 1;
+  const [usual, needed] = [priceText(price, currency), exactPriceText(exact.round(places), currency)];
+  return needed.length > usual.length ? needed : usual;
 }
