@@ -5,11 +5,16 @@ export function causeOf(error: unknown): string {
   return error instanceof ExplainedError ? error.message : 'Something unexpected went wrong. Try again.';
 }
 
-/** Runs `work`, and replaces whatever it throws with `message`. */
+/** A slip in the code, which no advice about storage or the connection could explain. Platform errors have a code. */
+export function isProgramFault(error: unknown): boolean {
+  return [TypeError, ReferenceError, RangeError].some((kind) => error instanceof kind && !('code' in error));
+}
+
+/** Runs `work`, and gives whatever goes wrong outside the program the words in `message`. */
 export async function explainFailure<T>(message: string, work: () => Promise<T>): Promise<T> {
   try {
     return await work();
-  } catch {
-    throw new ExplainedError(message);
+  } catch (cause) {
+    throw isProgramFault(cause) ? cause : new ExplainedError(message, { cause });
   }
 }

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { size, surface } from '@/constants/theme';
 import { causeOf } from '@/utils/explainedError';
 
-import { Button } from './Button';
 import { Callout } from './Callout';
+import { RetryButton } from './RetryButton';
 
 export type Loading<T> = { data: T | undefined; error: unknown; refetch: () => unknown };
 
@@ -16,7 +16,7 @@ export function Loaded<T>({ query, height = size.row, children }: Props<T>) {
   if (query.error) {
     return (
       <Callout message={causeOf(query.error)}>
-        <Button label="Retry" onPress={query.refetch} />
+        <RetryButton error={query.error} onRetry={query.refetch} />
       </Callout>
     );
   }

@@ -1,4 +1,4 @@
-import { ExplainedError } from '@/utils/explainedError';
+import { ExplainedError, isProgramFault } from '@/utils/explainedError';
 
 const CAUSES: [RegExp, string][] = [
   [
@@ -25,8 +25,10 @@ const OTHER_CAUSE =
 export const NEWER_DATABASE =
   'The saved data comes from a newer version of this app. It has been left as it is; update the app to open it.';
 
-export function storageFailure(error: unknown): ExplainedError {
+export function storageFailure(error: unknown): unknown {
   if (error instanceof ExplainedError) return error;
-  const message = CAUSES.find(([sign]) => sign.test(String(error)))?.[1] ?? OTHER_CAUSE;
-  return new ExplainedError(message, { cause: error });
+  const message = CAUSES.find(([sign]) => sign.test(String(error)))?.[1];
+  return !message && isProgramFault(error)
+    ? error
+    : new ExplainedError(message ?? OTHER_CAUSE, { cause: error });
 }

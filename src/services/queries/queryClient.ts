@@ -1,4 +1,6 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+
+import { logFailure } from '../failureLog';
 
 /** Keys of queries that read this device's data start with this, and are read again after every write. */
 export const STORED = 'stored';
@@ -15,8 +17,10 @@ export function createQueryClient(report: (error: unknown) => void): QueryClient
       queries: { retry: false, networkMode: 'always', gcTime: 30_000 },
       mutations: { retry: false, networkMode: 'always', gcTime: 0 },
     },
+    queryCache: new QueryCache({ onError: logFailure }),
     mutationCache: new MutationCache({
       onError: (error, _variables, _result, mutation) => {
+        logFailure(error);
         if (!mutation.meta?.shownInline) report(error);
       },
       onSettled: () => void refreshStored(client),
