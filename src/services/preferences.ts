@@ -3,7 +3,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { explainFailure } from '@/utils/explainedError';
 
 // The acceptance is last, so a wipe that stops part-way can be run again from Settings.
-const NAMES = ['providerProfile', 'noticeAcceptance'] as const;
+const NAMES = [
+  'providerProfile',
+  'providerSpending',
+  'watchlistSort',
+  'historySort',
+  'noticeAcceptance',
+] as const;
 const UNWRITABLE = 'Could not save to this device. Its storage may be full or blocked.';
 
 type PreferenceName = (typeof NAMES)[number];

@@ -3,6 +3,9 @@ import type { Billing } from './billing/types';
 import { FakeMarketDataSource } from './market-data/FakeMarketDataSource';
 import type { MarketDataSource } from './market-data/types';
 import { connectProvider, type ProviderConnection } from './provider/connection';
+import type { Errand } from './provider/errand';
+import { line } from './provider/providerLine';
+import { storedLedger } from './provider/storedLedger';
 import { randomId } from './randomId';
 
 type Services = {
@@ -10,7 +13,7 @@ type Services = {
   newId: () => string;
   billing: Billing;
   samples: MarketDataSource;
-  connectProvider: () => Promise<ProviderConnection>;
+  connectProvider: (errand?: Errand) => Promise<ProviderConnection>;
 };
 
 const now = () => services.now();
@@ -21,5 +24,7 @@ export const services: Services = {
   newId: randomId,
   billing: new FakeBilling(now),
   samples: new FakeMarketDataSource(),
-  connectProvider: () => connectProvider(now),
+  connectProvider: (errand) => connectProvider(now, errand),
 };
+
+Object.assign(line, { now, ledger: storedLedger });

@@ -65,7 +65,10 @@ describe('requests', () => {
       { code: 'FAKE.DEMO' },
       null,
     ]);
-    expect(await searchProvider(parsed(), KEY, 'a&b=$& #')).toEqual([{ ticker: 'BRK.B', name: 'Class B' }]);
+    expect(await searchProvider(parsed(), KEY, 'a&b=$& #')).toEqual({
+      matches: [{ ticker: 'BRK.B', name: 'Class B' }],
+      refused: 2,
+    });
     expect(provider.requests[0].query.get('q')).toBe('a&b=$& #');
   });
 });
@@ -119,7 +122,9 @@ describe('fields', () => {
       momentum6mPct: 25,
     });
     expect(emptyFieldsOf(data)).toEqual(['equity', 'beta', 'eps', 'low52', 'high52', 'dividendYieldPct']);
-    expect(await searchProvider(value, KEY, 'ac')).toEqual([{ ticker: 'ACME', name: 'Acme Widgets' }]);
+    expect((await searchProvider(value, KEY, 'ac')).matches).toEqual([
+      { ticker: 'ACME', name: 'Acme Widgets' },
+    ]);
   });
 });
 

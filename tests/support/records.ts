@@ -4,6 +4,7 @@ import { saveHolding } from '@/features/portfolio/holdingStore';
 import { buildScan } from '@/features/saved-scans/scanRecord';
 import { saveScan } from '@/features/saved-scans/scanStore';
 import { selectFirst } from '@/services/database/database';
+import { cutLine, line } from '@/services/provider/providerLine';
 import { saveSetup } from '@/services/provider/providerSetup';
 import { services } from '@/services/wiring';
 
@@ -21,7 +22,8 @@ export function scanOf(ticker, figures = {}) {
 
 export async function givenScan(ticker, figures) {
   const scan = scanOf(ticker, figures);
-  await saveScan(scan, true);
+  // It uses a free scan while one is left.
+  if (!(await saveScan(scan, false))) await saveScan(scan, true);
   return scan;
 }
 
@@ -57,6 +59,9 @@ export function withProvider({ connected = true } = {}) {
     Object.assign(provider, await startProvider());
     if (connected) await saveSetup(JSON.stringify(provider.profile()), KEY);
   });
-  afterEach(() => provider.close());
+  afterEach(async () => {
+    await cutLine(async () => line.queues.clear());
+    provider.close();
+  });
   return provider;
 }

@@ -23,7 +23,7 @@ export function useSymbolMatches(query: string, askProvider: boolean): SymbolMat
   // Keyed by the current text, so that a late reply to earlier text is never shown.
   const provided = useQuery({
     queryKey: ['providerSearch', query],
-    queryFn: async () => (await services.connectProvider()).search(query),
+    queryFn: async () => (await (await services.connectProvider()).search(query))?.matches ?? [],
     enabled: askProvider && query !== '' && settled === query && !isSampleTicker(query),
     staleTime: MINUTE_MS,
     refetchOnWindowFocus: false,

@@ -11,7 +11,7 @@ export const PROVIDER_FAILURES = [
   'badReply',
 ] as const;
 
-export type FailureKind = (typeof PROVIDER_FAILURES)[number] | 'badTicker' | 'noProvider';
+export type FailureKind = (typeof PROVIDER_FAILURES)[number] | 'badTicker' | 'noProvider' | 'cancelled';
 
 // Fixed wording, because providers echo keys in their own error text.
 const MESSAGES: Record<FailureKind, string> = {
@@ -23,6 +23,7 @@ const MESSAGES: Record<FailureKind, string> = {
   badReply: 'The data provider’s reply could not be read',
   badTicker: TICKER_RULE,
   noProvider: 'A data provider and its key are needed for real stocks',
+  cancelled: 'The request was stopped, because your provider, key or plan changed',
 };
 
 export class MarketDataError extends ExplainedError {
@@ -34,6 +35,19 @@ export class MarketDataError extends ExplainedError {
   }
 }
 
+/** The provider was reached, and said that it is failing. */
+export class ProviderDownError extends MarketDataError {
+  constructor(message = 'The data provider is not answering') {
+    super('unreachable', message);
+  }
+}
+
+/** The next ticker would meet the same failure, so a run over many stops at it. */
+export function stopsEveryTicker(error: unknown): boolean {
+  const kind = failureKindOf(error);
+  return kind !== 'notFound' && kind !== 'notInPlan' && kind !== 'badReply' && kind !== 'badTicker';
+}
+
 export function failureKindOf(error: unknown): FailureKind | null {
   return error instanceof MarketDataError ? error.kind : null;
 }
@@ -41,7 +55,8 @@ export function failureKindOf(error: unknown): FailureKind | null {
 /** Like `Promise.all`, but waits for every result and rejects with the failure that matters most. */
 export async function allOrWorst<T extends readonly unknown[] | []>(work: T) {
   const results = await Promise.allSettled<readonly unknown[]>(work);
-  const rank = (error: unknown) => PROVIDER_FAILURES.findIndex((kind) => kind === failureKindOf(error));
+  const rank = (error: unknown) =>
+    [...PROVIDER_FAILURES, 'cancelled'].findIndex((kind) => kind === failureKindOf(error));
   const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
   if (errors.length > 0) throw errors.sort((a, b) => rank(a) - rank(b))[0];
   return Promise.all(work);

@@ -5,58 +5,87 @@ import { localDay } from '@/utils/time';
 
 import { allOrWorst, failureKindOf } from '../market-data/failures';
 import type { Fundamentals, MarketDataSource, Quote } from '../market-data/types';
+import { anySignal, type Errand } from './errand';
 import type { ProviderProfile } from './profileSchema';
 import { requestJson } from './providerRequest';
 import { fundamentalsFrom, quoteFrom } from './readFields';
 
 const SERIES_MONTHS = 7;
 
+/** The calls under way for one ticker. They share their requests, and one's failure spares the rest. */
+type LookUp = { calls: number; replies: Map<string, Promise<unknown>>; failed: AbortController };
+
 /** Real data: the requests and field positions all come from a provider profile. */
 export class ProfileMarketDataSource implements MarketDataSource {
-  private readonly inFlight = new Map<string, Promise<unknown>>();
+  private readonly lookUps = new Map<string, LookUp>();
   private readonly profile: ProviderProfile;
   private readonly key: string;
   private readonly now: () => Date;
+  private readonly errand: Errand;
 
-  constructor(profile: ProviderProfile, key: string, now: () => Date) {
+  constructor(profile: ProviderProfile, key: string, now: () => Date, errand: Errand = {}) {
     this.profile = profile;
     this.key = key;
     this.now = now;
+    this.errand = errand;
   }
 
-  async getQuote(ticker: string): Promise<Quote> {
-    return quoteFrom(this.profile.fields, await this.replies(ticker, this.profile.quoteRequests));
+  getQuote(ticker: string): Promise<Quote> {
+    return this.read(ticker, quoteFrom, this.profile.quoteRequests);
   }
 
-  async getFundamentals(ticker: string): Promise<Fundamentals> {
-    return fundamentalsFrom(this.profile.fields, await this.replies(ticker));
+  getFundamentals(ticker: string): Promise<Fundamentals> {
+    return this.read(ticker, fundamentalsFrom);
   }
 
-  private async replies(ticker: string, only?: string[]): Promise<object> {
+  private async read<T>(
+    ticker: string,
+    from: (fields: ProviderProfile['fields'], replies: object) => T,
+    only?: string[],
+  ): Promise<T> {
+    const lookUp = this.lookUps.get(ticker) ?? {
+      calls: 0,
+      replies: new Map(),
+      failed: new AbortController(),
+    };
+    this.lookUps.set(ticker, lookUp);
+    lookUp.calls += 1;
+    try {
+      const requests = Object.entries(this.profile.requests).filter(([name]) => only?.includes(name) ?? true);
+      const replies = await allOrWorst(
+        requests.map(async ([name, request]) => [name, await this.reply(ticker, request, lookUp)] as const),
+      );
+      return from(this.profile.fields, Object.fromEntries(replies));
+    } catch (error) {
+      lookUp.failed.abort();
+      throw error;
+    } finally {
+      lookUp.calls -= 1;
+      if (lookUp.calls === 0) this.lookUps.delete(ticker);
+    }
+  }
+
+  private async reply(
+    ticker: string,
+    request: ProviderProfile['requests'][string],
+    { replies, failed }: LookUp,
+  ) {
     const symbol = respellShareClass(ticker, '.', this.profile.classSeparator);
-    const from = localDay(subMonths(this.now(), SERIES_MONTHS));
-    const requests = Object.entries(this.profile.requests).filter(([name]) => only?.includes(name) ?? true);
-    const entries = await allOrWorst(
-      requests.map(async ([name, { path, optional }]) => {
-        const filledPath = path.replaceAll('{symbol}', encodeURIComponent(symbol)).replaceAll('{from}', from);
-        try {
-          return [name, await this.shared(filledPath)] as const;
-        } catch (error) {
-          // Only lasting gaps are let through: a passing fault must never change a rating.
-          const kind = failureKindOf(error);
-          if (optional && (kind === 'notFound' || kind === 'notInPlan')) return [name, null] as const;
-          throw error;
-        }
-      }),
-    );
-    return Object.fromEntries(entries);
-  }
-
-  private shared(path: string): Promise<unknown> {
-    const request =
-      this.inFlight.get(path) ??
-      requestJson(this.profile, this.key, path).finally(() => this.inFlight.delete(path));
-    this.inFlight.set(path, request);
-    return request;
+    const path = request.path
+      .replaceAll('{symbol}', encodeURIComponent(symbol))
+      .replaceAll('{from}', localDay(subMonths(this.now(), SERIES_MONTHS)));
+    if (!replies.has(path)) {
+      const dropWaiting = anySignal(failed.signal, this.errand.dropWaiting);
+      replies.set(path, requestJson(this.profile, this.key, path, { ...this.errand, dropWaiting }));
+    }
+    try {
+      return await replies.get(path);
+    } catch (error) {
+      // Only lasting gaps are let through: a passing fault must never change a rating.
+      const kind = failureKindOf(error);
+      if (request.optional && (kind === 'notFound' || kind === 'notInPlan')) return null;
+      failed.abort();
+      throw error;
+    }
   }
 }

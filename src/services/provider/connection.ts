@@ -1,18 +1,28 @@
 import { MarketDataError } from '../market-data/failures';
-import type { NamedSource, SymbolMatch } from '../market-data/types';
+import type { NamedSource } from '../market-data/types';
+import { anySignal, type Errand } from './errand';
+import { lineSignal } from './providerLine';
 import { loadProviderKit, readSetup } from './providerSetup';
+import type { SearchResult } from './searchProvider';
 
-export type ProviderConnection = NamedSource & { search: (query: string) => Promise<SymbolMatch[]> };
+export type ProviderConnection = NamedSource & {
+  search: (query: string) => Promise<SearchResult | null>;
+  /** The least time that the plan's limits leave for that many scans. */
+  leastMsFor: (scans: number) => number;
+};
 
-export async function connectProvider(now: () => Date): Promise<ProviderConnection> {
+/** A connection serves one errand, and sends nothing once the key or profile that it read has changed. */
+export async function connectProvider(now: () => Date, asked: Errand = {}): Promise<ProviderConnection> {
+  const errand = { ...asked, signal: anySignal(await lineSignal(), asked.signal) };
   const setup = await readSetup();
   if (!setup || (setup.profile.key && setup.key === null)) throw new MarketDataError('noProvider');
-  const { ProfileMarketDataSource, searchProvider } = await loadProviderKit();
+  const { ProfileMarketDataSource, searchProvider, forcedMs } = await loadProviderKit();
   const { profile } = setup;
   const key = setup.key ?? '';
   return {
     name: profile.name,
-    source: new ProfileMarketDataSource(profile, key, now),
-    search: (query) => searchProvider(profile, key, query),
+    source: new ProfileMarketDataSource(profile, key, now, errand),
+    search: (query) => searchProvider(profile, key, query, errand),
+    leastMsFor: (scans) => forcedMs(profile.limits ?? {}, scans * Object.keys(profile.requests).length),
   };
 }

@@ -2,3 +2,4 @@
 export { ProfileMarketDataSource } from './ProfileMarketDataSource';
 export { readProfile } from './readProfile';
 export { searchProvider } from './searchProvider';
+export { forcedMs } from './allowance';

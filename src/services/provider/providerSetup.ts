@@ -1,11 +1,13 @@
 import { ExplainedError } from '@/utils/explainedError';
 import type { Reading } from '@/utils/reading';
 
-import { MarketDataError } from '../market-data/failures';
+import { hideFromLog } from '../failureLog';
+import { loadLateCode } from '../lateCode/loadLateCode';
 import { readPreference, removePreference, writePreference } from '../preferences';
 import { readSecret, removeSecret, writeSecret } from '../secrets/secrets';
 import { BUNDLED_PROFILE } from './bundledProfile';
 import type { ProviderProfile } from './profileSchema';
+import { cutLine } from './providerLine';
 import { readKey } from './readKey';
 
 /** A key is stored with the host it was given for, and is used for no other. */
@@ -16,11 +18,20 @@ type SetupProblems = { profile?: string; key?: string };
 
 const originOf = (profile: ProviderProfile) => new URL(profile.baseUrl).origin;
 
+const listeners = new Set<() => void>();
+
+/** Reports each change of the key or profile, after which what the old one answered no longer holds. */
+export function onSetupChange(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+function changeSetup(work: () => Promise<void>): Promise<void> {
+  return cutLine(work).finally(() => listeners.forEach((listener) => listener()));
+}
+
 export function loadProviderKit() {
-  // In a browser this code is itself a download, so it fails when offline.
-  return import('./providerKit').catch(() => {
-    throw new MarketDataError('unreachable', 'No connection');
-  });
+  return loadLateCode(() => import('./providerKit'));
 }
 
 export async function readProfileText(): Promise<string | null> {
@@ -33,6 +44,7 @@ export async function readSetup(): Promise<ProviderSetup | null> {
   const { value: profile, problem } = (await loadProviderKit()).readProfile(text);
   if (!profile) throw new ExplainedError(`The saved provider profile cannot be used. ${problem}`);
   const stored = await readSecret<StoredKey>('providerKey');
+  hideFromLog(stored?.key ?? '');
   return { profile, key: stored?.origin === originOf(profile) ? stored.key : null };
 }
 
@@ -43,21 +55,26 @@ export async function saveSetup(profileText: string, typedKey: string): Promise<
   if (!profile.value || key.problem) return { profile: profile.problem, key: key.problem };
 
   const origin = originOf(profile.value);
-  const stored = await readSecret<StoredKey>('providerKey');
-  // An untouched built-in profile is not copied, so that a later build's version replaces it.
-  if (profileText === BUNDLED_PROFILE) await removePreference('providerProfile');
-  else await writePreference('providerProfile', profileText);
-  if (key.value) await writeSecret('providerKey', { origin, key: key.value });
-  else if (stored && stored.origin !== origin) await removeKey();
+  hideFromLog(key.value ?? '');
+  await changeSetup(async () => {
+    const stored = await readSecret<StoredKey>('providerKey');
+    // An untouched built-in profile is not copied, so that a later build's version replaces it.
+    if (profileText === BUNDLED_PROFILE) await removePreference('providerProfile');
+    else await writePreference('providerProfile', profileText);
+    if (key.value) await writeSecret('providerKey', { origin, key: key.value });
+    else if (stored && stored.origin !== origin) await removeSecret('providerKey');
+  });
   return null;
 }
 
 export function removeKey(): Promise<void> {
-  return removeSecret('providerKey');
+  return changeSetup(() => removeSecret('providerKey'));
 }
 
 /** A built-in profile comes back in place of a pasted one, with no key. */
-export async function removeProvider(): Promise<void> {
-  await removeKey();
-  await removePreference('providerProfile');
+export function removeProvider(): Promise<void> {
+  return changeSetup(async () => {
+    await removeSecret('providerKey');
+    await removePreference('providerProfile');
+  });
 }

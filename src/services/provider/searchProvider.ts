@@ -1,27 +1,34 @@
 import { isSampleTicker, readTicker, respellShareClass } from '@/utils/ticker';
 
 import type { SymbolMatch } from '../market-data/types';
+import type { Errand } from './errand';
 import { evaluate } from './expressions';
 import type { ProviderProfile } from './profileSchema';
 import { requestJson } from './providerRequest';
 import { plainText } from './replyValues';
 
+export type SearchResult = {
+  matches: SymbolMatch[];
+  /** Symbols that were found, but that the ticker rule refuses. */
+  refused: number;
+};
+
+/** Null when the profile has no search. */
 export async function searchProvider(
   profile: ProviderProfile,
   key: string,
   query: string,
-): Promise<SymbolMatch[]> {
+  errand?: Errand,
+): Promise<SearchResult | null> {
+  if (!profile.search) return null;
   // Dots alone would walk up the URL's path.
-  if (!profile.search || /^\.*$/.test(query)) return [];
-  const reply = await requestJson(
-    profile,
-    key,
-    profile.search.path.replaceAll('{query}', encodeURIComponent(query)),
-  );
-  const rows = evaluate(profile.search.rows, reply);
-  return (Array.isArray(rows) ? rows : []).flatMap((row) => {
-    const symbol = respellShareClass(String(row?.symbol ?? ''), profile.classSeparator, '.');
-    const ticker = readTicker(symbol).value;
+  if (/^\.*$/.test(query)) return { matches: [], refused: 0 };
+  const path = profile.search.path.replaceAll('{query}', encodeURIComponent(query));
+  const found = evaluate(profile.search.rows, await requestJson(profile, key, path, errand));
+  const rows = (Array.isArray(found) ? found : []).filter((row) => row?.symbol);
+  const matches = rows.flatMap((row) => {
+    const ticker = readTicker(respellShareClass(String(row.symbol), profile.classSeparator, '.')).value;
     return ticker && !isSampleTicker(ticker) ? [{ ticker, name: plainText(row.name) ?? '' }] : [];
   });
+  return { matches, refused: rows.length - matches.length };
 }

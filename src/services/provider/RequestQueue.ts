@@ -1,0 +1,89 @@
+import PQueue from 'p-queue';
+
+import { failureKindOf, MarketDataError } from '../market-data/failures';
+import type { Allowance } from './allowance';
+import { isAutomatic, PURPOSES, type Errand } from './errand';
+
+// Timers stand still while a phone sleeps, and an early reply shortens a wait, so the clock is read again.
+const LOOK_AGAIN_MS = 250;
+
+type Waiting = { automatic: boolean; onWait: Errand['onWait']; refuse: (reason: MarketDataError) => void };
+
+/** One provider's requests. The queue orders them, and is paused for as long as the allowance says. */
+export class RequestQueue {
+  readonly allowance: Allowance;
+  private readonly queue = new PQueue();
+  private readonly waiting = new Set<Waiting>();
+  private readonly onSpent: () => void;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(allowance: Allowance, onSpent: () => void) {
+    this.allowance = allowance;
+    this.onSpent = onSpent;
+  }
+
+  async add<T>(send: () => Promise<T>, errand: Errand): Promise<T> {
+    const finish = await this.turnFor(errand);
+    try {
+      return await send();
+    } catch (error) {
+      if (errand.signal?.aborted) throw new MarketDataError('cancelled');
+      if (failureKindOf(error) === 'rateLimit') {
+        this.allowance.noteRateLimit();
+        this.onSpent();
+      }
+      throw error;
+    } finally {
+      finish();
+      this.regulate();
+    }
+  }
+
+  private turnFor({ purpose = 'user', signal, dropWaiting, onWait }: Errand): Promise<() => void> {
+    return new Promise((resolve, reject) => {
+      const signals = [signal, dropWaiting];
+      if (signals.some((one) => one?.aborted)) return reject(new MarketDataError('cancelled'));
+
+      // The library's own `signal` option needs throwIfAborted(), which phones lack.
+      const cancel = () => request.refuse(new MarketDataError('cancelled'));
+      const leave = () => {
+        signals.forEach((one) => one?.removeEventListener('abort', cancel));
+        return this.waiting.delete(request);
+      };
+      const request: Waiting = {
+        automatic: isAutomatic(purpose),
+        onWait,
+        refuse: (reason) => leave() && reject(reason),
+      };
+      const takeTurn = () => {
+        if (!leave()) return;
+        resolve(this.allowance.spend(request.automatic));
+        onWait?.(0);
+        this.onSpent();
+        this.regulate();
+      };
+
+      signals.forEach((one) => one?.addEventListener('abort', cancel));
+      this.waiting.add(request);
+      this.queue.pause();
+      void this.queue.add(takeTurn, { priority: -PURPOSES.indexOf(purpose) });
+      this.regulate();
+    });
+  }
+
+  private regulate(): void {
+    clearTimeout(this.timer);
+    for (const request of this.waiting) {
+      const refusal = this.allowance.refusal(request.automatic);
+      if (refusal) request.refuse(refusal);
+    }
+    if (this.waiting.size === 0) return this.queue.clear();
+
+    // The user's requests are always at the front, so they decide which limits apply to the next one.
+    const waitMs = this.allowance.waitMs([...this.waiting].every(({ automatic }) => automatic));
+    if (waitMs === 0) return void this.queue.start();
+    this.queue.pause();
+    this.timer = setTimeout(() => this.regulate(), Math.min(waitMs, LOOK_AGAIN_MS));
+    this.waiting.forEach(({ onWait }) => onWait?.(waitMs));
+  }
+}
