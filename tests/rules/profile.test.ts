@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import * as fc from 'fast-check';
 
+import { profileFileText } from '@/services/provider/profileFileText';
 import { readProfile } from '@/services/provider/readProfile';
 import { momentOf, sixMonthChange, strictNumber } from '@/services/provider/replyValues';
 
@@ -20,6 +21,8 @@ test.each([
   ['a code fence', `\`\`\`json\n${pretty}\n\`\`\`\n`],
   ['a capital in the key’s place', pretty.replace('"query"', '"Query "')],
   ['a line break in its name', pretty.replace('Loopback Data', 'Loopback\\r\\nData\\u0000')],
+  ['curly quotes', pretty.replace(/"([^"]*)"/g, '“$1”')],
+  ['the remains of UTF-16', Buffer.from(`\uFEFF${pretty}`, 'utf16le').toString()],
   ['a comment and a trailing comma', `// mine\n${pretty.replace(/\n}$/, ',\n}')}`],
 ])('a profile saved with %s reads the same', (_how, text) => {
   expect(readProfile(text)).toEqual({ value: readProfile(pretty).value });
@@ -50,9 +53,27 @@ test.each([
   expect(problemWith(overrides)).toMatch(message);
 });
 
-test('broken JSON is refused with its line, and curly quotes are named', () => {
-  expect(readProfile('{\n “name”: 1}').problem).toBe(
-    'The profile is not valid JSON at line 2, column 2. Use straight quotes, not curly ones.',
+test('broken JSON is refused with its line', () => {
+  expect(readProfile('{\n “name” 1}').problem).toBe('The profile is not valid JSON at line 2, column 9.');
+});
+
+test('a curly quote stays in a name, and is straightened in an expression', () => {
+  expect(readProfile(JSON.stringify({ ...profile, name: 'Ada’s “Data”' })).value.name).toBe('Ada’s “Data”');
+  const typed = { ...profile, fields: { price: 'stock.last', currency: '‘USD’' } };
+  expect(readProfile(JSON.stringify(typed)).value.fields.currency).toBe("'USD'");
+});
+
+test('property: a file reads the same in UTF-8 and in UTF-16 of either byte order', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme' }), (text) => {
+      const marked = `\uFEFF${text}`;
+      const files = [
+        Buffer.from(marked),
+        Buffer.from(marked, 'utf16le'),
+        Buffer.from(marked, 'utf16le').swap16(),
+      ];
+      expect(files.map(profileFileText)).toEqual([text, text, text]);
+    }),
   );
 });
 
@@ -82,10 +103,10 @@ test('only finite numbers and plain numeric strings are numbers', () => {
 
 test('a quote time is ISO text or Unix seconds, and never a guess', () => {
   const read = (value) => momentOf(value)?.toISOString() ?? null;
-  expect([1800000000, '2027-01-15T03:00:00-05:00', '2027-01-15 08:00'].map(read)).toEqual(
-    Array(3).fill('2027-01-15T08:00:00.000Z'),
+  expect([1800000000, 1800000000000, '2027-01-15T03:00:00-05:00', '2027-01-15 08:00'].map(read)).toEqual(
+    Array(4).fill('2027-01-15T08:00:00.000Z'),
   );
-  expect([1800000000000, 0, '01/02/2027', '2027-02-30', 'soon'].map(read)).toEqual(Array(5).fill(null));
+  expect([20270105, 0, '01/02/2027', '2027-02-30', 'soon'].map(read)).toEqual(Array(5).fill(null));
 });
 
 test('the six-month change starts from the last price on or before that day, in any order', () => {

@@ -4,10 +4,13 @@ import type { ZodIssue } from 'zod/v3';
 import type { Reading } from '@/utils/reading';
 
 import { profileSchema, type ProviderProfile } from './profileSchema';
+import { straightQuotes } from './straightQuotes';
 
 const MAX_BYTES = 64 * 1024;
 // Copied along with an example from a page of Markdown.
 const CODE_FENCE = /^\uFEFF?```\w*/gm;
+// What is left of UTF-16 that was opened as another encoding and copied: a mangled BOM, and a NUL per letter.
+const UTF16_REMAINS = /^(?:\uFFFD{2}|ÿþ|þÿ)|\0/g;
 
 function issueText(issue: ZodIssue): string {
   const place = issue.path.join('.') || 'The profile';
@@ -25,20 +28,26 @@ function parseText(text: string): Reading<unknown> {
     return { value: JSON5.parse(text.replace(CODE_FENCE, '')) };
   } catch (error) {
     const { lineNumber, columnNumber } = error as { lineNumber: number; columnNumber: number };
-    const hint = /[“”]/.test(text) ? ' Use straight quotes, not curly ones.' : '';
-    return { problem: `The profile is not valid JSON at line ${lineNumber}, column ${columnNumber}.${hint}` };
+    return { problem: `The profile is not valid JSON at line ${lineNumber}, column ${columnNumber}.` };
   }
 }
 
-export function readProfile(text: string): Reading<ProviderProfile> {
-  if (text.length > MAX_BYTES || new TextEncoder().encode(text).length > MAX_BYTES) {
-    return { problem: 'The profile is larger than the limit of 64 KB.' };
-  }
-  if (text.trim() === '') return { problem: 'The profile is empty.' };
+function checkedProfile(text: string): Reading<ProviderProfile> {
   const json = parseText(text);
   if (json.problem !== undefined) return json;
   const parsed = profileSchema.safeParse(json.value);
   return parsed.success
     ? { value: parsed.data }
     : { problem: parsed.error.issues.slice(0, 3).map(issueText).join(' ') };
+}
+
+export function readProfile(pasted: string): Reading<ProviderProfile> {
+  const text = pasted.replace(UTF16_REMAINS, '');
+  if (text.length > MAX_BYTES || new TextEncoder().encode(text).length > MAX_BYTES) {
+    return { problem: 'The profile is larger than the limit of 64 KB.' };
+  }
+  if (text.trim() === '') return { problem: 'The profile is empty.' };
+  // Curly quotes that are part of a name stay, so they are straightened only when they are in the way.
+  const asTyped = checkedProfile(text);
+  return asTyped.value ? asTyped : checkedProfile(straightQuotes(text));
 }
