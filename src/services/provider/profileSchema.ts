@@ -4,8 +4,9 @@ import { PROVIDER_FAILURES } from '../market-data/failures';
 import { NUMBER_FUNDAMENTALS, TEXT_FUNDAMENTALS } from '../market-data/types';
 import { expressionFault } from './expressions';
 import { oneLine } from './replyValues';
+import { PATH_PLACEHOLDERS } from './requestPath';
 
-const MAX_REQUESTS = 12;
+export const MAX_REQUESTS = 12;
 const OPTIONAL_FIELDS = ['quotedAt', ...TEXT_FUNDAMENTALS, ...NUMBER_FUNDAMENTALS] as const;
 
 const filled = z.string().trim().min(1, 'must not be empty');
@@ -17,13 +18,15 @@ function checked(faultOf: (text: string) => string | null) {
   });
 }
 
+export function isSafeOrigin({ protocol, hostname }: URL): boolean {
+  return protocol === 'https:' || /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/.test(hostname);
+}
+
 function baseUrlFault(text: string): string | null {
   if (!/^https?:\/\/[^\s/]\S*$/i.test(text) || !URL.canParse(text))
     return 'must be an address such as https://api.example.com';
-  const { protocol, hostname } = new URL(text);
   if (/[@?#\\{]/.test(text)) return 'must hold no sign-in, query, fragment or placeholder';
-  const isLoopback = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/.test(hostname);
-  return protocol === 'https:' || isLoopback ? null : 'must use HTTPS; HTTP is allowed only on loopback';
+  return isSafeOrigin(new URL(text)) ? null : 'must use HTTPS; HTTP is allowed only on loopback';
 }
 
 function pathWith(...placeholders: string[]) {
@@ -31,7 +34,7 @@ function pathWith(...placeholders: string[]) {
     if (!/^\/(?!\/)[^\s\\#]*$/.test(path))
       return 'must start with a single “/” and hold no space, “\\” or “#”';
     const unknown = path.match(/\{[^}]*\}?/g)?.find((placeholder) => !placeholders.includes(placeholder));
-    return unknown ? `${unknown} is not a placeholder here; use ${placeholders.join(' or ')}` : null;
+    return unknown ? `${unknown} is not a placeholder here; use ${placeholders.join(', ')}` : null;
   });
 }
 
@@ -50,7 +53,7 @@ const keyPlacement = z.strictObject({
 });
 
 const requests = z
-  .record(z.strictObject({ path: pathWith('{symbol}', '{from}'), optional: z.boolean().default(false) }))
+  .record(z.strictObject({ path: pathWith(...PATH_PLACEHOLDERS), optional: z.boolean().default(false) }))
   .refine((all) => Object.keys(all).length <= MAX_REQUESTS, `may hold at most ${MAX_REQUESTS} requests`)
   // Otherwise one company's figures would stand under every ticker.
   .refine(

@@ -1,0 +1,49 @@
+import { bareName, blankName, topicsOf, type Address } from './address';
+import type { Pair } from './splitExamples';
+
+type End = 'from' | 'to';
+
+const START_NAME = /from|start|since|begin|after|gte?$|^period1$/;
+const END_NAME = /^to|to$|end|until|till|before|lte?$|^period2$/;
+const FIXED_PERIOD_NAME = /^(?:date|asof|asofdate|(?:fiscal|calendar)?year)$/;
+const STATEMENTS = /statement|income|balance|financial|fundamental|ratio|metric|earning/i;
+const DAY = /^\d{4}-\d\d-\d\d|^\{?yyyy-mm-dd\}?/i;
+const UNIX_TIME = /^1\d{9}(\d{3})?$/;
+const OTHER_DATE = /^(?:19|20)\d{6}$|^\d\d?(?:\/|%2F|-)\d\d?(?:\/|%2F|-)\d{4}$/i;
+
+function endNamed(name: string): End | null {
+  return START_NAME.test(name) ? 'from' : END_NAME.test(name) ? 'to' : null;
+}
+
+/** The value with a placeholder for its date, or null if it is no date that a profile can write. */
+function movingDate(value: string, end: End): string | null {
+  if (DAY.test(value)) return value.replace(DAY, `{${end}}`);
+  const unix = UNIX_TIME.exec(value);
+  if (unix) return `{${end}Unix}${unix[1] ? '000' : ''}`;
+  return /date|^(?:from|to|start|end)$/.test(blankName(value) ?? '') ? `{${end}}` : null;
+}
+
+function movingParam([name, value]: Pair, keepsStart: boolean): Pair[] {
+  if (FIXED_PERIOD_NAME.test(bareName(name))) return [];
+  const end = endNamed(bareName(name));
+  const moving = end && movingDate(value, end);
+  if (!moving) return end === 'to' && OTHER_DATE.test(value) ? [] : [[name, value]];
+  // Seven months hold no pair of yearly statements, so those keep the example's start.
+  if (end === 'from' && keepsStart) return /^\d/.test(value) ? [[name, value]] : [];
+  return [[name, moving]];
+}
+
+/** The address with dates that follow the calendar, or null if it can only ask for one fixed day. */
+export function placeDates(address: Address): Address | null {
+  const dated = address.segments.flatMap((segment, index) => (movingDate(segment, 'to') ? [index] : []));
+  const [first = 0] = dated;
+  if (dated.length === 1 && !START_NAME.test(address.segments.slice(first - 1, first + 1).join()))
+    return null;
+  const keepsStart = topicsOf(address).some((topic) => STATEMENTS.test(topic));
+  return {
+    segments: address.segments.map(
+      (part, index) => movingDate(part, index === first ? 'from' : 'to') ?? part,
+    ),
+    params: address.params.flatMap((param) => movingParam(param, keepsStart)),
+  };
+}

@@ -1,0 +1,63 @@
+import { readTicker, respellShareClass } from '@/utils/ticker';
+
+import { bareName, blankName, type Address } from './address';
+
+const TICKER_NAME = /^(?:s|code|stock|identifier|instruments?|.*(?:symbol|ticker)s?)$/;
+const CLASS_SEPARATORS = ['.', '-', '_', '/', ''];
+
+type Part = { name?: string; value: string };
+
+const partsOf = ({ segments, params }: Address): Part[] => [
+  ...segments.map((value) => ({ value })),
+  ...params.map(([name, value]) => ({ name, value })),
+];
+
+const isNamedTicker = ({ name }: Part) => name !== undefined && TICKER_NAME.test(bareName(name));
+const isTickerBlank = (value: string) => TICKER_NAME.test(blankName(value) ?? '');
+
+function withValues({ segments, params }: Address, values: string[]): Address {
+  return {
+    segments: values.slice(0, segments.length),
+    params: params.map(([name], index) => [name, values[segments.length + index] ?? '']),
+  };
+}
+
+/** The ticker as a whole word: alone, or with an exchange before or after it. */
+function wordPattern(spelling: string, flags: string): RegExp {
+  const word = encodeURIComponent(spelling).replaceAll('.', '\\.');
+  return new RegExp(`(?<=^|[:.])${word}(?=$|[:.])`, flags);
+}
+
+/** How an example spells the dot of a share class, as in BRK-B. */
+export function classSeparatorIn(addresses: Address[], ticker: string): string {
+  const items = addresses.flatMap(partsOf).flatMap(({ value }) => value.split(','));
+  const isUsed = (mark: string) => {
+    const pattern = wordPattern(respellShareClass(ticker, '.', mark), 'i');
+    return items.some((item) => pattern.test(item));
+  };
+  return CLASS_SEPARATORS.find(isUsed) ?? '.';
+}
+
+/** The address with `{symbol}` where the ticker was, or null if it is not there. Others listed beside it go. */
+export function placeTicker(address: Address, spelling: string): Address | null {
+  const [exact, anyCase] = [wordPattern(spelling, ''), wordPattern(spelling, 'i')];
+  const candidates = partsOf(address).map((part) => {
+    const item = part.value.split(',').find((one) => anyCase.test(one) || isTickerBlank(one));
+    if (item === undefined) return { part, rank: 0, value: part.value };
+    // A short ticker is also a word or a code, as the A of `period=A` is.
+    const rank = isNamedTicker(part) ? 4 : 1 + Number(exact.test(item)) + Number(part.name === undefined);
+    return { part, rank, value: isTickerBlank(item) ? '{symbol}' : item.replace(anyCase, '{symbol}') };
+  });
+  const best = Math.max(...candidates.map(({ rank }) => rank));
+  const values = candidates.map(({ part, rank, value }) => (rank === best ? value : part.value));
+  return best === 0 ? null : withValues(address, values);
+}
+
+/** The ticker that an address plainly holds: under a name that says so, or alone in capitals in its path. */
+export function tickerShownIn(address: Address): string | undefined {
+  const parts = partsOf(address);
+  const inPath = parts.filter(({ name, value }) => !name && /^[A-Z]{1,5}(?:[.,-]|$)/.test(value)).reverse();
+  const shown = (parts.find(isNamedTicker) ?? inPath[0])?.value.split(',')[0] ?? '';
+  // Without an exchange before or after it, but with a share class.
+  return readTicker(shown.replace(/^[A-Z]{4,}:(?=.)/, '').replace(/[.:](?![ABC]$)\w+$/i, '')).value;
+}
