@@ -7,6 +7,7 @@ const shared = {
     '^@react-native-async-storage/async-storage$': standIn('asyncStorage'),
     '^@react-native-community/datetimepicker$': standIn('datePicker'),
     '^expo-(background-task|task-manager)$': standIn('backgroundTasks'),
+    '^\\./ExpoFetchModule$': standIn('fetchModule'),
     '^expo-document-picker$': standIn('documentPicker'),
     '^expo-(file-system|sharing)$': standIn('files'),
     '^expo-notifications$': standIn('notifications'),
@@ -30,7 +31,6 @@ const onPlatform = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  testEnvironment: '<rootDir>/tests/support/nativeEnvironment.js',
   testMatch: ['<rootDir>/tests/app/**/*.test.ts'],
 });
 

@@ -10,7 +10,13 @@ export function resetDevice() {
     shared: [],
     // What the user picks next: { name, content }, as text or bytes. Null cancels the picker.
     documentToPick: null,
+    // What the system's network stack keeps: replies by URL, and cookies by host.
+    httpCache: new Map(),
+    cookies: new Map(),
     notified: [],
+    // The notifications that also dropped down over the open app.
+    droppedDown: [],
+    channels: new Map(),
     permission: 'undetermined',
     permissionPrompts: 0,
     tapListeners: new Set(),

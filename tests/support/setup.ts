@@ -10,10 +10,6 @@ import { resetDevice } from './device';
 
 fc.configureGlobal({ seed: 20270106, numRuns: 300 });
 
-for (const [name, value] of Object.entries(globalThis.nodeNetworking ?? {})) {
-  Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
-}
-
 beforeEach(async () => {
   jest.restoreAllMocks();
   await eraseDatabase();

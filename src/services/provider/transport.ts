@@ -1,6 +1,7 @@
 import { AxiosError, create, isAxiosError, type CreateAxiosDefaults } from 'axios';
 
 import { MarketDataError } from '../market-data/failures';
+import { transportFetch } from './transportFetch';
 
 const TIMEOUT_MS = 15_000;
 const MAX_REPLY_BYTES = 10 * 1024 * 1024;
@@ -8,9 +9,16 @@ const MAX_REPLY_BYTES = 10 * 1024 * 1024;
 const client = create({
   // The default adapter follows redirects, and would carry the key to another host.
   adapter: 'fetch',
-  fetchOptions: { redirect: 'manual', cache: 'no-store' },
-  // React Native's Request adds a query parameter of its own to a no-store URL.
-  env: { Request: null } as unknown as CreateAxiosDefaults['env'],
+  env: {
+    // React Native's Request adds a query parameter of its own to a no-store URL.
+    Request: null,
+    fetch: (url: string, init: RequestInit) =>
+      transportFetch(
+        url,
+        { ...init, cache: 'no-store', credentials: 'omit', redirect: 'manual' },
+        MAX_REPLY_BYTES,
+      ),
+  } as unknown as CreateAxiosDefaults['env'],
   timeout: TIMEOUT_MS,
   maxContentLength: MAX_REPLY_BYTES,
   responseType: 'text',

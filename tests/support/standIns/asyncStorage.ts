@@ -5,6 +5,10 @@ export default {
     failIfBroken('preferenceReads');
     return device.preferences.get(key) ?? null;
   },
+  async getAllKeys() {
+    failIfBroken('preferenceReads');
+    return [...device.preferences.keys()];
+  },
   async setItem(key, value) {
     failIfBroken('preferenceWrites');
     device.preferences.set(key, value);

@@ -1,13 +1,23 @@
+import { Platform } from 'react-native';
+
 import { device, failIfBroken } from '../device';
 
-export const AndroidImportance = { HIGH: 6 };
+export const AndroidImportance = { NONE: 2, HIGH: 6 };
 
-export const setNotificationHandler = () => undefined;
-export const setNotificationChannelAsync = async () => null;
+let handler;
+
+export const setNotificationHandler = (given) => void (handler = given);
 export const cancelAllScheduledNotificationsAsync = async () => undefined;
 export const dismissAllNotificationsAsync = async () => void (device.notified = []);
 export const getLastNotificationResponse = () => device.lastTap;
 export const clearLastNotificationResponse = () => void (device.lastTap = null);
+
+/** Android keeps the importance that the user chose, and answers with the channel as it now stands. */
+export async function setNotificationChannelAsync(id, channel) {
+  if (Platform.OS !== 'android') return null;
+  if (!device.channels.has(id)) device.channels.set(id, channel);
+  return device.channels.get(id);
+}
 
 export async function getPermissionsAsync() {
   return { granted: device.permission === 'granted', canAskAgain: device.permission !== 'denied' };
@@ -21,9 +31,14 @@ export async function requestPermissionsAsync() {
   return getPermissionsAsync();
 }
 
-export async function scheduleNotificationAsync({ content }) {
+export async function scheduleNotificationAsync({ content, trigger }) {
   failIfBroken('notifications');
+  const isAndroid = Platform.OS === 'android';
+  // No error tells the app that a channel is off.
+  if (isAndroid && device.channels.get(trigger.channelId)?.importance === AndroidImportance.NONE) return;
+  const { shouldShowBanner, shouldPlaySound } = await handler.handleNotification();
   device.notified.push(content);
+  if (shouldShowBanner && (shouldPlaySound || !isAndroid)) device.droppedDown.push(content);
 }
 
 export function addNotificationResponseReceivedListener(listener) {
