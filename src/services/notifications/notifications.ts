@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 const CHANNEL = 'price-alerts';
 
@@ -10,15 +11,21 @@ Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Android shows no drop-down for a silent notification.
+    shouldPlaySound: true,
     shouldSetBadge: false,
   }),
 });
 
-// Android 13 asks for permission only once a channel exists. On iOS this does nothing.
-function ensureChannel() {
-  const importance = Notifications.AndroidImportance.HIGH;
-  return Notifications.setNotificationChannelAsync(CHANNEL, { name: 'Price alerts', importance });
+/** Creates Android's channel if need be, and says whether the user has left it on. iOS has no channels. */
+async function openChannel(): Promise<boolean> {
+  if (Platform.OS !== 'android') return true;
+  const { HIGH, NONE } = Notifications.AndroidImportance;
+  const channel = await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: 'Price alerts',
+    importance: HIGH,
+  });
+  return channel?.importance !== NONE;
 }
 
 function permissionOf({
@@ -30,14 +37,17 @@ function permissionOf({
 
 export const notifications = {
   async permission(): Promise<NotificationPermission> {
-    return permissionOf(await Notifications.getPermissionsAsync());
+    const permission = permissionOf(await Notifications.getPermissionsAsync());
+    // Android still reports "granted" when only the channel is off, and then drops what is sent to it.
+    return permission === 'granted' && !(await openChannel()) ? 'denied' : permission;
   },
   async askPermission(): Promise<void> {
-    await ensureChannel();
+    // Android 13 asks only once a channel exists.
+    await openChannel();
     await Notifications.requestPermissionsAsync();
   },
   async send(content: LocalNotification): Promise<void> {
-    await ensureChannel();
+    if (!(await openChannel())) throw new Error('The notification channel is switched off');
     await Notifications.scheduleNotificationAsync({ content, trigger: { channelId: CHANNEL } });
   },
   async clear(): Promise<void> {

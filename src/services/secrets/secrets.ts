@@ -21,3 +21,8 @@ export function removeSecret(name: SecretName): Promise<void> {
 export async function clearSecrets(): Promise<void> {
   for (const name of NAMES) await removeSecret(name);
 }
+
+/** Call at launch, before any setting is saved. If the keychain refuses now, its next use finishes the job. */
+export function forgetEarlierInstall(): Promise<void> {
+  return vault.forgetIfNewInstall(NAMES).catch(() => undefined);
+}

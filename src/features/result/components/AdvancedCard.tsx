@@ -1,4 +1,5 @@
-import { BlurView } from 'expo-blur';
+import { BlurTargetView, BlurView } from 'expo-blur';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
@@ -29,10 +30,7 @@ function LockedRows() {
     <>
       {ADVANCED_ROWS.map(({ label }) => (
         <Fact key={label} label={label}>
-          <View role="img" aria-label="Locked" style={styles.frame}>
-            <View style={styles.shape} />
-            <BlurView intensity={25} tint="dark" style={StyleSheet.absoluteFill} />
-          </View>
+          <BlurredShape />
         </Fact>
       ))}
       <Wrap>
@@ -42,7 +40,27 @@ function LockedRows() {
   );
 }
 
+/** Android only tints, unless it is given a method and the view to blur. */
+function BlurredShape() {
+  const target = useRef<View>(null);
+  return (
+    <View role="img" aria-label="Locked" style={styles.frame}>
+      <BlurTargetView ref={target} style={styles.target}>
+        <View style={styles.shape} />
+      </BlurTargetView>
+      <BlurView
+        blurMethod="dimezisBlurView"
+        blurTarget={target}
+        intensity={25}
+        tint="dark"
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  frame: { borderRadius: radius.control, overflow: 'hidden', padding: space.sm },
+  frame: { borderRadius: radius.control, overflow: 'hidden' },
+  target: { backgroundColor: palette.card, padding: space.sm },
   shape: { backgroundColor: palette.muted, borderRadius: radius.pill, height: space.sm, width: 56 },
 });

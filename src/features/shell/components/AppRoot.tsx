@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { showToast, Toasts } from '@/components/ui/Toasts';
 import { NoticeGate } from '@/features/disclaimer/components/NoticeGate';
 import { createQueryClient } from '@/services/queries/queryClient';
+import { forgetEarlierInstall } from '@/services/secrets/secrets';
 import { causeOf } from '@/utils/explainedError';
 
 import { useFontsReady } from '../useFontsReady';
@@ -22,6 +23,7 @@ export function AppRoot() {
   const [client] = useState(() => createQueryClient((error) => showToast(causeOf(error), 'negative')));
   const fontsReady = useFontsReady();
   useEffect(() => () => client.clear(), [client]);
+  useEffect(() => void forgetEarlierInstall(), []);
   return (
     <QueryClientProvider client={client}>
       <StatusBar style="light" />
