@@ -5,10 +5,13 @@ export type FieldName = keyof ProviderProfile['fields'];
 /** Each reply under its request's name, as a profile's expressions see them. */
 export type Replies = Record<string, unknown>;
 
+/** The example that the replies answer. `paths` holds each request's path, which can hint at its meaning. */
+export type Example = { ticker: string; now: Date; paths: Record<string, string> };
+
 export type FieldChoice = {
   expression: string;
-  /** What a scan would read. */
-  value: number | string;
+  /** What a scan would read. Null, only ever in a question, when the name is there but empty for this company. */
+  value: number | string | null;
   /** Where it comes from, in everyday words. */
   origin: string;
   /** The names of the requests that the expression reads. */

@@ -1,0 +1,177 @@
+import { isCurrencyCode } from '@/utils/money';
+
+import { byKeys, isNear, type Figure } from '../figures';
+import type { ConceptName } from '../meaning/concepts';
+import { asStated, derived, nameText, operand, type Proposal } from '../proposals';
+import { AMOUNT_FACTORS, marketCapScale, statementScale } from '../units/amounts';
+import type { Market } from '../units/market';
+import { isCurrent } from './perShare';
+import { currenciesNear } from './quote';
+import { coversYear, fourQuarters } from './ratios';
+
+const MOST_STATEMENTS = 3;
+
+/** A balance is best as new as it comes. One in a summary is the latest quarter's. */
+function balances({ figures }: Market, concept: ConceptName): Figure[] {
+  const age = ({ table, period }: Figure) =>
+    table ? -(table.times[0] ?? 0) : period === 'year' ? 0 : -Number.MAX_SAFE_INTEGER;
+  return [...figures.all(concept)]
+    .sort(
+      byKeys((figure) => [
+        figure.blank,
+        figure.doubtful,
+        age(figure),
+        figure.period !== 'quarter',
+        figure.rank,
+      ]),
+    )
+    .filter(
+      (figure, at, all) => figure.doubtful || all.findIndex(({ scope }) => scope === figure.scope) === at,
+    )
+    .slice(0, MOST_STATEMENTS);
+}
+
+/** A company with none of the further parts leaves them empty, so only the first must be there. */
+function added(parts: [Figure, ...Figure[]], trusted: boolean, market: Market): Proposal {
+  const [first, ...rest] = parts;
+  const expression = [operand(first), ...rest.map((part) => `not_null(${operand(part)}, \`0\`)`)].join(' + ');
+  return derived(
+    expression,
+    parts.map(nameText).join(' plus '),
+    parts,
+    trusted,
+    statementScale(first, market),
+  );
+}
+
+const amount = (figure: Figure, market: Market, trusted = true) =>
+  asStated(figure, trusted, statementScale(figure, market));
+
+export function marketCapProposals(market: Market): Proposal[] {
+  const { figures, quote, price, quotedPrice } = market;
+  const stated = figures
+    .all('marketCap')
+    .slice(0, MOST_STATEMENTS)
+    .map((cap) => asStated(cap, isCurrent(cap), marketCapScale(cap, market)));
+  const [shares] = figures.firm('shares');
+  if (!quote || !shares || stated.some(({ trusted }) => trusted)) return stated;
+  const expression = `${operand(quote)} * ${operand(shares)}${price === quotedPrice ? '' : ` / \`${Math.round(quotedPrice / price)}\``}`;
+  const factors =
+    (shares.number ?? 0) < 1e5 ? [1e6, 1e3, 1] : AMOUNT_FACTORS.filter((factor) => factor <= 1e3);
+  return [
+    ...stated,
+    derived(expression, `The price times ${nameText(shares)}`, [shares, quote], false, {
+      group: 'shares',
+      factors,
+    }),
+  ];
+}
+
+export function debtProposals(market: Market): Proposal[] {
+  const { beside } = market.figures;
+  const stated = balances(market, 'debt').map((debt) => {
+    const long = beside(debt, 'longDebt');
+    return amount(debt, market, !((long?.number ?? 0) > (debt.number ?? 0) * 1.01));
+  });
+  // Which parts a provider has left out, or counted twice, cannot be told from their names.
+  const sums = balances(market, 'longDebt').flatMap((long) => {
+    const [short, leases] = [beside(long, 'shortDebt'), beside(long, 'leases')];
+    const parts: [Figure, ...Figure[]] = short ? [long, short] : [long];
+    return [added(parts, false, market), ...(leases ? [added([...parts, leases], false, market)] : [])];
+  });
+  return [...stated, ...sums];
+}
+
+export function cashProposals(market: Market): Proposal[] {
+  const { beside } = market.figures;
+  const stated = balances(market, 'cashAndSecurities').map((whole) => {
+    const [cash, securities] = [beside(whole, 'cash'), beside(whole, 'securities')];
+    // Some providers repeat the cash alone under the name of the sum.
+    const isCashAlone = (securities?.number ?? 0) > 0 && isNear(whole.number, cash?.number, 1.001);
+    return amount(whole, market, !isCashAlone);
+  });
+  const sums = balances(market, 'cash').map((cash) => {
+    const securities = beside(cash, 'securities');
+    return securities ? added([cash, securities], true, market) : amount(cash, market, false);
+  });
+  return [...stated, ...sums];
+}
+
+export function equityProposals(market: Market): Proposal[] {
+  return balances(market, 'equity').map((equity) => asStated(equity));
+}
+
+/** Interest income with the revenue of the same statement and period, since the Halal screen divides one by the other. */
+export function incomeProposals(market: Market): Record<'impureIncome' | 'revenue', Proposal[]> {
+  const { all, beside } = market.figures;
+  const [pair] = all('interestIncome')
+    .flatMap((interest) => {
+      const revenue = beside(interest, 'revenue');
+      return revenue && !revenue.blank ? [{ interest, revenue }] : [];
+    })
+    .sort(byKeys(({ interest }) => [interest.doubtful, !coversYear(interest), !interest.number]));
+  const summed = (figure: Figure) => {
+    const expression = fourQuarters(figure);
+    return expression
+      ? [
+          derived(
+            expression,
+            `Four quarters of ${nameText(figure)}`,
+            [figure],
+            false,
+            statementScale(figure, market),
+          ),
+        ]
+      : [];
+  };
+  if (!pair) {
+    const revenues = all('revenue').slice(0, MOST_STATEMENTS + 1);
+    return {
+      impureIncome: [],
+      revenue: revenues.flatMap((revenue) => [
+        ...summed(revenue),
+        amount(revenue, market, coversYear(revenue)),
+      ]),
+    };
+  }
+  const ofPeriod = (concept: ConceptName) =>
+    all(concept).filter(
+      ({ scope, period }) =>
+        scope === pair.interest.scope && (period ?? 'trailing') === (pair.interest.period ?? 'trailing'),
+    );
+  return {
+    impureIncome: ofPeriod('interestIncome').map((interest) =>
+      amount(interest, market, coversYear(interest) && (interest.number ?? 0) >= 0),
+    ),
+    revenue: ofPeriod('revenue').map((revenue) => amount(revenue, market, coversYear(revenue))),
+  };
+}
+
+/** `priceCurrency` is offered where the statements name none, never assumed: a foreign company reports in its own. */
+export function statementCurrencyProposals(market: Market, priceCurrency?: Proposal): Proposal[] {
+  const { figures } = market;
+  const [balance] = (['debt', 'cashAndSecurities', 'longDebt', 'cash'] as const).flatMap((concept) =>
+    balances(market, concept),
+  );
+  if (!balance) return [];
+  const named = figures
+    .all('statementCurrency')
+    .filter(({ value }) => isCurrencyCode(String(value)))
+    .sort(byKeys((code) => [code.doubtful, code.scope !== balance.scope, code.request !== balance.request]));
+  const isInStatement = ({ table, naming }: Figure) =>
+    (table && table.period !== 'day') || naming.parent.includes('statement');
+  const near = currenciesNear(figures, balance).sort(byKeys((code) => [!isInStatement(code)]));
+  return [
+    ...named.map((code) => asStated(code)),
+    ...near.slice(0, 2).map((code) => asStated(code, isInStatement(code))),
+    ...(priceCurrency
+      ? [
+          {
+            ...priceCurrency,
+            origin: 'The same as the price’s, which is not so for a foreign company',
+            trusted: false,
+          },
+        ]
+      : []),
+  ];
+}

@@ -1,0 +1,57 @@
+import { isCurrencyCode } from '@/utils/money';
+
+import { TEXT_FUNDAMENTALS } from '../../market-data/types';
+import { plainText } from '../replyValues';
+import { readingsOf, scanValue } from './choices';
+import { asStated } from './proposals';
+import { timeOf } from './shapes/dates';
+import { numberIn } from './shapes/numberForms';
+import { survey } from './shapes/survey';
+import { literal } from './shapes/syntax';
+import type { Example, FieldChoice, FieldName, Replies } from './types';
+import { AMOUNT_FACTORS } from './units/amounts';
+import { PERCENT_FACTORS } from './units/percents';
+
+const MOST_VALUES = 400;
+const AMOUNTS: FieldName[] = ['marketCap', 'debt', 'cashAndSecurities', 'impureIncome', 'revenue'];
+
+/** The value as a field of this kind would hold it, or null. */
+function ofKind(field: FieldName, value: unknown): string | number | null {
+  if (field === 'quotedAt') return timeOf(value) === null ? null : (value as string | number);
+  const text = numberIn(value) === null ? plainText(value) : null;
+  if (/currency$/i.test(field)) return text !== null && isCurrencyCode(text) ? text : null;
+  return TEXT_FUNDAMENTALS.some((name) => name === field) ? text : numberIn(value);
+}
+
+/** The replies' values of the right kind for a field, for picking one by hand. Each reply gets its share of the list. */
+export function pickableValues(
+  replies: Replies,
+  field: FieldName,
+  example: Pick<Example, 'ticker'> = { ticker: '' },
+): FieldChoice[] {
+  const perReply = Object.entries(replies).map(([request, reply]) =>
+    survey(request, reply, example).filter(({ value }) => ofKind(field, value) !== null),
+  );
+  let share = MOST_VALUES;
+  while (perReply.reduce((sum, places) => sum + Math.min(places.length, share), 0) > MOST_VALUES) share -= 1;
+  return perReply
+    .flatMap((places) => places.slice(0, share))
+    .flatMap((place) => {
+      // The value is at hand, which spares sorting its table once for each of its columns.
+      const value = scanValue(field, literal(ofKind(field, place.value)), {}, {});
+      return value === null
+        ? []
+        : readingsOf(field, asStated(place)).map((reading) => ({ ...reading, value }));
+    });
+}
+
+/** A picked value in each unit that it may be in. One choice alone means that there is nothing to ask. */
+export function unitVariants(replies: Replies, field: FieldName, choice: FieldChoice): FieldChoice[] {
+  const factors = field.endsWith('Pct') ? PERCENT_FACTORS : AMOUNTS.includes(field) ? AMOUNT_FACTORS : [];
+  if (factors.length === 0) return [choice];
+  const scale = { group: `picked ${field}`, factors: [...factors].sort((a, b) => a - b) };
+  return readingsOf(field, { ...choice, trusted: false, scale }).map((reading) => ({
+    ...reading,
+    value: scanValue(field, reading.expression, replies, {}),
+  }));
+}

@@ -1,0 +1,85 @@
+import { evaluate } from '../expressions';
+import type { Figure } from './figures';
+import { spokenName } from './meaning/words';
+import { numberIn, undressed } from './shapes/numberForms';
+import type { Period } from './shapes/periods';
+import type { Place } from './shapes/place';
+import { fromHere } from './shapes/syntax';
+
+/** What a number may have to be multiplied by, the likeliest first. One factor alone is settled. */
+export type Scale = { group: string; factors: number[] };
+
+/** One way to get a field. `trusted` is about its meaning; its unit is the `scale`'s matter. */
+export type Proposal = {
+  expression: string;
+  origin: string;
+  requests: string[];
+  trusted: boolean;
+  scale?: Scale;
+};
+
+const PERIOD_TEXT: Record<Period, string> = {
+  trailing: 'last twelve months',
+  year: 'latest year',
+  quarter: 'latest quarter',
+  day: 'latest day',
+};
+
+export function nameText({ trail }: Place): string {
+  const names = trail.map(spokenName).filter(Boolean);
+  const own = names.at(-1) ?? 'value';
+  const needsParent = !own.includes(' ') && names.length > 1;
+  return `“${names.slice(needsParent ? -2 : -1).join(': ') || own}”`;
+}
+
+export function sourceText({ request, table, period = table?.period }: Place): string {
+  return `in the ${spokenName(request)} reply${table && period ? `, ${PERIOD_TEXT[period]}` : ''}`;
+}
+
+/** The steps from a table's row to a figure in it. */
+export function cellOf({ path, table }: Place): string {
+  return table ? path.slice(`${table.sorted}[-1]`.length) : '';
+}
+
+/** A figure as an operand, from the newest row or from one `back` rows older. */
+export function operand(figure: Place, back = 0): string {
+  const path = figure.table ? `${figure.table.sorted}[${-1 - back}]${cellOf(figure)}` : figure.path;
+  return `num(${undressed(path, figure.value)})`;
+}
+
+export function earlierNumber(figure: Figure, back: number): number {
+  return numberIn(evaluate(fromHere(cellOf(figure)), figure.table?.recent[back] ?? null)) ?? NaN;
+}
+
+export function asStated(figure: Place & { doubtful?: boolean }, trusted = true, scale?: Scale): Proposal {
+  return {
+    expression: undressed(figure.path, figure.value),
+    origin: `${nameText(figure)} ${sourceText(figure)}`,
+    requests: [figure.request],
+    trusted: trusted && !figure.doubtful,
+    scale,
+  };
+}
+
+/** `how` words the sum or ratio, such as "“net income” over “revenue”". */
+export function derived(
+  expression: string,
+  how: string,
+  parts: [Figure, ...Figure[]],
+  trusted: boolean,
+  scale?: Scale,
+): Proposal {
+  return {
+    expression,
+    origin: `${how} ${sourceText(parts[0])}`,
+    requests: [...new Set(parts.map(({ request }) => request))],
+    trusted: trusted && parts.every(({ doubtful }) => !doubtful),
+    scale,
+  };
+}
+
+export const isSettled = ({ trusted, scale }: Proposal) => trusted && (scale?.factors.length ?? 1) === 1;
+
+export function scaled(expression: string, factor: number): string {
+  return factor === 1 ? expression : `num(${expression}) * \`${factor}\``;
+}

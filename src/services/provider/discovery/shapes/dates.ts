@@ -1,0 +1,57 @@
+import { momentOf } from '../../replyValues';
+import { wordSet, wordsOf } from '../meaning/words';
+import { fromHere, isRecord, keyStep, type Row } from './syntax';
+
+const MONTH_FIRST = /^(\d\d)\/(\d\d)\/(\d{4})$/;
+const YEAR_FIRST = /^(?:FY ?)?((?:19|20)\d\d)(?:[-/ ]?Q([1-4])|[-/]?(0[1-9]|1[0-2])(?:[-/]?([0-3]\d))?)?$/i;
+const EARLIEST_UNIX_SECOND = 3e8;
+
+const DATE_WORDS = wordSet('date time t end period year day month quarter');
+const LESSER_DATE_WORDS = wordSet('start updated filing accepted acceptance published created');
+
+/** Milliseconds, for any way of writing a date that can be put in order. A year or a quarter gives its start. */
+export function timeOf(value: unknown): number | null {
+  if (typeof value !== 'string' && typeof value !== 'number') return null;
+  const [, year, quarter, month, day] = YEAR_FIRST.exec(String(value).replace(MONTH_FIRST, '$3-$1-$2')) ?? [];
+  if (year) return Date.UTC(+year, quarter ? +quarter * 3 - 3 : Number(month ?? 1) - 1, Number(day ?? 1));
+  return Number(value) < EARLIEST_UNIX_SECOND ? null : (momentOf(value)?.getTime() ?? null);
+}
+
+/** A date in the form that sorts, in code and as an expression. */
+export function sortable(value: unknown): string | number {
+  return typeof value === 'number' ? value : String(value).replace(MONTH_FIRST, '$3-$1-$2');
+}
+
+export function sortableExpression(steps: string, sample: unknown): string {
+  const date = fromHere(steps);
+  return MONTH_FIRST.test(String(sample)) ? `join('-', [${date}[6:10], ${date}[0:2], ${date}[3:5]])` : date;
+}
+
+export type DateColumn = { steps: string; read: (row: unknown) => unknown };
+
+function dateRank(key: string, value: unknown): number {
+  const words = wordsOf(key);
+  const isLesser = words.some((word) => LESSER_DATE_WORDS.has(word)) && !/report|end/i.test(key);
+  if (!words.some((word) => DATE_WORDS.has(word))) return /^\d{4}-\d\d-\d\d/.test(String(value)) ? 3 : -1;
+  if (isLesser) return 4;
+  return String(value).length <= 6 ? 2 : words.includes('end') ? 0 : 1;
+}
+
+/** The key that says which day or period a row is for: its end rather than its filing date. */
+export function dateColumnOf(row: Row, keys: string[]): DateColumn | undefined {
+  const columns = keys.flatMap((key) => {
+    const cell = row[key];
+    const inner = isRecord(cell)
+      ? Object.keys(cell).find((name) => wordsOf(name).join() === 'value')
+      : undefined;
+    const read = (other: unknown) => {
+      const value = (other as Row | null)?.[key];
+      return inner === undefined ? value : (value as Row | null)?.[inner];
+    };
+    const rank = timeOf(read(row)) === null ? -1 : dateRank(key, read(row));
+    return rank < 0
+      ? []
+      : [{ rank, read, steps: keyStep(key) + (inner === undefined ? '' : keyStep(inner)) }];
+  });
+  return columns.sort((a, b) => a.rank - b.rank)[0];
+}

@@ -1,0 +1,124 @@
+import { isNear, type Figure } from '../figures';
+import type { ConceptName } from '../meaning/concepts';
+import { wordsOf } from '../meaning/words';
+import type { Scale } from '../proposals';
+import type { Market } from './market';
+
+export const AMOUNT_FACTORS = [1, 1e6, 1e3, 1e9];
+const NAMED_FACTORS = Object.entries({ thousands: 1e3, millions: 1e6, billions: 1e9 });
+
+// Sizes past which a figure cannot be in thousands: a thousand times more is beyond any listed company.
+const MANY_SHARES = 5e7;
+const HUGE_MARKET_CAP = 2e10;
+const HUGE_STATEMENT = 2e9;
+const DOLLAR_SIZED = ['USD', 'EUR', 'GBP', 'CHF', 'CAD', 'AUD'];
+const TYPICAL_SHARES = 1e9;
+const TYPICAL_AMOUNT = 3e10;
+
+const SIZED: ConceptName[] = [
+  'revenue',
+  'equity',
+  'debt',
+  'cashAndSecurities',
+  'cash',
+  'netIncome',
+  'assets',
+];
+
+/** From its own name, a suffix such as "3.2B", or a note beside it such as `unit: 'millions'`. */
+function statedFactor({ naming, value, record = {} }: Figure): number | undefined {
+  if (/\d ?[KMBT]$/.test(String(value))) return 1;
+  const notes = Object.keys(record)
+    .slice(0, 200)
+    .flatMap((key) =>
+      typeof record[key] === 'string' && wordsOf(key).includes('unit') ? wordsOf(record[key]) : [],
+    );
+  return [naming.own, notes, naming.around]
+    .map((words) => NAMED_FACTORS.find(([word]) => words.includes(word))?.[1])
+    .find(Boolean);
+}
+
+/** The units left open, nearest to a typical size first. Thousands and billions are the rarer ones. */
+function byLikelihood(size: number, typical: number): number[] {
+  const distance = (factor: number) =>
+    Math.abs(Math.log10((size * factor) / typical)) + (factor === 1e3 || factor === 1e9 ? 0.7 : 0);
+  return [...AMOUNT_FACTORS].sort((a, b) => distance(a) - distance(b) || 0).slice(0, 3);
+}
+
+function shareCount({ figures }: Market): number {
+  const counts = figures.firm('shares').map((shares) => (shares.number ?? NaN) * (statedFactor(shares) ?? 1));
+  return counts.find((count) => count >= MANY_SHARES) ?? NaN;
+}
+
+export function marketCapScale(cap: Figure, market: Market): Scale {
+  const { price, quotedPrice, currency } = market;
+  const group = `${cap.request} market value`;
+  const value = cap.number ?? NaN;
+  const inPence = price !== quotedPrice;
+  const confirmed = [...AMOUNT_FACTORS, ...(inPence ? [0.01] : [])].find((factor) =>
+    isNear(value * factor, price * shareCount(market), 2.5),
+  );
+  const isLarge =
+    value / price >= MANY_SHARES || (value >= HUGE_MARKET_CAP && DOLLAR_SIZED.includes(currency ?? ''));
+  const factor = statedFactor(cap) ?? confirmed ?? (isLarge && !inPence ? 1 : undefined);
+  if (factor) return { group, factors: [factor] };
+  const likely =
+    price > 0 ? byLikelihood(value / price, TYPICAL_SHARES) : byLikelihood(value, TYPICAL_AMOUNT);
+  return { group, factors: inPence && likely[0] === 1 ? [1, 0.01] : likely };
+}
+
+/** In the main unit, where its unit is settled. */
+export function settledMarketCap(market: Market): number {
+  const values = market.figures.firm('marketCap').flatMap((cap) => {
+    const { factors } = marketCapScale(cap, market);
+    return factors.length === 1 ? [(cap.number ?? NaN) * (factors[0] ?? NaN)] : [];
+  });
+  return values[0] ?? market.price * shareCount(market);
+}
+
+/** What the per-share figures and the market value say that a year's totals must be. */
+function expectedTotals(market: Market, cap: number): [ConceptName, number][] {
+  const { yearly, firm } = market.figures;
+  const shares = cap / market.price;
+  return [
+    ['netIncome', cap / yearly('pe')],
+    ['netIncome', shares * yearly('eps')],
+    ['revenue', cap / yearly('priceToSales')],
+    ['revenue', shares * yearly('revenuePerShare')],
+    ['equity', cap / (firm('priceToBook')[0]?.number ?? NaN)],
+    ['equity', shares * (firm('bookPerShare')[0]?.number ?? NaN)],
+  ];
+}
+
+/** The unit of a statement's amounts, from all that stands in the same reply. */
+export function statementScale(figure: Figure, market: Market): Scale {
+  const group = `${figure.request} amounts`;
+  const stated = statedFactor(figure);
+  if (stated) return { group, factors: [stated] };
+
+  const { figures, foreign, currency } = market;
+  const cap = settledMarketCap(market);
+  const isAlike = (other: Figure) =>
+    other.request === figure.request && !other.table === !figure.table && !statedFactor(other);
+  const alike = (concept: ConceptName) => figures.firm(concept).filter(isAlike);
+  const largest = (concepts: ConceptName[]) =>
+    Math.max(0, ...concepts.flatMap(alike).map(({ number }) => Math.abs(number ?? 0)));
+
+  // A bank's assets and debt can be dozens of times its market value, so they are left out of these two tests.
+  const size = largest(['revenue', 'equity', 'netIncome']);
+  const isLarge =
+    size / cap >= 0.05 ||
+    (DOLLAR_SIZED.includes(currency ?? 'USD') && Math.max(size, largest(SIZED) / 4) >= HUGE_STATEMENT);
+  const confirmed = AMOUNT_FACTORS.filter((factor) =>
+    expectedTotals(market, cap).some(([concept, total]) =>
+      alike(concept).some(
+        ({ number, naming }) =>
+          !naming.own.includes('pershare') && isNear((number ?? NaN) * factor, total, 1.6),
+      ),
+    ),
+  );
+  const settled = [...new Set([...confirmed, ...(isLarge ? [1] : [])])];
+  if (!foreign && settled.length === 1) return { group, factors: settled };
+  const whole = Math.max(largest(SIZED), Math.abs(figure.number ?? 0));
+  return { group, factors: byLikelihood(whole, cap > 0 ? cap / 2 : TYPICAL_AMOUNT) };
+}
