@@ -3,7 +3,9 @@ import { parse } from 'papaparse';
 
 import { runExport } from '@/features/export/runExport';
 import { refreshPrices } from '@/features/prices/refreshPrices';
+import { clearHistory, deleteScan } from '@/features/saved-scans/scanHistory';
 import { watch } from '@/features/watchlist/watchStore';
+import { change } from '@/services/database/database';
 
 import { device } from '../support/device';
 import { SPARSE } from '../support/loopbackProvider';
@@ -11,6 +13,16 @@ import { givenHolding, givenScan } from '../support/records';
 
 const NOTE = 'Long, "term"\nhold | <b>maybe</b> *not* [x](y) www.example.com a\\|b &amp;';
 const ENTITIES = { '&quot;': '"', '&#39;': "'", '&lt;': '<', '&gt;': '>', '&amp;': '&' };
+const VERDICT = 'companyName scannedAt rating score insufficientData undervalued price currency';
+const HEADINGS = {
+  watchlist: `ticker addedAt ${VERDICT} halalStatus sample analystTarget upsidePct`,
+  history: `ticker ${VERDICT} analystTarget revenueGrowthPct revenueGrowthScore profitMarginPct profitMarginScore
+    peRatio peRatioScore roePct roeScore upsidePct upsideScore momentum6mPct momentumScore factorsReported
+    beta eps low52 high52 dividendYieldPct halalStatus debtRatio cashInterestRatio impureIncomeRatio
+    sector industry cautions quotedAt source`,
+  portfolio:
+    'ticker shares avgCost currency boughtOn price priceCurrency pricedAt value gain gainPct note sample',
+};
 
 async function exported(dataSet, format) {
   await runExport(dataSet, format, () => undefined);
@@ -67,8 +79,15 @@ describe.each(['csv', 'md'])('%s', (format) => {
 
   test('the watchlist reads back in order, with samples marked', async () => {
     expect(await table('watchlist')).toMatchObject([
-      { ticker: 'MUV2.DE', rating: 'Strong Buy', price: '100', sample: '' },
-      { ticker: 'KILN.DEMO', rating: '', price: '', sample: 'Sample data' },
+      {
+        ticker: 'MUV2.DE',
+        rating: 'Strong Buy',
+        price: '100',
+        sample: '',
+        analystTarget: '80',
+        upsidePct: '-20',
+      },
+      { ticker: 'KILN.DEMO', rating: '', price: '', sample: 'Sample data', upsidePct: '' },
     ]);
   });
 
@@ -124,12 +143,81 @@ test.each(['=1+1', '+A1', '-2+3', '@SUM(A1)', '\tx', '\rx', '=A1\nB', '-1\n=A1']
   },
 );
 
-test('a long history goes out whole, reporting progress', async () => {
-  for (let i = 0; i < 600; i += 1) await givenScan(`T${i}`);
-  const progress = [];
-  expect(await runExport('history', 'json', ({ done, total }) => progress.push(`${done}/${total}`))).toBe(
-    602,
+test.each(Object.keys(HEADINGS))('the %s table has its declared columns, in order', async (dataSet) => {
+  const headings = HEADINGS[dataSet].split(/\s+/);
+  expect(Object.keys(TABLES.md(await exported(dataSet, 'md'))[0])).toEqual(headings);
+  expect(Object.keys(TABLES.csv(await exported(dataSet, 'csv'))[0])).toEqual([...headings, 'notice']);
+});
+
+test('each history column holds the figure that it names', async () => {
+  const figures = { revenueGrowthPct: -30, profitMarginPct: 12, peRatio: 50, roePct: 3, momentum6mPct: 21 };
+  const scan = await givenScan('MIXED', { ...figures, analystTarget: 90 });
+  const scores = Object.entries(scan.factorScores).map(([factor, score]) => [`${factor}Score`, score]);
+  const stored = { ...scan, ...scan.advanced, ...scan.halal, ...Object.fromEntries(scores) };
+  const { rating, halalStatus, cautions, notice, ...cells } = TABLES.csv(await exported('history', 'csv')).at(
+    -1,
   );
-  expect(progress).toEqual(['250/602', '500/602', '602/602']);
-  expect(new Set(JSON.parse(device.shared[0].text).history.map(({ id }) => id)).size).toBe(602);
+  for (const [name, cell] of Object.entries(cells))
+    expect([name, cell]).toEqual([name, String(stored[name] ?? '')]);
+  expect([rating, halalStatus, cautions]).toEqual(['Hold', scan.halal.status, scan.cautions.join(' ')]);
+});
+
+test('a record that lacks a metric moves no other cell', async () => {
+  await change("UPDATE scanRecords SET record = json_remove(record, '$.advanced.beta') WHERE seq = 1");
+  expect(TABLES.csv(await exported('history', 'csv')).at(-1)).toMatchObject({
+    ticker: 'THIN',
+    beta: '1.37',
+    dividendYieldPct: '1.62',
+    halalStatus: scans[1].halal.status,
+  });
+});
+
+test('a deleted scan does not export, and a cleared history makes no file', async () => {
+  await deleteScan(scans[0].id);
+  for (const format of ['csv', 'md', 'json']) {
+    const text = await exported('history', format);
+    expect([text.includes('MUV2.DE'), text.includes('THIN')]).toEqual([false, true]);
+  }
+  await clearHistory();
+  expect(await runExport('history', 'csv', () => undefined)).toMatchObject({ exported: 0, damaged: 0 });
+  expect(device.shared).toHaveLength(3);
+});
+
+describe('a long history', () => {
+  beforeEach(async () => {
+    for (let i = 0; i < 600; i += 1) await givenScan(`T${i}`);
+  });
+
+  test('goes out whole, in pieces, reporting progress', async () => {
+    const progress = [];
+    const outcome = await runExport('history', 'json', ({ done, total }) =>
+      progress.push(`${done}/${total}`),
+    );
+    expect(outcome).toEqual({ fileName: 'history-2027-03-10.json', exported: 602, damaged: 0 });
+    expect(progress).toEqual(['250/602', '500/602', '602/602']);
+    const [{ text }] = device.shared;
+    expect(new Set(JSON.parse(text).history.map(({ id }) => id)).size).toBe(602);
+    expect(Math.max(...device.writes)).toBeLessThan(text.length / 2);
+  });
+
+  test.each([
+    ['seq = 7', 1],
+    ['seq <= 250', 250],
+    ['seq BETWEEN 251 AND 500', 250],
+    ['seq > 499', 103],
+  ])('loses only its damaged records, where %s', async (where, damaged) => {
+    await change(`UPDATE scanRecords SET record = substr(record, 1, 90) WHERE ${where}`);
+    expect(await runExport('history', 'json', () => undefined)).toMatchObject({
+      exported: 602 - damaged,
+      damaged,
+    });
+    expect(JSON.parse(device.shared[0].text).history).toHaveLength(602 - damaged);
+    expect(TABLES.csv(await exported('history', 'csv'))).toHaveLength(602 - damaged);
+  });
+
+  test('that fills the storage midway leaves no part of a file', async () => {
+    device.writesUntilFull = 2;
+    await expect(exported('history', 'json')).rejects.toThrow('storage may be full');
+    expect([device.files.size, device.shared]).toEqual([0, []]);
+  });
 });

@@ -7,6 +7,9 @@ export function resetDevice() {
     keychain: new Map(),
     databases: new Map(),
     files: new Map(),
+    // The length of each write to a file.
+    writes: [],
+    writesUntilFull: Infinity,
     shared: [],
     // What the user picks next: { name, content }, as text or bytes. Null cancels the picker.
     documentToPick: null,

@@ -3,10 +3,10 @@ import { unparse } from 'papaparse';
 import { FILE_NOTICE } from '@/features/disclaimer/wording';
 import { Decimal } from '@/utils/decimal';
 
-type Cell = string | number | boolean | null | undefined;
+import type { Cell } from './columns';
 
 /** One record: the stored entity for JSON, and its flat cells, with money in main units, for the tables. */
-export type ExportEntry = { entity: object; cells: Record<string, Cell> };
+export type ExportEntry = { entity: object; cells: () => Cell[] };
 
 export type FileFormat = 'csv' | 'md' | 'json';
 
@@ -50,7 +50,7 @@ export const WRITERS: Record<FileFormat, Writer> = {
     uti: 'public.comma-separated-values-text',
     // The BOM tells spreadsheets that the text is UTF-8.
     start: (_dataSet, columns) => `\uFEFF${csvLine([...columns, 'notice'])}`,
-    row: ({ cells }) => csvLine([...Object.values(cells), FILE_NOTICE]),
+    row: ({ cells }) => csvLine([...cells(), FILE_NOTICE]),
     between: '',
     end: '',
   },
@@ -58,7 +58,7 @@ export const WRITERS: Record<FileFormat, Writer> = {
     mimeType: 'text/markdown',
     uti: 'public.plain-text',
     start: (_dataSet, columns) => markdownLine(columns) + markdownLine(columns.map(() => '---')),
-    row: ({ cells }) => markdownLine(Object.values(cells).map(markdownCell)),
+    row: ({ cells }) => markdownLine(cells().map(markdownCell)),
     between: '',
     end: `\n${FILE_NOTICE}\n`,
   },

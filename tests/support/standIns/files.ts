@@ -39,6 +39,7 @@ export class File extends Entry {
   }
   write(text, { append } = {}) {
     failIfBroken('files');
+    if (device.writes.push(text.length) > device.writesUntilFull) throw new Error('No space left on device');
     device.files.set(this.uri, append ? (device.files.get(this.uri) ?? '') + text : text);
   }
   delete() {

@@ -1,21 +1,23 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Choices';
+import { RetryButton } from '@/components/ui/RetryButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { ShortNotice } from '@/features/disclaimer/components/ShortNotice';
 import { PremiumScreen } from '@/features/premium/components/PremiumGate';
-import { loadLateCode } from '@/services/queries/useLateCode';
+import { loadLateCode } from '@/services/lateCode/loadLateCode';
+import { useAction } from '@/services/queries/useAction';
 import { causeOf } from '@/utils/explainedError';
-import { countText, numberText } from '@/utils/numberText';
+import { numberText } from '@/utils/numberText';
 
 import type { DataSet } from '../dataSets';
 import type { FileFormat } from '../formats';
 import type { ExportProgress } from '../runExport';
+import { OutcomeNote } from './OutcomeNote';
 
 const DATA_SETS: Record<DataSet, string> = {
   watchlist: 'Watchlist',
@@ -41,16 +43,28 @@ function ExportForm() {
   const [dataSet, setDataSet] = useState<DataSet>('history');
   const [format, setFormat] = useState<FileFormat>('csv');
   const [progress, setProgress] = useState<ExportProgress | null>(null);
-  const job = useMutation({
+  const job = useAction({
     meta: { shownInline: true },
     mutationFn: async (chosen: DataSet) => (await loadExporter()).runExport(chosen, format, setProgress),
     onSettled: () => setProgress(null),
   });
+  // The last outcome was about the last choice. One still to come names its own file.
+  const choosing =
+    <T,>(choose: (choice: T) => void) =>
+    (choice: T) => {
+      choose(choice);
+      if (!job.isPending) job.reset();
+    };
   return (
     <Card>
-      <Choices label="Data set" options={DATA_SETS} value={dataSet} onChange={setDataSet} />
-      <Choices label="Format" options={FORMATS} value={format} onChange={setFormat} />
-      <Button kind="filled" label="Export" onPress={() => job.isPending || job.mutate(dataSet)} />
+      <Choices
+        label="Data set"
+        options={DATA_SETS}
+        value={dataSet}
+        onChange={choosing<DataSet>(setDataSet)}
+      />
+      <Choices label="Format" options={FORMATS} value={format} onChange={choosing<FileFormat>(setFormat)} />
+      <Button kind="filled" label="Export" onPress={() => job.run(dataSet)} />
       {job.isPending && (
         <Text
           role="progressbar"
@@ -63,11 +77,12 @@ function ExportForm() {
             : 'Exporting…'}
         </Text>
       )}
-      {job.error && <Callout message={causeOf(job.error)} />}
-      {job.data === 0 && (
-        <Callout tone="caution" message={`Your ${job.variables} is empty, so there is nothing to export.`} />
+      {job.error && (
+        <Callout message={causeOf(job.error)}>
+          <RetryButton error={job.error} onRetry={() => job.run(dataSet)} />
+        </Callout>
       )}
-      {job.data ? <Callout tone="positive" message={`Exported ${countText(job.data, 'record')}.`} /> : null}
+      {job.isSuccess && <OutcomeNote dataSet={job.variables} {...job.data} />}
     </Card>
   );
 }

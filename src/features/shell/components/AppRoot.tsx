@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { showToast, Toasts } from '@/components/ui/Toasts';
+import { showToast } from '@/components/ui/Toasts';
 import { NoticeGate } from '@/features/disclaimer/components/NoticeGate';
 import { createQueryClient } from '@/services/queries/queryClient';
 import { forgetEarlierInstall } from '@/services/secrets/secrets';
@@ -34,7 +34,6 @@ export function AppRoot() {
           </NoticeGate>
         )}
       </PageFrame>
-      <Toasts />
     </QueryClientProvider>
   );
 }
