@@ -22,15 +22,18 @@ test.describe(() => {
     await app.scan('ACME');
     await page.reload();
     await expect(page.getByRole('img', { name: /^Rating: Strong Buy \(buy\), score 100/ })).toBeVisible();
-    await app.sees('(+2 +2 +2 +2 +2 +2) ÷ 6 × 50 = 100');
-    await expect(app.text(/and scores \+2\.$/)).toHaveCount(6);
+    await app.sees('(2 + 2 + 2 + 2 + 2 + 2) ÷ 6 × 50 = 100');
+    await expect(
+      app.text(/, a (fast pace|wide margin|low price|high return|large upside|strong gain)\.$/),
+    ).toHaveCount(6);
   });
 
-  test('3. Upside: price 100 and target 80 give −20.0% and −2', async ({ app, provider }) => {
+  test('3. Upside: price 100 and target 80 give −20.0% and −2', async ({ app, page, provider }) => {
     provider.stock('ACME', { analystTarget: 80 });
     await app.scan('ACME');
     await app.sees('−20.0%');
-    await app.sees(/20.0% below the share price.*scores −2/);
+    await app.sees('20.0% below the share price');
+    await expect(page.getByRole('img', { name: /^Sub-scores: .* upside −2,/ })).toBeVisible();
   });
 
   test('4. Sparse data: two factors give Hold and say so', async ({ app, page, provider }) => {

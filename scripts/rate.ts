@@ -16,7 +16,7 @@ import { ExplainedError, explainFailure } from '@/utils/explainedError';
 import type { Reading } from '@/utils/reading';
 import { readTicker } from '@/utils/ticker';
 
-import { scanReport } from './scanReport';
+import { scanJson, scanReport } from './scanReport';
 
 const USAGE = 'Usage: npm run -s rate -- [--profile FILE] [--json] TICKER...   (key in PROVIDER_KEY)';
 
@@ -70,7 +70,7 @@ async function main() {
     const ticker = readTicker(typed).value;
     try {
       const { scan, data } = await rate(ticker, provider);
-      console.log(values.json ? JSON.stringify(scan) : `\n${scanReport(scan, data)}`);
+      console.log(values.json ? JSON.stringify(scanJson(scan)) : `\n${scanReport(scan, data)}`);
     } catch (error) {
       if (!(error instanceof MarketDataError)) throw error;
       const failed = { ticker: ticker ?? typed, error: error.kind };

@@ -1,25 +1,50 @@
 import { TOPIC_NOTICES } from '@/features/disclaimer/wording';
 import { factorValueText } from '@/features/rating/factors';
-import { sumText, verdictLine } from '@/features/rating/verdictText';
+import { oldQuoteAge } from '@/features/rating/quoteAge';
+import { ratingSteps, type RatingPath } from '@/features/rating/ratingSteps';
+import { stepsAnswers, stepsLine } from '@/features/rating/stepsText';
+import { undervaluedText } from '@/features/rating/undervalued';
+import { subScoresText, summaryOf, sumText, verdictLine } from '@/features/rating/whyText';
+import { scanEntity } from '@/features/saved-scans/scanCodec';
 import type { Scan } from '@/features/saved-scans/scanRecord';
 import { emptyFieldsOf } from '@/services/market-data/fetchStock';
 import type { StockData } from '@/services/market-data/types';
 import { priceText } from '@/utils/money';
 import { MISSING } from '@/utils/numberText';
 
+/** The lines of Result, in its order. */
 export function scanReport(scan: Scan, data: StockData): string {
   const price = (amount: number | null) => (amount === null ? MISSING : priceText(amount, scan.currency));
-  const upside = factorValueText('upside', scan.upsidePct) + (scan.undervalued ? ', Undervalued' : '');
+  const oldQuote = oldQuoteAge(scan.quotedAt, scan.scannedAt);
+  const age = oldQuote ? ` (${oldQuote})` : '';
+  const upside = factorValueText('upside', scan.upsidePct);
+  const { verdict, reason } = undervaluedText(scan, oldQuote);
   return [
     [scan.ticker, scan.companyName, `(${scan.source})`].filter(Boolean).join(' '),
     verdictLine(scan),
-    sumText(scan),
-    `Price ${price(scan.price)}, target ${price(scan.analystTarget)}, upside ${upside}.`,
-    TOPIC_NOTICES[scan.undervalued ? 'undervalued' : 'upside'],
-    ...scan.explanation.map((sentence) => `- ${sentence}`),
+    summaryOf(scan),
+    subScoresText(scan),
+    `Price ${price(scan.price)}${age}, target ${price(scan.analystTarget)}, upside ${upside}.`,
+    `${verdict}: ${reason}`,
+    TOPIC_NOTICES.undervalued,
     ...scan.cautions.map((caution) => `Caution: ${caution}`),
+    ...Object.values(scan.sentences).map((sentence) => `- ${sentence}`),
+    sumText(scan),
+    ...stepsAnswers(scan).map(stepsLine),
     `Empty fields: ${emptyFieldsOf(data).join(', ') || 'none'}`,
   ]
     .filter(Boolean)
     .join('\n');
+}
+
+const outcomeOf = (path: RatingPath | null) =>
+  path && { rating: path.rating, factorScores: path.factorScores };
+
+export function scanJson(scan: Scan) {
+  const { up, down } = ratingSteps(scan);
+  return {
+    ...scanEntity(scan),
+    summary: summaryOf(scan),
+    steps: { up: outcomeOf(up), down: outcomeOf(down) },
+  };
 }

@@ -36,8 +36,10 @@ test('2. Scoring: six top figures give 100, Strong Buy and six sentences', async
   expect(
     screen.getByLabelText(/^Rating: Strong Buy \(buy\), score 100 .* Not financial advice/),
   ).toBeTruthy();
-  expect(screen.getAllByText(/and scores \+2\.$/)).toHaveLength(6);
-  await sees('(+2 +2 +2 +2 +2 +2) ÷ 6 × 50 = 100');
+  expect(
+    screen.getAllByText(/, a (fast pace|wide margin|low price|high return|large upside|strong gain)\.$/),
+  ).toHaveLength(6);
+  await sees('(2 + 2 + 2 + 2 + 2 + 2) ÷ 6 × 50 = 100');
 });
 
 test('3. Upside: price 100 and target 80 give −20.0% and a sub-score of −2', async () => {
@@ -45,7 +47,8 @@ test('3. Upside: price 100 and target 80 give −20.0% and a sub-score of −2',
   await open();
   await scan('ACME');
   await sees('−20.0%');
-  expect(screen.getByText(/^Analysts’ forecast is 20.0% below the share price.* scores −2\.$/)).toBeTruthy();
+  await sees(/^Analysts’ target is 20.0% below the share price/);
+  expect(screen.getByLabelText(/^Sub-scores: .* upside −2,/)).toBeTruthy();
 });
 
 test('4. Sparse data: two factors give Hold with the insufficient data message, and no score', async () => {

@@ -13,6 +13,9 @@ test('it prints the notice, the rating, the upside, the sentences and the empty 
     /^Not financial advice.*Strong Buy \(buy\), score 100.*upside \+30\.0%.*Empty fields: quotedAt, beta\n$/s,
   );
   expect(stdout.match(/^- /gm)).toHaveLength(6);
+  expect(stdout).toMatch(
+    /^Lifted by all six factors\.$.*^Undervalued: .*^Strong Buy is the highest rating\.\nFour steps from Buy: /ms,
+  );
 });
 
 test('with --json it gives one line per ticker, carries on after failures and exits 1', async () => {
@@ -27,8 +30,14 @@ test('with --json it gives one line per ticker, carries on after failures and ex
   ).toMatchObject([
     { ticker: 'BUSY', error: 'rateLimit' },
     { ticker: 'a b', error: 'badTicker' },
-    { ticker: 'ACME', score: 100, source: 'Loopback Data' },
-    { ticker: 'FERN.DEMO', insufficientData: true, source: 'Sample data' },
+    {
+      ticker: 'ACME',
+      score: 100,
+      source: 'Loopback Data',
+      summary: 'Lifted by all six factors.',
+      steps: { up: null, down: { rating: 'BUY', factorScores: { profitMargin: -2, peRatio: 1 } } },
+    },
+    { ticker: 'FERN.DEMO', insufficientData: true, source: 'Sample data', steps: { up: null, down: null } },
   ]);
   expect(code).toBe(1);
   expect(stderr).toContain('Not financial advice');

@@ -3,10 +3,8 @@ import * as fc from 'fast-check';
 import { bandOf, BANDS, FACTOR_KEYS } from '@/features/rating/bands';
 import { FACTORS, factorValueText, rangeText } from '@/features/rating/factors';
 import { rateStock } from '@/features/rating/rateStock';
-import { moveText, ratingMoves } from '@/features/rating/ratingMoves';
-import { ratingOf, scoreFactors } from '@/features/rating/score';
-import { changesBetween } from '@/features/rating/sinceLastScan';
-import { sumText } from '@/features/rating/verdictText';
+import { ratingOf } from '@/features/rating/score';
+import { sumText } from '@/features/rating/whyText';
 import { SAMPLE_STOCKS } from '@/services/market-data/sampleCompanies';
 
 import { anyFigures } from '../support/arbitraries';
@@ -98,7 +96,7 @@ test('the score rounds halves away from zero and is never −0', () => {
 test('a missing P/E scores −1 and is labelled in the sum, but is not a reported factor', () => {
   const result = rate({ peRatio: null, roePct: null });
   expect(result).toMatchObject({ factorsReported: 4, score: 70 });
-  expect(sumText(result)).toBe('(+2 +2 −1 [P/E not reported] +2 +2) ÷ 5 × 50 = 70');
+  expect(sumText(result)).toBe('(2 + 2 − 1 [P/E not reported] + 2 + 2) ÷ 5 × 50 = 70');
   expect(
     rate({ peRatio: null, roePct: null, analystTarget: null, momentum6mPct: null }).insufficientData,
   ).toBe(true);
@@ -110,7 +108,6 @@ test('under three factors the rating is Hold, with a seventh sentence first and 
   expect(result.explanation).toHaveLength(7);
   expect(result.explanation[0]).toContain('insufficient data');
   expect(sumText(result)).toBeNull();
-  expect(ratingMoves(result)).toEqual({ up: [], down: [] });
 });
 
 test.each([
@@ -133,14 +130,16 @@ test.each([
 ])('%j leaves out %s and says why', (figures, factor, reason) => {
   const result = rate(figures);
   expect([result[FACTORS[factor].field], result.factorScores[factor]]).toEqual([null, null]);
-  expect(result.explanation[FACTOR_KEYS.indexOf(factor)]).toMatch(reason);
+  expect(result.sentences[factor]).toMatch(reason);
+  expect(result.explanation[FACTOR_KEYS.indexOf(factor)]).toBe(result.sentences[factor]);
 });
 
 test.each([
   [{}, []],
   [{ analystTarget: 99 }, [/buy band.*below the price/]],
   [{ revenueGrowthPct: -20, profitMarginPct: -2, roePct: -2, peRatio: -1 }, [/sell band.*25%/]],
-  [{ analystTarget: 401 }, [/more than 4 times/]],
+  [{ analystTarget: 200 }, []],
+  [{ analystTarget: 200.01 }, [/over twice the price.*share split.*another currency/]],
   [{ ...MIDDLING, analystTarget: 24 }, [/under a quarter/]],
   [{ ...MIDDLING, analystTarget: 25 }, []],
   [{ roePct: 100.1 }, [/over 100%/]],
@@ -157,7 +156,7 @@ test('a shown value gains digits only where it would otherwise read as an edge',
     '12.3%',
     '−0.004%',
   ]);
-  expect(rate({ profitMarginPct: 20.04 }).explanation[1]).toContain('20.04%');
+  expect(rate({ revenueGrowthPct: 20.04 }).explanation[0]).toContain('20.04%');
 });
 
 test('property: a shown value lies in the band that was scored', () => {
@@ -183,56 +182,17 @@ test('property: the shown sum, worked by hand, gives the score', () => {
       const [, terms, count, score] = sumText(result)
         .replace(/ \[.*\]/, '')
         .match(/^\((.*)\) ÷ (\d) × 50 = (.*)$/);
-      const mean = (terms.split(' ').reduce((sum, term) => sum + asNumber(term), 0) * 50) / count;
+      const mean =
+        (terms
+          .replace(/([+−]) /g, '$1')
+          .split(' ')
+          .reduce((sum, term) => sum + asNumber(term), 0) *
+          50) /
+        count;
       expect(asNumber(score)).toBe(Math.sign(mean) * Math.round(Math.abs(mean)));
       expect(asNumber(score)).toBe(result.score);
     }),
   );
-});
-
-test('property: applying each stated move gives the stated rating, and "none" means none', () => {
-  fc.assert(
-    fc.property(anyFigures, (figures) => {
-      const result = rateStock(figures);
-      const scoredWith = (factor, value) => scoreFactors({ ...result, [FACTORS[factor].field]: value });
-      const { up, down } = ratingMoves(result);
-      for (const move of [...up, ...down]) {
-        const [, side, edge] = moveText(move).match(/ to (above |below )?(\S+) would/);
-        const value = asNumber(edge) + (side === 'above ' ? 1e-6 : side === 'below ' ? -1e-6 : 0);
-        expect(scoredWith(move.factor, value)).toMatchObject({ rating: move.rating, score: move.score });
-        expect(move.rating).not.toBe(result.rating);
-      }
-
-      const reachable = FACTOR_KEYS.flatMap((factor) => {
-        const value = result[FACTORS[factor].field];
-        if (value === null) return [];
-        const index = BANDS[factor].indexOf(bandOf(factor, value));
-        const inside = (band) => (band.floor === -Infinity ? -99 : band.floor + 1);
-        return [BANDS[factor][index - 1], BANDS[factor][index + 1]]
-          .filter(Boolean)
-          .map((band) => scoredWith(factor, inside(band)));
-      }).filter(({ rating }) => rating !== result.rating);
-      expect(up.length > 0).toBe(reachable.some(({ score }) => score > result.score));
-      expect(down.length > 0).toBe(reachable.some(({ score }) => score < result.score));
-    }),
-  );
-});
-
-test('the nearest move comes first', () => {
-  const { up } = ratingMoves(rate({ ...MIDDLING, roePct: 12, profitMarginPct: 12, momentum6mPct: 4.5 }));
-  expect(moveText(up[0])).toBe('6-month momentum rising from +4.5% to 5% would give Buy (score 25).');
-});
-
-test('changes since the last scan name the rating and each factor that moved', () => {
-  const changes = changesBetween(rate(MIDDLING), rate({ ...MIDDLING, peRatio: 12, roePct: null }));
-  expect(changes).toEqual({
-    rating: 'The rating changed: Hold→Buy. The score went from 0 to 20.',
-    factors: [
-      'P/E ratio: from 31.0 (scores 0) to 12.0 (scores +2)',
-      'Return on equity: from 7.0% (scores 0) to N/A (left out)',
-    ],
-  });
-  expect(changesBetween(rate(SPARSE), rate()).rating).toMatch(/not compared/);
 });
 
 test('the samples show every rating, Undervalued, sparse data and every Halal verdict', () => {

@@ -6,7 +6,9 @@ import { alertMessage } from '@/features/alerts/priceAlert';
 import * as wording from '@/features/disclaimer/wording';
 import { BANDS } from '@/features/rating/bands';
 import { METHOD_TEXT } from '@/features/rating/methodText';
-import { moveText, ratingMoves } from '@/features/rating/ratingMoves';
+import { stepsAnswers, stepsLine } from '@/features/rating/stepsText';
+import { undervaluedText } from '@/features/rating/undervalued';
+import { summaryOf } from '@/features/rating/whyText';
 
 import { anyFigures } from '../support/arbitraries';
 import { scanOf } from '../support/records';
@@ -47,15 +49,16 @@ test.each([
   expect(JSON.stringify(wording.FULL_NOTICE)).toContain(phrase);
 });
 
-test('every band’s sentence, caution and move describes, and never instructs or promises', () => {
+test('every band’s sentence, caution and step describes, and never instructs or promises', () => {
   const texts = fc.sample(anyFigures, 1500).flatMap((figures) => {
     const scan = scanOf('ACME', figures);
-    const { up, down } = ratingMoves(scan);
-    return [...scan.explanation, ...scan.cautions, ...scan.halal.reasons, ...[...up, ...down].map(moveText)];
+    const lines = [summaryOf(scan), undervaluedText(scan, null).reason, ...stepsAnswers(scan).map(stepsLine)];
+    return [...scan.explanation, ...scan.cautions, ...scan.halal.reasons, ...lines];
   });
   const all = texts.join('\n');
-  for (const band of Object.values(BANDS).flat()) expect(all).toContain(`counts as ${band.reads} (`);
-  for (const caution of ['buy band', 'sell band', '4 times', 'a quarter', 'over 100%', 'less evidence'])
+  for (const band of Object.values(BANDS).flat())
+    expect(all).toContain(band.reads === 'no profit' ? 'no yearly profit' : `, ${band.reads}.`);
+  for (const caution of ['buy band', 'sell band', 'over twice', 'a quarter', 'over 100%', 'less evidence'])
     expect(all).toContain(caution);
   expect(
     [...texts, ...Object.values(METHOD_TEXT).flat()].filter((text) => INSTRUCTS_OR_PROMISES.test(text)),

@@ -3,11 +3,18 @@ import type { BadgeContent } from '@/components/ui/Badge';
 import type { RatioOutcome } from './ratios';
 import type { HalalResult, HalalStatus } from './screenHalal';
 
+export const HALAL_WORDS: Record<HalalStatus, string> = {
+  COMPLIANT: 'compliant',
+  NON_COMPLIANT: 'non-compliant',
+  DOUBTFUL: 'doubtful',
+  UNKNOWN: 'unknown',
+};
+
 export const HALAL_BADGES: Record<HalalStatus, BadgeContent> = {
-  COMPLIANT: { label: 'Halal: compliant', tone: 'positive' },
-  NON_COMPLIANT: { label: 'Halal: non-compliant', tone: 'negative' },
-  DOUBTFUL: { label: 'Halal: doubtful', tone: 'caution' },
-  UNKNOWN: { label: 'Halal: unknown', tone: 'neutral' },
+  COMPLIANT: { label: `Halal: ${HALAL_WORDS.COMPLIANT}`, tone: 'positive' },
+  NON_COMPLIANT: { label: `Halal: ${HALAL_WORDS.NON_COMPLIANT}`, tone: 'negative' },
+  DOUBTFUL: { label: `Halal: ${HALAL_WORDS.DOUBTFUL}`, tone: 'caution' },
+  UNKNOWN: { label: `Halal: ${HALAL_WORDS.UNKNOWN}`, tone: 'neutral' },
 };
 
 export const OUTCOME_BADGES: Record<RatioOutcome, BadgeContent> = {
@@ -20,5 +27,5 @@ export const FINDING_BADGES: Record<HalalResult['sectorFinding'], BadgeContent> 
   allowed: { label: 'Allowed', tone: 'positive' },
   excluded: { label: 'Excluded', tone: 'negative' },
   ambiguous: { label: 'Ambiguous', tone: 'caution' },
-  unknown: OUTCOME_BADGES.missing,
+  unknown: { label: 'Unknown', tone: 'neutral' },
 };

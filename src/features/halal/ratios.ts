@@ -3,14 +3,30 @@ import { MISSING, percentText, placesClearOf } from '@/utils/numberText';
 
 /** A ratio passes only while it is under its limit. */
 export const HALAL_RATIOS = [
-  { key: 'debtRatio', name: 'Interest-bearing debt', base: 'market value', limitPct: 30 },
+  {
+    key: 'debtRatio',
+    part: 'debt',
+    whole: 'marketCap',
+    name: 'Interest-bearing debt',
+    base: 'market value',
+    limitPct: 30,
+  },
   {
     key: 'cashInterestRatio',
+    part: 'cashAndSecurities',
+    whole: 'marketCap',
     name: 'Cash and interest-bearing securities',
     base: 'market value',
     limitPct: 30,
   },
-  { key: 'impureIncomeRatio', name: 'Interest and other impermissible income', base: 'revenue', limitPct: 5 },
+  {
+    key: 'impureIncomeRatio',
+    part: 'impureIncome',
+    whole: 'revenue',
+    name: 'Interest and other impermissible income',
+    base: 'revenue',
+    limitPct: 5,
+  },
 ] as const;
 
 export type HalalRatio = (typeof HALAL_RATIOS)[number];
@@ -27,6 +43,12 @@ export function outcomeOf({ key, limitPct }: HalalRatio, ratios: HalalRatios): R
   const fraction = ratios[key];
   if (fraction === null) return 'missing';
   return Decimal(fraction).times(100).lt(limitPct) ? 'pass' : 'fail';
+}
+
+/** Within a tenth of the limit, on either side, where an ordinary move in the price can change the outcome. */
+export function isNearLimit({ key, limitPct }: HalalRatio, ratios: HalalRatios): boolean {
+  const fraction = ratios[key];
+  return fraction !== null && Decimal(fraction).times(100).minus(limitPct).abs().times(10).lte(limitPct);
 }
 
 export function ratioText({ key, limitPct }: HalalRatio, ratios: HalalRatios): string {

@@ -1,3 +1,5 @@
+import type { SetAside } from '@/features/rating/contradictions';
+
 import { activityReason, judgeActivity, type Activity, type CompanyLabels } from './activity';
 import { fractionOf, HALAL_RATIOS, outcomeOf, ratioText, type HalalRatio, type HalalRatios } from './ratios';
 
@@ -14,9 +16,22 @@ type HalalInput = CompanyLabels &
   Record<'marketCap' | 'debt' | 'cashAndSecurities' | 'impureIncome' | 'revenue', number | null> & {
     currency: string;
     statementCurrency: string | null;
+    setAside?: SetAside;
   };
 
-function ratioReason(ratio: HalalRatio, ratios: HalalRatios, sameCurrency: boolean): string[] {
+const sameCurrency = (company: HalalInput) => company.statementCurrency === company.currency;
+
+function gapReason({ part, whole, base }: HalalRatio, company: HalalInput): string {
+  if (whole === 'marketCap' && !sameCurrency(company))
+    return 'The statements are not known to be in the price’s currency';
+  return (
+    company.setAside?.[part] ??
+    company.setAside?.[whole] ??
+    `That figure or the ${base} is missing or unusable`
+  );
+}
+
+function ratioReason(ratio: HalalRatio, ratios: HalalRatios, company: HalalInput): string[] {
   const { name, base, limitPct } = ratio;
   switch (outcomeOf(ratio, ratios)) {
     case 'fail':
@@ -24,9 +39,7 @@ function ratioReason(ratio: HalalRatio, ratios: HalalRatios, sameCurrency: boole
         `${name} came to ${ratioText(ratio, ratios)} of ${base}, which is not under the ${limitPct}% limit.`,
       ];
     case 'missing':
-      return base === 'market value' && !sameCurrency
-        ? [`${name} could not be checked: the statements are not known to be in the price’s currency.`]
-        : [`${name} could not be checked: that figure or the ${base} is missing or unusable.`];
+      return [`${name} could not be checked. ${gapReason(ratio, company)}.`];
     case 'pass':
       return [];
   }
@@ -41,13 +54,10 @@ function statusOf({ finding }: Activity, ratios: HalalRatios): HalalStatus {
 }
 
 export function screenHalal(company: HalalInput): HalalResult {
-  const sameCurrency = company.statementCurrency === company.currency;
-  const marketCap = sameCurrency ? company.marketCap : null;
-  const ratios = {
-    debtRatio: fractionOf(company.debt, marketCap),
-    cashInterestRatio: fractionOf(company.cashAndSecurities, marketCap),
-    impureIncomeRatio: fractionOf(company.impureIncome, company.revenue),
-  };
+  const usable = { ...company, marketCap: sameCurrency(company) ? company.marketCap : null };
+  const ratios = Object.fromEntries(
+    HALAL_RATIOS.map(({ key, part, whole }) => [key, fractionOf(usable[part], usable[whole])]),
+  ) as HalalRatios;
   const activity = judgeActivity(company);
   const status = statusOf(activity, ratios);
   const reasons =
@@ -55,7 +65,7 @@ export function screenHalal(company: HalalInput): HalalResult {
       ? ['All three ratios are under their limits, and the industry is not an excluded one.']
       : [
           ...activityReason(activity),
-          ...HALAL_RATIOS.flatMap((ratio) => ratioReason(ratio, ratios, sameCurrency)),
+          ...HALAL_RATIOS.flatMap((ratio) => ratioReason(ratio, ratios, company)),
         ];
   return {
     status,

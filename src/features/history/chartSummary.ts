@@ -1,9 +1,16 @@
 import type { ScorePoint } from '@/features/saved-scans/scanHistory';
 import { countText, numberText } from '@/utils/numberText';
-import { dayText, localDay } from '@/utils/time';
+import { dayText, localDay, momentText } from '@/utils/time';
 
-const pointText = ({ score, scannedAt }: ScorePoint) =>
-  `${numberText(score)} on ${dayText(localDay(new Date(scannedAt)))}`;
+const dayOf = (moment: string) => dayText(localDay(new Date(moment)));
+const pointText = ({ score, scannedAt }: ScorePoint) => `${numberText(score)} on ${dayOf(scannedAt)}`;
+
+/** The labels of the time axis: its first and last day, or their times when that is one day. */
+export function chartEnds(points: ScorePoint[]): string[] {
+  const ends = [...points.slice(0, 1), ...points.slice(-1)].map(({ scannedAt }) => scannedAt);
+  const days = ends.map(dayOf);
+  return days[0] === days[1] ? [...new Set(ends.map(momentText))] : days;
+}
 
 /** The chart in words. */
 export function chartSummary(points: ScorePoint[], count: number): string {

@@ -3,7 +3,7 @@ export const FACTOR_KEYS = ['revenueGrowth', 'profitMargin', 'peRatio', 'roe', '
 export type FactorKey = (typeof FACTOR_KEYS)[number];
 export type SubScore = -2 | -1 | 0 | 1 | 2;
 
-/** A band runs from its floor up to the floor of the band before it. */
+/** A band runs from its floor up to the floor of the band before it. `reads` is true all across it. */
 export type FactorBand = { floor: number; includesFloor: boolean; points: SubScore; reads: string };
 
 const above = (floor: number) => ({ floor, includesFloor: false });
@@ -13,44 +13,44 @@ const lower = from(-Infinity);
 /** The one table behind every sub-score, sentence and band shown. Highest values first. */
 export const BANDS: Record<FactorKey, readonly FactorBand[]> = {
   revenueGrowth: [
-    { ...above(20), points: 2, reads: 'fast growth' },
-    { ...from(10), points: 1, reads: 'solid growth' },
-    { ...from(0), points: 0, reads: 'little or no growth' },
-    { ...from(-10), points: -1, reads: 'a decline' },
+    { ...above(20), points: 2, reads: 'a fast pace' },
+    { ...from(10), points: 1, reads: 'a solid pace' },
+    { ...from(0), points: 0, reads: 'short of double digits' },
+    { ...from(-10), points: -1, reads: 'a slight to moderate decline' },
     { ...lower, points: -2, reads: 'a steep decline' },
   ],
   profitMargin: [
     { ...above(20), points: 2, reads: 'a wide margin' },
     { ...from(10), points: 1, reads: 'a healthy margin' },
-    { ...from(0), points: 0, reads: 'a thin margin' },
-    { ...lower, points: -2, reads: 'a loss' },
+    { ...from(0), points: 0, reads: 'a thin to modest margin' },
+    { ...lower, points: -2, reads: 'a negative margin' },
   ],
   peRatio: [
-    { ...above(40), points: -1, reads: 'a very high price for the profit' },
-    { ...above(25), points: 0, reads: 'a high price for the profit' },
-    { ...from(15), points: 1, reads: 'a moderate price for the profit' },
-    { ...above(0), points: 2, reads: 'a low price for the profit' },
+    { ...above(40), points: -1, reads: 'a very high price' },
+    { ...above(25), points: 0, reads: 'a high price' },
+    { ...from(15), points: 1, reads: 'a moderate price' },
+    { ...above(0), points: 2, reads: 'a low price' },
     { ...lower, points: -1, reads: 'no profit' },
   ],
   roe: [
     { ...above(20), points: 2, reads: 'a high return' },
     { ...from(10), points: 1, reads: 'a good return' },
-    { ...from(0), points: 0, reads: 'a low return' },
-    { ...lower, points: -2, reads: 'a loss' },
+    { ...from(0), points: 0, reads: 'a low to modest return' },
+    { ...lower, points: -2, reads: 'a negative return' },
   ],
   upside: [
-    { ...above(25), points: 2, reads: 'a target far above the price' },
-    { ...from(10), points: 1, reads: 'a target above the price' },
-    { ...from(-5), points: 0, reads: 'a target near the price' },
-    { ...from(-15), points: -1, reads: 'a target below the price' },
-    { ...lower, points: -2, reads: 'a target far below the price' },
+    { ...above(25), points: 2, reads: 'a large upside' },
+    { ...from(10), points: 1, reads: 'a clear upside' },
+    { ...from(-5), points: 0, reads: 'too small a gap to count' },
+    { ...from(-15), points: -1, reads: 'a clear downside' },
+    { ...lower, points: -2, reads: 'a large downside' },
   ],
   momentum: [
-    { ...above(15), points: 2, reads: 'a strong rise' },
-    { ...from(5), points: 1, reads: 'a rise' },
-    { ...from(-5), points: 0, reads: 'little change' },
-    { ...from(-15), points: -1, reads: 'a fall' },
-    { ...lower, points: -2, reads: 'a steep fall' },
+    { ...above(15), points: 2, reads: 'a strong gain' },
+    { ...from(5), points: 1, reads: 'a moderate gain' },
+    { ...from(-5), points: 0, reads: 'a small move' },
+    { ...from(-15), points: -1, reads: 'a moderate drop' },
+    { ...lower, points: -2, reads: 'a steep drop' },
   ],
 };
 
@@ -75,8 +75,8 @@ export const MAX_SCORE = 100;
 export const SCORE_PER_POINT = 50;
 export const MIN_FACTORS = 3;
 export const MISSING_PE_POINTS = -1;
-export const UNDERVALUED = { upsideAbove: 20, peBelow: 20 };
-export const CAUTION_EDGES = { targetMultiple: 4, sellUpside: 25, roe: 100 };
+export const UNDERVALUED = { upsideAbove: 20, peBelow: 20, maxTargetMultiple: 4 };
+export const CAUTION_EDGES = { targetMultiple: 2, priceMultiple: 4, sellUpside: 25, roe: 100 };
 
 export function bandOf(factor: FactorKey, value: number): FactorBand {
   // The last floor is −Infinity, so every finite value has a band.

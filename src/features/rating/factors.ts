@@ -9,6 +9,10 @@ export type FactorValues = Record<
 
 type FactorFacts = {
   name: string;
+  /** Inside a sentence. */
+  mention: string;
+  /** Under a bar. */
+  tag: string;
   field: keyof FactorValues;
   measures: string;
   /** A change shows its plus sign. */
@@ -20,17 +24,23 @@ type FactorFacts = {
 export const FACTORS: Record<FactorKey, FactorFacts> = {
   revenueGrowth: {
     name: 'Revenue growth',
+    mention: 'sales growth',
+    tag: 'Growth',
     field: 'revenueGrowthPct',
     measures: 'How much the company’s sales changed from a year earlier.',
     isChange: true,
   },
   profitMargin: {
     name: 'Profit margin',
+    mention: 'margin',
+    tag: 'Margin',
     field: 'profitMarginPct',
     measures: 'The share of sales left as profit after all costs.',
   },
   peRatio: {
     name: 'P/E ratio',
+    mention: 'P/E',
+    tag: 'P/E',
     field: 'peRatio',
     measures:
       'The share price divided by a year’s profit per share. Lower means paying less for the same profit.',
@@ -38,12 +48,16 @@ export const FACTORS: Record<FactorKey, FactorFacts> = {
   },
   roe: {
     name: 'Return on equity',
+    mention: 'return on equity',
+    tag: 'ROE',
     field: 'roePct',
     measures: 'A year’s profit as a share of the money that shareholders have in the company.',
     otherEdges: [CAUTION_EDGES.roe],
   },
   upside: {
     name: 'Upside to target',
+    mention: 'upside',
+    tag: 'Upside',
     field: 'upsidePct',
     measures: 'How far analysts’ forecast price is above or below the share price.',
     isChange: true,
@@ -51,6 +65,8 @@ export const FACTORS: Record<FactorKey, FactorFacts> = {
   },
   momentum: {
     name: '6-month momentum',
+    mention: 'momentum',
+    tag: 'Momentum',
     field: 'momentum6mPct',
     measures: 'How much the share price moved over the last six months.',
     isChange: true,
@@ -72,9 +88,13 @@ export function edgeText(factor: FactorKey, edge: number): string {
   return factor === 'peRatio' ? numberText(edge) : percentText(edge);
 }
 
-export function factorValueText(factor: FactorKey, value: number | null): string {
+export function factorValueText(
+  factor: FactorKey,
+  value: number | null,
+  signed = FACTORS[factor].isChange,
+): string {
   if (value === null) return MISSING;
-  const digits = { places: placesFor(factor, value), signed: FACTORS[factor].isChange };
+  const digits = { places: placesFor(factor, value), signed };
   return factor === 'peRatio' ? numberText(value, digits) : percentText(value, digits);
 }
 

@@ -1,71 +1,82 @@
-import { Decimal } from '@/utils/decimal';
+import { finiteOrNull, percentChange } from '@/utils/finite';
+import { DEFAULT_CURRENCY } from '@/utils/money';
 
-import { UNDERVALUED } from './bands';
-import { cautionsFor, isTargetFarAbove } from './cautions';
+import { FACTOR_KEYS, type FactorKey } from './bands';
+import { cautionsFor } from './cautions';
+import type { SetAside } from './contradictions';
 import type { FactorValues } from './factors';
 import { scoreFactors, type Scoring } from './score';
-import { explain, SET_ASIDE, type SetAside } from './sentences';
+import { explain, type Explained } from './sentences';
+import { isUndervalued } from './undervalued';
 
-export type RatingInput = Omit<FactorValues, 'upsidePct'> & {
-  price: number;
-  analystTarget: number | null;
+export type RatingFigures = Omit<FactorValues, 'upsidePct'> & { price: number; analystTarget: number | null };
+
+type RatingInput = RatingFigures & {
   currency?: string;
   targetCurrency?: string | null;
   equity?: number | null;
+  setAside?: SetAside;
+  /** Such as "17 months old", when the quote is too old to trust. */
+  oldQuote?: string | null;
 };
 
 export type Appraisal = FactorValues &
-  Scoring & {
+  Scoring &
+  Explained & {
     price: number;
     analystTarget: number | null;
     undervalued: boolean;
-    explanation: string[];
+    /** The factors whose figure was reported but could not be used. */
+    factorsSetAside: FactorKey[];
     cautions: string[];
   };
 
-const finite = (value: number | null | undefined) =>
-  typeof value === 'number' && Number.isFinite(value) ? value : null;
-
-function targetFault(target: number | null, { currency, targetCurrency }: RatingInput): string | undefined {
+function targetFault({ analystTarget, currency, targetCurrency }: RatingInput): string | undefined {
+  const target = finiteOrNull(analystTarget);
   if (target === null) return undefined;
-  if (target <= 0) return SET_ASIDE.targetNotPositive;
-  return targetCurrency && targetCurrency !== currency ? SET_ASIDE.targetInOtherCurrency : undefined;
+  if (target <= 0) return 'The analyst target is zero or less, which is not a real forecast';
+  return targetCurrency && targetCurrency !== currency
+    ? 'The analyst target is in another currency than the price and cannot be compared with it'
+    : undefined;
 }
 
-function upsideOf(price: number, target: number | null): number | null {
-  return target === null ? null : finite(Decimal(target).minus(price).times(100).div(price).toNumber());
-}
-
-function isCheapWithUpside({ upsidePct, peRatio }: FactorValues): boolean {
-  if (upsidePct === null || peRatio === null) return false;
-  return upsidePct > UNDERVALUED.upsideAbove && peRatio > 0 && peRatio < UNDERVALUED.peBelow;
+function equityFault({ equity }: RatingInput): string | undefined {
+  return (finiteOrNull(equity) ?? 1) <= 0
+    ? 'Shareholders’ equity is zero or negative, which makes return on equity meaningless (a loss can read as a gain)'
+    : undefined;
 }
 
 /** The whole rating for one stock whose price is above zero. */
 export function rateStock(input: RatingInput): Appraisal {
-  const target = finite(input.analystTarget);
-  const equity = finite(input.equity);
-  const setAside: SetAside = {
-    upside: targetFault(target, input),
-    roe: equity !== null && equity <= 0 ? SET_ASIDE.noEquity : undefined,
+  const { price, currency = DEFAULT_CURRENCY, setAside = {}, oldQuote = null } = input;
+  const faults = {
+    revenueGrowth: setAside.revenueGrowthPct,
+    profitMargin: setAside.profitMarginPct,
+    peRatio: setAside.peRatio,
+    roe: setAside.roePct ?? equityFault(input),
+    upside: targetFault(input),
+    momentum: setAside.momentum6mPct,
   };
-  const analystTarget = setAside.upside ? null : target;
+  const analystTarget = faults.upside ? null : finiteOrNull(input.analystTarget);
   const figures = {
-    price: input.price,
+    price,
     analystTarget,
-    upsidePct: upsideOf(input.price, analystTarget),
-    revenueGrowthPct: finite(input.revenueGrowthPct),
-    profitMarginPct: finite(input.profitMarginPct),
-    peRatio: finite(input.peRatio),
-    roePct: setAside.roe ? null : finite(input.roePct),
-    momentum6mPct: finite(input.momentum6mPct),
+    upsidePct: analystTarget === null ? null : percentChange(price, analystTarget),
+    revenueGrowthPct: finiteOrNull(input.revenueGrowthPct),
+    profitMarginPct: finiteOrNull(input.profitMarginPct),
+    peRatio: finiteOrNull(input.peRatio),
+    roePct: faults.roe ? null : finiteOrNull(input.roePct),
+    momentum6mPct: finiteOrNull(input.momentum6mPct),
   };
-  const scoring = scoreFactors(figures);
-  return {
+  const scored = {
     ...figures,
-    ...scoring,
-    undervalued: !scoring.insufficientData && isCheapWithUpside(figures) && !isTargetFarAbove(figures),
-    explanation: explain(figures, scoring, setAside),
-    cautions: cautionsFor({ ...figures, ...scoring }),
+    ...scoreFactors(figures),
+    factorsSetAside: FACTOR_KEYS.filter((factor) => faults[factor]),
+  };
+  return {
+    ...scored,
+    undervalued: isUndervalued(scored, oldQuote),
+    ...explain(scored, faults, currency),
+    cautions: cautionsFor(scored, oldQuote),
   };
 }

@@ -1,9 +1,13 @@
-import { signedText } from '@/utils/numberText';
+import { percentChange } from '@/utils/finite';
+import { priceText } from '@/utils/money';
+import { MISSING, percentText, placesClearOf, signedText } from '@/utils/numberText';
 
 import { FACTOR_KEYS, RATINGS, type FactorKey, type Rating } from './bands';
 import { FACTORS, factorValueText, valueOf } from './factors';
 import type { Appraisal } from './rateStock';
 import { scoreText } from './verdictText';
+
+type Priced = Appraisal & { currency: string };
 
 export function ratingChangeText(before: Rating, after: Rating): string {
   return `${RATINGS[before].label}→${RATINGS[after].label}`;
@@ -28,10 +32,37 @@ function standingText(factor: FactorKey, appraisal: Appraisal): string {
   return `${factorValueText(factor, valueOf(factor, appraisal))} (${scored})`;
 }
 
-export function changesBetween(before: Appraisal, after: Appraisal): { rating: string; factors: string[] } {
-  const factors = FACTOR_KEYS.flatMap((factor) => {
-    const [was, is] = [standingText(factor, before), standingText(factor, after)];
-    return was === is ? [] : [`${FACTORS[factor].name}: from ${was} to ${is}`];
-  });
-  return { rating: ratingLine(before, after), factors };
+/** One line when what is shown differs, and none when it does not. */
+export function changeLine(name: string, was: string, is: string, note = ''): string[] {
+  return was === is ? [] : [`${name}: from ${was} to ${is}${note}`];
+}
+
+function priceLine(name: string, field: 'price' | 'analystTarget', before: Priced, after: Priced): string[] {
+  const shown = ({ [field]: amount, currency }: Priced) =>
+    amount === null ? MISSING : priceText(amount, currency);
+  const [was, is] = [before[field], after[field]];
+  const change = was && is && before.currency === after.currency ? percentChange(was, is) : null;
+  const note = change
+    ? ` (${percentText(change, { places: placesClearOf([0], change), signed: true })})`
+    : '';
+  return changeLine(name, shown(before), shown(after), note);
+}
+
+/** `verdicts` are the conclusions, and `figures` what moved beneath them. */
+export type Changes = { verdicts: string[]; figures: string[] };
+
+export function changesBetween(before: Priced, after: Priced): Changes {
+  const undervalued = after.undervalued
+    ? 'It is now marked Undervalued.'
+    : 'It is no longer marked Undervalued.';
+  return {
+    verdicts: [ratingLine(before, after), ...(before.undervalued === after.undervalued ? [] : [undervalued])],
+    figures: [
+      ...priceLine('Price', 'price', before, after),
+      ...priceLine('Analyst target', 'analystTarget', before, after),
+      ...FACTOR_KEYS.flatMap((factor) =>
+        changeLine(FACTORS[factor].name, standingText(factor, before), standingText(factor, after)),
+      ),
+    ],
+  };
 }

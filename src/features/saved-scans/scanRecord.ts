@@ -1,4 +1,6 @@
 import { screenHalal, type HalalResult } from '@/features/halal/screenHalal';
+import { withoutContradictions } from '@/features/rating/contradictions';
+import { oldQuoteAge } from '@/features/rating/quoteAge';
 import { rateStock, type Appraisal } from '@/features/rating/rateStock';
 import type { StockData } from '@/services/market-data/types';
 
@@ -20,7 +22,8 @@ export type Scan = ScanOrigin &
   };
 
 /** Premium parts are computed for every scan, so that an upgrade unlocks saved ones at once. */
-export function buildScan(origin: ScanOrigin, data: StockData): Scan {
+export function buildScan(origin: ScanOrigin, reported: StockData): Scan {
+  const data = withoutContradictions(reported);
   const labels = {
     companyName: data.companyName ?? '',
     sector: data.sector ?? '',
@@ -32,7 +35,7 @@ export function buildScan(origin: ScanOrigin, data: StockData): Scan {
     ...labels,
     currency,
     quotedAt,
-    ...rateStock(data),
+    ...rateStock({ ...data, oldQuote: oldQuoteAge(quotedAt, origin.scannedAt) }),
     advanced: { beta, eps, low52, high52, dividendYieldPct },
     halal: screenHalal({ ...data, ...labels }),
     stale: false,

@@ -3,18 +3,26 @@ import { selectAll } from '@/services/database/database';
 import { decodeScan } from './scanCodec';
 import type { Scan } from './scanRecord';
 
-export type ScanWithPrevious = { scan: Scan; previous: Scan | null };
+/** `scan` is null when its record is damaged, and `previous` when there is none that can be read. */
+export type SavedScan = { ticker: string; scan: Scan | null; previous: Scan | null; newerId: string | null };
 
-export async function readScan(id: string): Promise<ScanWithPrevious | null> {
-  const rows = await selectAll<{ record: string }>(
-    `SELECT record FROM scans wanted
+/** Null when no scan has this id. */
+export async function readScan(id: string): Promise<SavedScan | null> {
+  const [wanted, before] = await selectAll<{ ticker: string; record: string; newestId: string }>(
+    `SELECT wanted.ticker, IFNULL(record, '') AS record, newestScans.id AS newestId FROM scans wanted
+     JOIN newestScans ON newestScans.ticker = wanted.ticker
      JOIN scans ON scans.ticker = wanted.ticker AND scans.seq <= wanted.seq
-     JOIN scanRecords ON scanRecords.seq = scans.seq
+     LEFT JOIN scanRecords ON scanRecords.seq = scans.seq
      WHERE wanted.id = ? ORDER BY scans.seq DESC LIMIT 2`,
     [id],
   );
-  const [scan, previous = null] = rows.map(({ record }) => decodeScan(record));
-  return scan ? { scan, previous } : null;
+  if (!wanted) return null;
+  return {
+    ticker: wanted.ticker,
+    scan: decodeScan(wanted.record),
+    previous: before ? decodeScan(before.record) : null,
+    newerId: wanted.newestId === id ? null : wanted.newestId,
+  };
 }
 
 /** Oldest first, with null for a damaged record. Pass the last `seq` seen to continue. */

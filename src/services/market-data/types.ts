@@ -32,6 +32,8 @@ export type Quote = { price: number; currency: string; quotedAt: string | null }
 /** Why a price series gave no momentum: no price from six months back, or a jump from one unit to another. */
 export type SeriesFault = 'noStart' | 'unitChange';
 
+export const SERIES_EDGES = { maxDaysEarly: 35, unitChangeTimes: 20 };
+
 export type Fundamentals = Record<(typeof NUMBER_FUNDAMENTALS)[number], number | null> &
   Record<(typeof TEXT_FUNDAMENTALS)[number], string | null> & { seriesFault?: SeriesFault };
 

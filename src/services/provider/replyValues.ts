@@ -1,16 +1,15 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import { Decimal } from '@/utils/decimal';
+import { percentChange } from '@/utils/finite';
 import { DAY_MS } from '@/utils/time';
 
-import type { SeriesFault } from '../market-data/types';
+import { SERIES_EDGES, type SeriesFault } from '../market-data/types';
 
 const MAX_TEXT_LENGTH = 200;
 // Only one unit can put a Unix time between these years, and none puts a date written as 20270105 there.
 const UNIX_YEARS = { from: Date.UTC(1980, 0), to: Date.UTC(2200, 0) };
 const UNITS_PER_SECOND = [1, 1e3, 1e6, 1e9];
-const MAX_DAYS_EARLY = 35;
-const UNIT_CHANGE_TIMES = 20;
 
 /** A finite number or a plain numeric string. Anything else is missing, never 0. */
 export function strictNumber(value: unknown): number | null {
@@ -59,7 +58,7 @@ function sixMonthsBefore(moment: Date): number {
 }
 
 const differInUnit = (a: number, b: number) =>
-  Decimal(Math.min(a, b)).times(UNIT_CHANGE_TIMES).lte(Math.max(a, b));
+  Decimal(Math.min(a, b)).times(SERIES_EDGES.unitChangeTimes).lte(Math.max(a, b));
 
 function changeOrFault(pairs: unknown): { change: number | null; fault?: SeriesFault } {
   const newestFirst = (Array.isArray(pairs) ? pairs : [])
@@ -73,13 +72,13 @@ function changeOrFault(pairs: unknown): { change: number | null; fault?: SeriesF
 
   const cutoff = sixMonthsBefore(newest.at);
   const start = newestFirst.find(({ at }) => at.getTime() <= cutoff);
-  if (!start || Math.floor((cutoff - start.at.getTime()) / DAY_MS) > MAX_DAYS_EARLY)
+  if (!start || Math.floor((cutoff - start.at.getTime()) / DAY_MS) > SERIES_EDGES.maxDaysEarly)
     return { change: null, fault: 'noStart' };
 
   const prices = newestFirst.slice(0, newestFirst.indexOf(start) + 1).map(({ price }) => price);
   if (prices.some((price, i) => differInUnit(price, prices[i + 1] ?? price)))
     return { change: null, fault: 'unitChange' };
-  return { change: Decimal(newest.price).minus(start.price).times(100).div(start.price).toNumber() };
+  return { change: percentChange(start.price, newest.price) };
 }
 
 /** The percent change over six months in `[date, price]` pairs of any order. */

@@ -7,8 +7,10 @@ import { TopicNotice } from '@/features/disclaimer/components/ShortNotice';
 import { MISSING } from '@/utils/numberText';
 
 import { FINDING_BADGES, HALAL_BADGES, OUTCOME_BADGES } from '../halalText';
-import { HALAL_RATIOS, outcomeOf, ratioText } from '../ratios';
+import { HALAL_RATIOS, isNearLimit, outcomeOf, ratioText, type HalalRatio } from '../ratios';
 import type { HalalResult } from '../screenHalal';
+
+const NARROW_PASS: BadgeContent = { label: 'Narrow pass', tone: 'caution' };
 
 export function HalalCard({ halal, industry }: { halal: HalalResult; industry: string }) {
   const verdict = HALAL_BADGES[halal.status];
@@ -18,12 +20,7 @@ export function HalalCard({ halal, industry }: { halal: HalalResult; industry: s
         <Badge {...verdict} />
       </Wrap>
       {HALAL_RATIOS.map((ratio) => (
-        <ScreenLine
-          key={ratio.key}
-          name={ratio.name}
-          finding={`${ratioText(ratio, halal)}; must be under ${ratio.limitPct}% of ${ratio.base}`}
-          outcome={OUTCOME_BADGES[outcomeOf(ratio, halal)]}
-        />
+        <RatioLine key={ratio.key} ratio={ratio} halal={halal} />
       ))}
       <ScreenLine
         name="Line of business"
@@ -36,6 +33,19 @@ export function HalalCard({ halal, industry }: { halal: HalalResult; industry: s
       </Text>
       <TopicNotice topic="halal" />
     </Card>
+  );
+}
+
+function RatioLine({ ratio, halal }: { ratio: HalalRatio; halal: HalalResult }) {
+  const outcome = outcomeOf(ratio, halal);
+  const isNear = isNearLimit(ratio, halal);
+  const value = ratioText(ratio, halal) + (isNear ? ', near the limit' : '');
+  return (
+    <ScreenLine
+      name={ratio.name}
+      finding={`${value}; must be under ${ratio.limitPct}% of ${ratio.base}`}
+      outcome={isNear && outcome === 'pass' ? NARROW_PASS : OUTCOME_BADGES[outcome]}
+    />
   );
 }
 

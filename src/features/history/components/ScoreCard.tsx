@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { Wrap } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Text } from '@/components/ui/Text';
 import { readScorePoints } from '@/features/saved-scans/scanHistory';
 import { useLateCode } from '@/services/queries/useLateCode';
 import { useStored } from '@/services/queries/useStored';
 
-import { chartSummary } from '../chartSummary';
+import { chartEnds, chartSummary } from '../chartSummary';
 
 const HEIGHT = 200;
 
@@ -36,6 +37,15 @@ export function ScoreCard({ ticker }: { ticker: string }) {
                   </View>
                 )}
               </Loaded>
+            )}
+            {count > 1 && (
+              <Wrap spread aria-hidden>
+                {chartEnds(points).map((end) => (
+                  <Text key={end} variant="small" muted>
+                    {end}
+                  </Text>
+                ))}
+              </Wrap>
             )}
             <Text muted>{chartSummary(points, count)}</Text>
           </>

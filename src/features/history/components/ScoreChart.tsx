@@ -2,10 +2,9 @@
 import { LineChart } from 'react-native-chart-kit/v2';
 
 import { palette, tones, typeface } from '@/constants/theme';
-import { MAX_SCORE } from '@/features/rating/bands';
+import { MAX_SCORE, RATING_BANDS, topScoreOf } from '@/features/rating/bands';
 import type { ScorePoint } from '@/features/saved-scans/scanHistory';
 import { signedText } from '@/utils/numberText';
-import { dayText, localDay } from '@/utils/time';
 
 const MAX_DOTS = 30;
 
@@ -19,6 +18,17 @@ const THEME = {
   series: [tones.action.line],
   typography: { fontFamily: typeface.regular, axisLabelSize: 11 },
 };
+
+const BANDS = RATING_BANDS.map((band) => ({
+  y1: band.floor,
+  y2: topScoreOf(band),
+  label: band.label,
+  labelColor: palette.muted,
+  labelFontSize: THEME.typography.axisLabelSize,
+  labelPosition: 'center' as const,
+  color: tones[band.tone].line,
+  opacity: band.rating.startsWith('STRONG') ? 0.2 : 0.1,
+}));
 
 export function ScoreChart({
   points,
@@ -40,9 +50,10 @@ export function ScoreChart({
       yDomain={[-MAX_SCORE, MAX_SCORE]}
       curve="linear"
       showDots={points.length <= MAX_DOTS}
-      showHorizontalGridLines
-      labelStrategy="skip"
-      formatXLabel={(at) => dayText(localDay(new Date(at)))}
+      referenceBands={BANDS}
+      showHorizontalGridLines={false}
+      // The library lets dates run into each other, so the card writes the first and the last itself.
+      labelStrategy="hide"
       formatYLabel={signedText}
     />
   );

@@ -11,13 +11,14 @@ import { signedText, toneOfSign } from '@/utils/numberText';
 import type { FactorKey } from '../bands';
 import { FACTORS, factorValueText, valueOf } from '../factors';
 import type { Appraisal } from '../rateStock';
-import { sentenceFor } from '../verdictText';
 import { BandTable } from './BandTable';
+import { UpsideBars } from './UpsideBars';
 
 const PERCENT_PER_POINT = 25;
 
 export function FactorRow({ factor, appraisal }: { factor: FactorKey; appraisal: Appraisal }) {
   const [open, setOpen] = useState(false);
+  const { price, analystTarget } = appraisal;
   const value = valueOf(factor, appraisal);
   const points = appraisal.factorScores[factor];
   return (
@@ -33,8 +34,11 @@ export function FactorRow({ factor, appraisal }: { factor: FactorKey; appraisal:
           <Icon name={open ? 'up' : 'down'} tone="action" />
         </Inline>
         {points !== null && <SubScoreBar points={points} />}
-        <Text tone="neutral">{sentenceFor(factor, appraisal)}</Text>
+        <Text tone="neutral">{appraisal.sentences[factor]}</Text>
       </Tappable>
+      {open && factor === 'upside' && analystTarget !== null && (
+        <UpsideBars price={price} target={analystTarget} />
+      )}
       {open && <BandTable factor={factor} value={value} />}
     </Column>
   );
@@ -45,7 +49,7 @@ function SubScoreBar({ points }: { points: number }) {
   const width = Math.abs(points) * PERCENT_PER_POINT;
   const left = points < 0 ? 50 - width : 50;
   return (
-    <Inline aria-hidden>
+    <Inline accessible role="img" aria-label={`Scores ${signedText(points)}.`}>
       <View style={styles.track}>
         <View
           style={[styles.fill, { backgroundColor: tones[tone].line, left: `${left}%`, width: `${width}%` }]}

@@ -1,7 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
+import { Answer } from '@/components/ui/Answer';
 import { Badge } from '@/components/ui/Badge';
 import { Bullets } from '@/components/ui/Bullets';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Wrap } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
@@ -18,10 +21,11 @@ import { TryFormula } from './TryFormula';
 export function MethodScreen() {
   // Someone sent here to try the formula finds the form first.
   const formFirst = useLocalSearchParams<{ start?: string }>().start === 'try';
+  const [jumps, setJumps] = useState(0);
   return (
     <Screen title="How ratings work" subtitle="Six equal factors, and a sum you can check by hand.">
       <ShortNotice />
-      {formFirst && <TryFormula />}
+      {formFirst ? <TryFormula /> : <Button label="Try the formula" onPress={() => setJumps(jumps + 1)} />}
       <Card title="The five ratings">
         <Text>{METHOD_TEXT.formula}</Text>
         {RATING_BANDS.map((band) => (
@@ -46,7 +50,19 @@ export function MethodScreen() {
       <Card title="When data is missing">
         <Bullets lines={METHOD_TEXT.missing} />
       </Card>
-      {!formFirst && <TryFormula />}
+      <Card title="When figures contradict each other">
+        <Text>{METHOD_TEXT.setAside}</Text>
+        <Bullets lines={METHOD_TEXT.contradictions} />
+      </Card>
+      <Card title="Cautions">
+        <Text>{METHOD_TEXT.cautioned}</Text>
+        <Bullets lines={METHOD_TEXT.cautions} />
+      </Card>
+      {!formFirst && (
+        <Answer cue={jumps || null}>
+          <TryFormula />
+        </Answer>
+      )}
     </Screen>
   );
 }

@@ -1,14 +1,11 @@
-import { StyleSheet } from 'react-native';
-
 import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { palette, radius, space } from '@/constants/theme';
 
 import { FACTOR_KEYS } from '../bands';
 import type { Appraisal } from '../rateStock';
-import { basisText, sumText } from '../verdictText';
+import { basisText, sumText } from '../whyText';
 import { FactorRow } from './FactorRow';
+import { Tile } from './Tile';
 
 export function ReasonsCard({ appraisal }: { appraisal: Appraisal }) {
   const sum = sumText(appraisal);
@@ -19,18 +16,14 @@ export function ReasonsCard({ appraisal }: { appraisal: Appraisal }) {
         <FactorRow key={factor} factor={factor} appraisal={appraisal} />
       ))}
       {sum !== null && (
-        <Column gap="xs" style={styles.sum}>
+        <Tile>
           <Text variant="label">How the score adds up</Text>
           <Text tabular variant="lead">
             {sum}
           </Text>
           <Text variant="small" muted>{`Rounded to a whole number, and ${basisText(appraisal)}.`}</Text>
-        </Column>
+        </Tile>
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  sum: { backgroundColor: palette.inset, borderRadius: radius.control, padding: space.md },
-});

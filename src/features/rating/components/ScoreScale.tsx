@@ -13,10 +13,10 @@ const SCORES = 2 * MAX_SCORE + 1;
 const LOW_TO_HIGH = [...RATING_BANDS].reverse();
 
 /** The five bands to scale, with a marker at the score. Its words are in the verdict's spoken label. */
-export function ScoreScale({ score, rating, insufficientData }: Scoring) {
+export function ScoreScale({ score, rating }: Scoring) {
   const position = ((score + MAX_SCORE + 0.5) / SCORES) * 100;
   return (
-    <Column gap="xs">
+    <Column gap="xxs">
       <View style={styles.track}>
         {LOW_TO_HIGH.map((band) => (
           <View
@@ -24,11 +24,11 @@ export function ScoreScale({ score, rating, insufficientData }: Scoring) {
             style={[
               styles.band,
               { flex: topScoreOf(band) - band.floor + 1, backgroundColor: tones[band.tone].line },
-              (insufficientData || band.rating !== rating) && styles.otherBand,
+              band.rating !== rating && styles.otherBand,
             ]}
           />
         ))}
-        {!insufficientData && <View style={[styles.marker, { left: `${position}%` }]} />}
+        <View style={[styles.marker, { left: `${position}%` }]} />
       </View>
       <Wrap spread>
         <Text variant="small" muted>{`${signedText(-MAX_SCORE)} Strong Sell`}</Text>

@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
-import { Column, Wrap } from '@/components/ui/Layout';
+import { Column, Inline, Wrap } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { ShortNotice, TopicNotice } from '@/features/disclaimer/components/ShortNotice';
 import { MISSING, toneOfSign } from '@/utils/numberText';
@@ -11,56 +12,91 @@ import { MISSING, toneOfSign } from '@/utils/numberText';
 import { RATINGS } from '../bands';
 import { factorValueText } from '../factors';
 import type { Appraisal } from '../rateStock';
-import { basisText, ratingBadge, scoreText, spokenVerdict, UNDERVALUED_BADGE } from '../verdictText';
+import { undervaluedText } from '../undervalued';
+import { ratingBadge, scoreText } from '../verdictText';
+import { spokenVerdict, summaryOf } from '../whyText';
 import { ScoreScale } from './ScoreScale';
-import { UpsideBars } from './UpsideBars';
+import { SubScoreChart } from './SubScoreChart';
+import { Tile } from './Tile';
 
 type Props = PropsWithChildren<{
   appraisal: Appraisal;
   showPrice: (amount: number) => string;
+  /** Such as "17 months old". */
+  oldQuote?: string | null;
   badges?: ReactNode;
+  /** One line of small print. */
+  origin?: string;
 }>;
 
-export function VerdictCard({ appraisal, showPrice, badges, children }: Props) {
-  const { price, analystTarget, upsidePct, undervalued, insufficientData, explanation } = appraisal;
-  const { label, word } = RATINGS[appraisal.rating];
-  const { tone } = ratingBadge(appraisal);
+/** The rating, why, and whether the stock is cheap. `children` are its actions. */
+export function VerdictCard({ appraisal, showPrice, oldQuote = null, badges, origin, children }: Props) {
+  const { price, analystTarget, upsidePct, undervalued } = appraisal;
+  const cheapness = undervaluedText(appraisal, oldQuote);
   return (
-    <Card stripe={tone}>
-      <Column accessible role="img" aria-label={spokenVerdict(appraisal)}>
-        <Wrap spread>
-          <Badge large label={label} tone={tone} />
-          <Wrap>
-            <Text variant="label">Score</Text>
-            <Text tabular variant="title">
-              {scoreText(appraisal)}
-            </Text>
-          </Wrap>
-        </Wrap>
-        <Text muted>
-          {insufficientData ? 'Shown as ' : 'Counts as '}
-          <Text variant="strong">{word}</Text>, {basisText(appraisal)}
-        </Text>
-        <ScoreScale {...appraisal} />
-      </Column>
-      {insufficientData && <Text variant="strong">{explanation[0]}</Text>}
+    <Card stripe={ratingBadge(appraisal).tone}>
+      <RatingHead appraisal={appraisal} />
       <ShortNotice />
-      <Wrap spread gap="lg">
-        <Figure label="Price" value={showPrice(price)} />
+      <Text variant="lead">{summaryOf(appraisal)}</Text>
+      <SubScoreChart scoring={appraisal} />
+      <Wrap spread gap="md" style={styles.figures}>
+        <View>
+          <Figure label="Price" value={showPrice(price)} />
+          {oldQuote && (
+            <Text variant="badge" tone="caution">
+              {oldQuote}
+            </Text>
+          )}
+        </View>
         <Figure label="Analyst target" value={analystTarget === null ? MISSING : showPrice(analystTarget)} />
         <Figure label="Upside" value={factorValueText('upside', upsidePct)} tone={toneOfSign(upsidePct)} />
       </Wrap>
-      {analystTarget !== null && <UpsideBars price={price} target={analystTarget} />}
-      {(undervalued || badges) && (
-        <Wrap>
-          {undervalued && <Badge {...UNDERVALUED_BADGE} />}
-          {badges}
-        </Wrap>
-      )}
-      <Column gap="xs">
-        {analystTarget !== null && <TopicNotice topic={undervalued ? 'undervalued' : 'upside'} />}
-        {children}
-      </Column>
+      <Tile tone={undervalued ? 'action' : 'neutral'}>
+        <Text tone="neutral">
+          <Text variant="strong" tone={undervalued ? 'action' : undefined}>
+            {cheapness.verdict}
+          </Text>
+          {`: ${cheapness.reason}`}
+        </Text>
+      </Tile>
+      {badges}
+      <View>
+        {analystTarget !== null && <TopicNotice topic="undervalued" />}
+        {origin !== undefined && (
+          <Text variant="small" muted>
+            {origin}
+          </Text>
+        )}
+      </View>
+      {children}
     </Card>
   );
 }
+
+function RatingHead({ appraisal }: { appraisal: Appraisal }) {
+  const { label, word } = RATINGS[appraisal.rating];
+  return (
+    <Column accessible role="img" aria-label={spokenVerdict(appraisal)}>
+      <Wrap spread gap="xs">
+        <Badge large label={label} tone={ratingBadge(appraisal).tone} />
+        <View style={styles.score}>
+          <Inline gap="xs">
+            <Text variant="label">Score</Text>
+            <Text tabular variant="verdict">
+              {scoreText(appraisal)}
+            </Text>
+          </Inline>
+          <Text variant="small" tone={appraisal.insufficientData ? 'caution' : undefined} muted>
+            {appraisal.insufficientData ? 'insufficient data' : `counts as ${word}`}
+          </Text>
+        </View>
+      </Wrap>
+      {!appraisal.insufficientData && <ScoreScale {...appraisal} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-start' },
+  score: { alignItems: 'flex-end', maxWidth: '100%' },
+});

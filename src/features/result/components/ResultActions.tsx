@@ -4,12 +4,11 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { useIsPremium } from '@/features/premium/usePlan';
 
-export function ResultActions({ ticker, onRescan }: { ticker: string; onRescan: () => void }) {
+export function ResultActions({ ticker }: { ticker: string }) {
   const isPremium = useIsPremium();
   const openPremium = (href: Href) => router.navigate(isPremium ? href : '/paywall');
   return (
     <Column>
-      <Button kind="filled" label="Re-scan" onPress={onRescan} />
       <Button label="Add holding" onPress={() => openPremium({ pathname: '/holding', params: { ticker } })} />
       <Button label="Set alert" onPress={() => openPremium({ pathname: '/alerts', params: { ticker } })} />
       <Button label="How ratings work" onPress={() => router.navigate('/method')} />

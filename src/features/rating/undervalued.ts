@@ -1,0 +1,64 @@
+import { Decimal } from '@/utils/decimal';
+
+import { UNDERVALUED } from './bands';
+import { factorValueText } from './factors';
+
+type Stock = Record<'analystTarget' | 'upsidePct' | 'peRatio', number | null> & {
+  price: number;
+  insufficientData: boolean;
+};
+
+const { upsideAbove, peBelow, maxTargetMultiple } = UNDERVALUED;
+
+function conditionsOf({ upsidePct, peRatio }: Stock) {
+  const upside = {
+    name: 'upside',
+    passes: upsidePct !== null && upsidePct > upsideAbove,
+    shown: factorValueText('upside', upsidePct, false),
+    needs: `over ${upsideAbove}%`,
+    gap: upsidePct === null && 'no usable target',
+  };
+  const pe = {
+    name: 'P/E',
+    passes: peRatio !== null && peRatio > 0 && peRatio < peBelow,
+    shown: factorValueText('peRatio', peRatio),
+    needs: `under ${peBelow}`,
+    gap: peRatio === null ? 'no usable figure' : peRatio <= 0 && 'no profit',
+  };
+  return [upside, pe] as const;
+}
+
+/** What withholds the mark from a stock whose upside and P/E both pass. */
+function doubtAbout({ price, analystTarget, insufficientData }: Stock, oldQuote: string | null) {
+  if (insufficientData) return 'there is insufficient data';
+  if (oldQuote) return `the price is ${oldQuote}`;
+  return Decimal(price)
+    .times(maxTargetMultiple)
+    .lt(analystTarget ?? 0)
+    ? `the target is over ${maxTargetMultiple} times the price`
+    : null;
+}
+
+export function isUndervalued(stock: Stock, oldQuote: string | null): boolean {
+  return conditionsOf(stock).every(({ passes }) => passes) && !doubtAbout(stock, oldQuote);
+}
+
+function reasonFor(stock: Stock & { undervalued: boolean }, oldQuote: string | null): string {
+  const [upside, pe] = conditionsOf(stock);
+  const shortfall = ({ gap, shown, needs }: typeof upside) => `(${gap || `${shown}; needs ${needs}`})`;
+  if (stock.undervalued)
+    return `upside (${upside.shown}) is ${upside.needs} and P/E (${pe.shown}) is ${pe.needs}`;
+  if (upside.passes && pe.passes) return `upside and P/E pass, but ${doubtAbout(stock, oldQuote)}`;
+  if (!upside.passes && !pe.passes)
+    return `neither upside ${shortfall(upside)} nor P/E ${shortfall(pe)} passes`;
+  const [met, unmet] = upside.passes ? [upside, pe] : [pe, upside];
+  return `${met.name} passes (${met.shown}), ${unmet.name} does not ${shortfall(unmet)}`;
+}
+
+/** The mark that the scan was given, and why. */
+export function undervaluedText(stock: Stock & { undervalued: boolean }, oldQuote: string | null) {
+  return {
+    verdict: stock.undervalued ? 'Undervalued' : 'Not Undervalued',
+    reason: `${reasonFor(stock, oldQuote)}.`,
+  };
+}
