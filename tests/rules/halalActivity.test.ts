@@ -27,7 +27,8 @@ describe.each([
     `Defence Electronics | Armoured Vehicles | Video Games | Gaming | Gaming Software | Packaged Foods | Grocers
      Beverages | Budget Hotels | Consumer Lending | Gold Loans | Auto Leasing | Security Dealers | Fire & Marine
      Health Maintenance Organizations | Food, Beverage & Tobacco | Food and Tobacco | Islamic Banking
-     Rolling Papers | Medical Cannabis | Cable & Satellite | Adult Products | Real Estate Investment Trusts`,
+     Rolling Papers | Medical Cannabis | Cable & Satellite | Adult Products | Real Estate Investment Trusts
+     Medical Aid | Online Trading Technology | Hard Tea`,
   ],
   [
     'allowed',
@@ -35,14 +36,15 @@ describe.each([
      Twine & Rope | Embankment Works | Wind Farms | Blood Banks | Sponge and Pig Iron | Steel Bars | Fish Farming
      Vehicles (no weapons) | Chemicals, excluding explosives | Textile Spinning | Tyres &amp; Tubes | 3674 Chips
      Non-Ferrous Metals | Children’s Clothing | Consumer Goods: Footwear | Industrials - Pumps | Office REITs
-     Wireless Communication Services | Information & Communication Technology | Security Systems | Refineries`,
+     Wireless Communication Services | Information & Communication Technology | Security Systems | Refineries
+     Steel Products | Home Décor | Fruit Drinks | 3D Printers | Sea-Borne Tankers`,
   ],
   [
     'unknown',
     `N/A | - | 6022 | Others | Not Available | None | Services | Products & Services | Manufacturing
      Consumer Staples | Capital Goods | Conglomerates | Holding Companies | Specialty Stores | REITs
      Communication Services | Personal and Household Goods | Retail & Logistics | Steel and Others
-     Consumer Products, Chemicals | Services (except software) | Non-Technology | Technology Holdings
+     Consumer Products, Chemicals | Services (except software) | Non-Technology | Technology Holdings | Steel Holdings
      銀行 | Табак | تأمين | 酒 Technology | Tabac | Brauereien | Seguros de Auto | Industrie du Tabac
      Transport et Armement | Bier & Water | Télécommunications | Auto Title Services | Leaf Processing
      constructor | __proto__`,

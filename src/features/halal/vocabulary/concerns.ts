@@ -64,7 +64,8 @@ export const FINANCE: Concern = {
     stockbroker, stockbroking, exchange, capital market, venture capital, derivatives trading, futures,
     forex, crypto, cryptocurrency, bitcoin, blank check, shell company, spac, underwriting, underwriter,
     assurance, takaful, retakaful, modaraba, real estate investment trust, property investment trust/fund,
-    real estate investment fund, electronic/online trading, trading platform/software/technology`,
+    real estate investment fund, electronic/online trading, trading platform/software/technology,
+    contract hire`,
 };
 
 export const DEFENCE: Concern = {
@@ -81,7 +82,7 @@ export const AMBIGUOUS: Concern[] = [
     business: 'conventional insurance',
     phrases: `health/healthcare/medical/dental plan/benefit/cover/scheme, health care plan,
       medical service plan, managed care/health/healthcare, health maintenance, hmo, fire & marine,
-      marine & fire, personal/commercial lines, medical aid`,
+      marine & fire, personal/commercial lines, medical aid, health protection`,
   },
   DEFENCE,
   {
@@ -94,7 +95,7 @@ export const AMBIGUOUS: Concern[] = [
       internet/online retail/retailer/retailing, ecommerce, e commerce, restaurant, catering, dining, eating,
       drinking, cafe, pub, bar, tavern, smoking, smokeless, rolling paper, food & tobacco,
       food & beverage/beverages & tobacco, food beverage/beverages & tobacco,
-      food beverage/beverages tobacco, animal breeding/farm`,
+      food beverage/beverages tobacco, animal breeding/farm, hard tea/soda, pipe mixture, cattle`,
   },
   { business: 'intoxicants', phrases: 'cannabis, marijuana, hemp, psychedelic, recreational drug' },
   {
@@ -119,7 +120,9 @@ export const HARMLESS: Phrases = `nonalcoholic beverage/drink, beverage/beverage
   freight/customs/ship broker/brokerage/broking, property investment,
   real estate investment/broker/brokerage, sport/sports goods/equipment/apparel/footwear/wear,
   recreational vehicle, storage media,
-  grain/oilseed/soybean/wheat/corn/rice/cotton/sugarcane/vegetable/fruit/potato/shellfish farming`;
+  grain/oilseed/soybean/wheat/corn/rice/cotton/sugarcane/vegetable/fruit/potato/shellfish farming,
+  nut/cocoa/coffee/tea/palm/rubber/wind/solar farming, fruit/energy/juice/dairy/milk drink,
+  fruit/dairy beverage, optical/magnetic media`;
 
 /** In the name of a bank or insurer. Written without accents or apostrophes. */
 export const ISLAMIC: Phrases = `islam, islami, islamic, islamique, islamia, islamiah, islamiya, islamiyah,
