@@ -6,7 +6,9 @@ import type { Reading } from '@/utils/reading';
 import { profileSchema, type ProviderProfile } from './profileSchema';
 import { straightQuotes } from './straightQuotes';
 
-const MAX_BYTES = 64 * 1024;
+export const MAX_PROFILE_BYTES = 64 * 1024;
+export const TOO_LARGE = 'The profile is larger than the limit of 64 KB.';
+
 // Copied along with an example from a page of Markdown.
 const CODE_FENCE = /^\uFEFF?```\w*/gm;
 // What is left of UTF-16 that was opened as another encoding and copied: a mangled BOM, and a NUL per letter.
@@ -43,8 +45,8 @@ function checkedProfile(text: string): Reading<ProviderProfile> {
 
 export function readProfile(pasted: string): Reading<ProviderProfile> {
   const text = pasted.replace(UTF16_REMAINS, '');
-  if (text.length > MAX_BYTES || new TextEncoder().encode(text).length > MAX_BYTES) {
-    return { problem: 'The profile is larger than the limit of 64 KB.' };
+  if (text.length > MAX_PROFILE_BYTES || new TextEncoder().encode(text).length > MAX_PROFILE_BYTES) {
+    return { problem: TOO_LARGE };
   }
   if (text.trim() === '') return { problem: 'The profile is empty.' };
   // Curly quotes that are part of a name stay, so they are straightened only when they are in the way.

@@ -1,0 +1,135 @@
+import { failureKindOf, MarketDataError, type FailureKind } from '../../market-data/failures';
+import { findFields } from '../discovery/findFields';
+import { findSearchRows } from '../discovery/findSearchRows';
+import type { Findings, Replies } from '../discovery/types';
+import type { Errand } from '../errand';
+import { holds } from '../expressions';
+import type { ProviderProfile } from '../profileSchema';
+import { requestJson } from '../providerRequest';
+import { filledPath } from '../requestPath';
+import { NAMED_ERRORS, OTHER_ERROR } from './errorRules';
+import { withoutKey } from './keyEchoes';
+import type { Examples } from './readExamples';
+import { requestFault } from './requestFault';
+
+export type ProviderDraft = {
+  examples: Examples;
+  replies: Replies;
+  findings: Findings;
+  search: ProviderProfile['search'];
+  /** Why an address gave nothing. */
+  leftOut: string[];
+  askedAt: Date;
+};
+
+/** What earlier attempts learned, so that another attempt spends no request twice. */
+export type Attempts = { outcomes: Map<string, unknown>; metLimit: boolean };
+
+export type Sending = {
+  now: Date;
+  attempts: Attempts;
+  errand?: Errand;
+  onProgress?: (answered: number, total: number) => void;
+};
+
+export const noAttempts = (): Attempts => ({ outcomes: new Map(), metLimit: false });
+
+const LASTING: (FailureKind | null)[] = ['notFound', 'notInPlan', 'badReply', 'badKey'];
+
+async function exampleReply(
+  { origin, key, keyPlace }: Examples,
+  path: string,
+  { attempts, errand }: Sending,
+) {
+  // The plan's limits are not known yet. Once one is met, go at the slowest usual pace.
+  const limits = attempts.metLimit ? { perSecond: 1 } : undefined;
+  const body = await requestJson(
+    { baseUrl: origin, key: keyPlace, errors: NAMED_ERRORS, limits },
+    key,
+    path,
+    errand,
+  );
+  if (holds(OTHER_ERROR.when, { status: 200, body }))
+    throw new MarketDataError('badReply', 'The data provider answered with an error in place of figures');
+  return withoutKey(body, key);
+}
+
+/**
+ * Sends the examples one at a time, so that a refused key or a limit costs one request. Each gives its reply, or the
+ * failure that only leaves it out. Any other failure stops the run.
+ */
+async function sendAll(examples: Examples, requests: { number: number; path: string }[], sending: Sending) {
+  const { attempts, onProgress } = sending;
+  const outcomes: unknown[] = [];
+  for (const { number, path } of requests) {
+    onProgress?.(outcomes.length, requests.length);
+    const id = JSON.stringify([examples.origin, examples.keyPlace, examples.key, path]);
+    const keepOrStop = (error: unknown) => {
+      const kind = failureKindOf(error);
+      if (kind === null || kind === 'cancelled') throw error;
+      attempts.metLimit ||= kind === 'rateLimit';
+      const answered = outcomes.filter((outcome) => !(outcome instanceof MarketDataError)).length;
+      // Some providers refuse a working key for data outside its plan.
+      if (LASTING.includes(kind) && (kind !== 'badKey' || answered > 0)) return error;
+      const kept =
+        answered > 0
+          ? ` The ${answered === 1 ? 'reply' : 'replies'} so far will not be asked for again.`
+          : '';
+      throw new MarketDataError(kind, requestFault(`Address ${number}`, error) + kept);
+    };
+    if (!attempts.outcomes.has(id))
+      attempts.outcomes.set(id, await exampleReply(examples, path, sending).catch(keepOrStop));
+    outcomes.push(attempts.outcomes.get(id));
+  }
+  onProgress?.(outcomes.length, requests.length);
+  return outcomes;
+}
+
+function searchFrom({ search }: Examples, outcome: unknown): Pick<ProviderDraft, 'search' | 'leftOut'> {
+  if (!search) return { search, leftOut: [] };
+  const place = `Address ${search.number}`;
+  if (outcome instanceof MarketDataError)
+    return { search: undefined, leftOut: [requestFault(place, outcome)] };
+  const rows = findSearchRows(outcome);
+  return rows
+    ? { search: { path: search.path, rows }, leftOut: [] }
+    : {
+        search: undefined,
+        leftOut: [`${place}: its reply holds no list of companies, so search is left out.`],
+      };
+}
+
+/** Asks the provider for the examples, and looks for every figure in the replies. It saves nothing. */
+export async function draftProvider(examples: Examples, sending: Sending): Promise<ProviderDraft> {
+  const { ticker, classSeparator, requests, search } = examples;
+  const { now } = sending;
+  const toSend = [
+    ...requests.map(({ number, path }) => ({ number, path: filledPath(path, ticker, classSeparator, now) })),
+    ...(search ? [{ number: search.number, path: search.path.replace('{query}', () => search.text) }] : []),
+  ];
+  const outcomes = await sendAll(examples, toSend, sending);
+
+  const replies: Replies = {};
+  const faults: string[] = [];
+  for (const [index, { number, name }] of requests.entries()) {
+    const outcome = outcomes[index];
+    if (outcome instanceof MarketDataError) faults.push(requestFault(`Address ${number}`, outcome));
+    else replies[name] = outcome;
+  }
+  if (faults.length === requests.length) {
+    sending.attempts.outcomes.clear();
+    throw new MarketDataError('badReply', faults.join('\n'));
+  }
+
+  const paths = Object.fromEntries(requests.map(({ name, path }) => [name, path]));
+  const findings = await findFields(replies, { ticker, now, paths });
+  const found = searchFrom(examples, outcomes.at(-1));
+  return {
+    examples,
+    askedAt: now,
+    replies,
+    findings,
+    search: found.search,
+    leftOut: [...examples.leftOut, ...faults, ...found.leftOut],
+  };
+}
