@@ -1,19 +1,26 @@
-import { router } from 'expo-router';
+import { useState } from 'react';
 
-import { LinkRow } from '@/components/ui/Row';
-import { Screen } from '@/components/ui/Screen';
+import { useConfirm } from '@/components/ui/useConfirm';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+
+import { useGuidedSetup } from '../useGuidedSetup';
+import { ConnectedStep } from './ConnectedStep';
+import { ExamplesStep } from './ExamplesStep';
+import { ReviewStep } from './ReviewStep';
 
 export function ConnectScreen() {
+  const setup = useGuidedSetup();
+  const [isSaved, setIsSaved] = useState(false);
+  const { ask, dialog } = useConfirm();
+  const { draft, typed } = setup;
+  useDiscardGuard(!isSaved && (typed.addresses !== '' || typed.key !== ''), ask);
+
   return (
-    <Screen
-      title="Connect a provider"
-      subtitle="Real stocks need your own account with a market data provider."
-    >
-      <LinkRow
-        title="Paste a profile"
-        detail="For a profile that you wrote or were sent."
-        onPress={() => router.navigate('/settings/provider')}
-      />
-    </Screen>
+    <>
+      {!draft && <ExamplesStep setup={setup} />}
+      {draft && !isSaved && <ReviewStep setup={setup} draft={draft} onSaved={() => setIsSaved(true)} />}
+      {draft && isSaved && <ConnectedStep ticker={draft.examples.ticker} />}
+      {dialog}
+    </>
   );
 }

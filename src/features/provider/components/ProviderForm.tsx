@@ -1,59 +1,94 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Platform } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { showToast } from '@/components/ui/Toasts';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
-import { removeKey, saveSetup } from '@/services/provider/providerSetup';
+import { saveSetup } from '@/services/provider/providerSetup';
+import { readProfile } from '@/services/provider/readProfile';
+import { useAction } from '@/services/queries/useAction';
+import { causeOf } from '@/utils/explainedError';
 
-const KEY_HOME = Platform.OS === 'web' ? 'Kept until this tab is closed' : 'Kept in the keychain';
+import { pickProfile } from '../profileFile';
+import { useProviderSetup } from '../useProviderSetup';
+import { KeyField } from './KeyField';
+import { ProviderTest } from './ProviderTest';
 
-export function ProviderForm({ savedText, hasKey }: { savedText: string; hasKey: boolean }) {
-  const [text, setText] = useState(savedText);
+export function ProviderForm({ savedText }: { savedText: string }) {
+  const { status } = useProviderSetup();
+  const [edited, setEdited] = useState<string | null>(null);
   const [key, setKey] = useState('');
-  const save = useMutation({
+  const [submits, setSubmits] = useState(0);
+  // Once it is saved, an edit is no edit, and the box follows the saved profile again.
+  if (edited === savedText) setEdited(null);
+  const text = edited ?? savedText;
+  const { value: profile } = readProfile(text);
+  const host = profile && new URL(profile.baseUrl).host;
+
+  const save = useAction({
     mutationFn: () => saveSetup(text, key),
     onSuccess: (problems) => {
+      setSubmits(submits + 1);
       if (problems) return;
       setKey('');
       showToast('Provider saved', 'positive');
     },
   });
-  const removal = useMutation({ mutationFn: removeKey, onSuccess: () => showToast('Key removed', 'action') });
+  const change = (typed: { text?: string; key?: string }) => {
+    setEdited(typed.text ?? edited);
+    setKey(typed.key ?? key);
+    save.reset();
+  };
+  const opening = useAction({
+    meta: { shownInline: true },
+    mutationFn: pickProfile,
+    // A key typed before was meant for another host.
+    onSuccess: (opened) => opened !== null && change({ text: opened, key: '' }),
+  });
+
   const { ask, dialog } = useConfirm();
   const isSaved = save.isSuccess && save.data === null;
   useDiscardGuard(!isSaved && (text !== savedText || key !== ''), ask);
 
-  const edit = (set: (typed: string) => void) => (typed: string) => {
-    set(typed);
-    save.reset();
-  };
-
   return (
-    <Card>
-      <Field
-        label="Provider profile"
-        hint="JSON that says which requests to send and where each figure is in the replies."
-        multiline
-        value={text}
-        problem={save.data?.profile}
-        onChangeText={edit(setText)}
-      />
-      <Field
-        label="Provider key"
-        hint={`${KEY_HOME}, and sent only to the profile’s host.${hasKey ? ' Type a new key to replace it.' : ''}`}
-        secureTextEntry
-        value={key}
-        problem={save.data?.key}
-        onChangeText={edit(setKey)}
-      />
-      <Button kind="filled" label="Save provider" onPress={save.mutate} />
-      {hasKey && <Button kind="danger" label="Remove key" onPress={removal.mutate} />}
-      {dialog}
-    </Card>
+    <>
+      <Card title="Profile and key">
+        <Button label="Open a profile file" onPress={opening.run} />
+        {opening.error && <Callout message={causeOf(opening.error)} />}
+        <Field
+          label="Provider profile"
+          hint="JSON that says which requests to send and where each figure is in the replies."
+          // This keyboard types no curly quotes on iOS.
+          keyboardType="ascii-capable"
+          multiline
+          value={text}
+          problem={save.data?.profile}
+          submits={submits}
+          onChangeText={(typed) => change({ text: typed })}
+        />
+        {opening.data === text && text !== savedText && (
+          <Callout
+            tone="caution"
+            message={`This profile sends its requests to ${host}. Enter your key only if that is your provider.`}
+          />
+        )}
+        <KeyField
+          host={host}
+          note={
+            status?.key === 'present' && status.host === host ? 'Type a new key to replace it.' : undefined
+          }
+          value={key}
+          problem={save.data?.key}
+          submits={submits}
+          onChangeText={(typed) => change({ key: typed })}
+        />
+        <Button kind="filled" label="Save provider" onPress={save.run} />
+        {dialog}
+      </Card>
+      <ProviderTest profileText={text} typedKey={key} />
+    </>
   );
 }

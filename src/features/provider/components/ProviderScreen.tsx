@@ -1,31 +1,29 @@
-import { Card } from '@/components/ui/Card';
+import { router } from 'expo-router';
+
 import { Loaded } from '@/components/ui/Loaded';
+import { LinkRow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { readProfileText } from '@/services/provider/providerSetup';
 import { useStored } from '@/services/queries/useStored';
 
-import { useProviderSetup } from '../useProviderSetup';
 import { ProviderForm } from './ProviderForm';
-import { ProviderTest } from './ProviderTest';
+import { SavedProviderCard } from './SavedProviderCard';
 
 const FORM_HEIGHT = 380;
 
 export function ProviderScreen() {
-  const { status, summary } = useProviderSetup();
   const savedText = useStored(['profileText'], readProfileText);
   return (
     <Screen title="Data provider" subtitle="Real stocks need your own account with a market data provider.">
-      <Card stripe={status && status.key !== 'missing' ? 'positive' : 'caution'}>
-        <Text role="status" variant="lead">
-          {summary}
-        </Text>
-        <Text muted>Your provider sees your key and the tickers you look up.</Text>
-      </Card>
+      <SavedProviderCard savedText={savedText.data ?? null} />
+      <LinkRow
+        title="Guided set-up"
+        detail="Connect a provider from its example addresses, with no JSON."
+        onPress={() => router.navigate('/settings/connect')}
+      />
       <Loaded query={savedText} height={FORM_HEIGHT}>
-        {(text) => <ProviderForm savedText={text ?? ''} hasKey={status?.key === 'present'} />}
+        {(text) => <ProviderForm savedText={text ?? ''} />}
       </Loaded>
-      <ProviderTest />
     </Screen>
   );
 }

@@ -1,59 +1,73 @@
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
-import { Platform } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
 
+import { Bullets } from '@/components/ui/Bullets';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
-import { Fact } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
-import { tickerOrFail } from '@/features/scan/runScan';
-import { failureKindOf } from '@/services/market-data/failures';
-import { fetchStock } from '@/services/market-data/fetchStock';
-import { services } from '@/services/wiring';
-import { causeOf, ExplainedError } from '@/utils/explainedError';
-import { numberText } from '@/utils/numberText';
-import { isSampleTicker } from '@/utils/ticker';
+import { onSetupChange } from '@/services/provider/providerSetup';
 
-async function tryTicker(typed: string) {
-  const ticker = tickerOrFail(typed);
-  if (isSampleTicker(ticker))
-    throw new ExplainedError('Sample tickers never reach a provider. Try a real one.');
-  return fetchStock((await services.connectProvider()).source, ticker);
-}
+import { testProvider, type TestInput } from '../testProvider';
+import { useProviderCall } from '../useProviderCall';
+import { CallStatus } from './CallStatus';
+import { FiguresReview } from './FiguresReview';
 
-export function ProviderTest() {
-  const [typed, setTyped] = useState('');
-  const trial = useMutation({ mutationFn: tryTicker, meta: { shownInline: true } });
-  const run = () => trial.isPending || trial.mutate(typed);
+export function ProviderTest({ profileText, typedKey }: Omit<TestInput, 'symbol'>) {
+  const [symbol, setSymbol] = useState('');
+  const trial = useProviderCall(testProvider);
+  const run = () => trial.run({ profileText, typedKey, symbol });
+
+  // A result says nothing about another profile or key.
+  const forget = useEffectEvent(trial.cancel);
+  useEffect(() => {
+    forget();
+    return onSetupChange(() => forget());
+  }, [profileText, typedKey]);
+
+  const result = trial.data;
+  const faults = result
+    ? [...result.faults, ...(result.search?.works === false ? [result.search.message] : [])]
+    : [];
   return (
-    <Card title="Try the saved provider">
-      <Text muted>Shows each field as the profile reads it. Nothing is saved, and no scan is used.</Text>
-      <Field
-        label="Test symbol"
-        autoCapitalize="characters"
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={run}
-        beside={<Button label="Test" onPress={run} />}
-      />
-      {trial.isPending && <Callout tone="action" message="Asking the provider…" />}
-      {trial.error && (
-        <Callout message={causeOf(trial.error)}>
-          {Platform.OS === 'web' && failureKindOf(trial.error) === 'unreachable' && (
-            <Text>Some providers refuse calls from a browser, which looks the same as no connection.</Text>
-          )}
-        </Callout>
-      )}
-      {Object.entries(trial.data ?? {}).map(([field, value]) => (
-        <Fact
-          key={field}
-          label={field}
-          value={typeof value === 'number' ? numberText(value) : (value ?? 'Came back empty')}
-          tone={value === null ? 'caution' : undefined}
+    <>
+      <Card title="Try it">
+        <Text muted>
+          Uses the profile above, with {typedKey.trim() ? 'the key that you typed' : 'your saved key'}.
+          Nothing is saved, and no scan is used.
+        </Text>
+        <Field
+          label="Test symbol"
+          autoCapitalize="characters"
+          value={symbol}
+          onChangeText={setSymbol}
+          onSubmitEditing={run}
+          beside={<Button label="Test" onPress={run} />}
         />
-      ))}
-    </Card>
+        <CallStatus call={trial} progress="Asking the provider…" />
+        {result && (
+          <Callout
+            tone={!result.preview ? 'negative' : faults.length > 0 ? 'caution' : 'positive'}
+            message={
+              !result.preview
+                ? 'A scan would fail'
+                : faults.length > 0
+                  ? 'A scan would work, with gaps'
+                  : 'A scan would work'
+            }
+          >
+            {faults.length > 0 && <Bullets lines={faults} />}
+            {result.search?.works && <Text>{result.search.message}</Text>}
+          </Callout>
+        )}
+      </Card>
+      {result && (
+        <FiguresReview
+          values={result.values}
+          preview={result.preview}
+          doubtOf={(field) => (result.empty.includes(field) ? 'Came back empty' : null)}
+        />
+      )}
+    </>
   );
 }

@@ -14,8 +14,9 @@ import { DeleteAllCard } from './DeleteAllCard';
 import { NotificationCard } from './NotificationCard';
 
 export function SettingsMenuScreen() {
+  const { status, summary } = useProviderSetup();
   const links: [title: string, detail: string, href: Href][] = [
-    ['Data provider', useProviderSetup().summary, '/settings/provider'],
+    ['Data provider', summary, status ? '/settings/provider' : '/settings/connect'],
     ['Price alerts', 'Create, pause and delete alerts. Premium.', '/alerts'],
     ['Export data', 'CSV, Markdown or JSON. Premium.', '/export'],
     ['How ratings work', 'The formula, its limits, and a place to try it.', '/method'],

@@ -1,0 +1,37 @@
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { Heading, Text } from '@/components/ui/Text';
+import type { Findings } from '@/services/provider/discovery/types';
+
+import { questionText } from '../figureText';
+import { questionsOf } from '../questions';
+import type { GuidedSetup } from '../useGuidedSetup';
+import { FigureOptions } from './FigureOptions';
+
+type Props = Pick<GuidedSetup, 'answers' | 'answer'> & {
+  findings: Findings;
+  ticker: string;
+  isDone: boolean;
+};
+
+export function QuestionsCard({ findings, answers, answer, ticker, isDone }: Props) {
+  const questions = questionsOf(findings, answers);
+  if (questions.length === 0) return null;
+  return (
+    <Card title="Only you can tell" stripe={isDone ? 'positive' : 'caution'}>
+      <Text muted>The replies leave these open. Any finance site shows the right figure for {ticker}.</Text>
+      {questions.map(({ field, choices }) => (
+        <Column key={field}>
+          <Heading level={3}>{questionText(field, choices)}</Heading>
+          <FigureOptions
+            field={field}
+            choices={choices}
+            chosen={answers[field]}
+            leaveOutLabel="Not sure: skip it"
+            onChoose={(choice) => answer(field, choice)}
+          />
+        </Column>
+      ))}
+    </Card>
+  );
+}

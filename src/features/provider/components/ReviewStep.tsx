@@ -1,0 +1,67 @@
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { chosenFields, openFields } from '@/services/provider/draft/answers';
+import { expressionsOf } from '@/services/provider/draft/assembleProfile';
+import type { ProviderDraft } from '@/services/provider/draft/draftProvider';
+
+import { readFigures } from '../readFigures';
+import type { GuidedSetup } from '../useGuidedSetup';
+import { AnotherAddress } from './AnotherAddress';
+import { FigurePicker } from './FigurePicker';
+import { FiguresReview } from './FiguresReview';
+import { QuestionsCard } from './QuestionsCard';
+import { SaveCard } from './SaveCard';
+
+type Props = { setup: GuidedSetup; draft: ProviderDraft; onSaved: () => void };
+
+export function ReviewStep({ setup, draft, onSaved }: Props) {
+  const { answers, answer } = setup;
+  const { findings, replies, examples, askedAt } = draft;
+  const { ticker } = examples;
+  const open = openFields(findings, answers);
+  const chosen = chosenFields(findings, answers);
+  const figures = readFigures(expressionsOf(chosen), replies, ticker, askedAt);
+
+  return (
+    <Screen
+      title="Check the figures"
+      subtitle={`What ${new URL(examples.origin).host} says about ${ticker}. Nothing is saved yet.`}
+    >
+      <QuestionsCard
+        findings={findings}
+        answers={answers}
+        answer={answer}
+        ticker={ticker}
+        isDone={open.length === 0}
+      />
+      <FiguresReview
+        {...figures}
+        open={open}
+        leftOut={draft.leftOut}
+        doubtOf={(field) => (open.includes(field) ? 'To answer' : null)}
+        picker={(field, close) => (
+          <FigurePicker
+            draft={draft}
+            field={field}
+            chosen={chosen[field] ?? answers[field]}
+            onChoose={(choice) => {
+              answer(field, choice);
+              close();
+            }}
+          />
+        )}
+      >
+        <AnotherAddress key={setup.typed.addresses} setup={setup} ticker={ticker} />
+      </FiguresReview>
+      <SaveCard
+        draft={draft}
+        chosen={chosen}
+        open={open}
+        hasQuote={figures.preview !== null}
+        onSkip={(field) => answer(field, null)}
+        onSaved={onSaved}
+      />
+      <Button label="Change the addresses" onPress={setup.changeAddresses} />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { FieldChoice, FieldName } from '@/services/provider/discovery/types';
+import { Decimal } from '@/utils/decimal';
+import { numberText, percentText } from '@/utils/numberText';
+import { momentText } from '@/utils/time';
+
+import { nameInSentence } from './figureNames';
+
+const SIGNIFICANT_DIGITS = 6;
+const AMOUNTS: FieldName[] = ['marketCap', 'debt', 'cashAndSecurities', 'revenue', 'impureIncome', 'equity'];
+const SCALES: [size: number, word: string][] = [
+  [1e12, 'trillion'],
+  [1e9, 'billion'],
+  [1e6, 'million'],
+];
+
+function amountInWords(amount: number): string {
+  const [size, word] = SCALES.find(([from]) => Math.abs(amount) >= from) ?? [];
+  return size
+    ? `${numberText(Decimal(amount).div(size).round(2))} ${word}`
+    : numberText(Decimal(amount).round(2));
+}
+
+/** A value as a person would check it against the provider's own site. */
+export function figureText(field: FieldName, value: FieldChoice['value']): string {
+  if (value === null) return 'Empty for this company';
+  if (field === 'quotedAt') return momentText(String(value));
+  if (typeof value === 'string') return value;
+  if (AMOUNTS.includes(field)) return amountInWords(value);
+  const rounded =
+    Math.abs(value) >= 1 ? Decimal(value).round(2) : Decimal(value).prec(SIGNIFICANT_DIGITS).round(8);
+  return field.endsWith('Pct') ? percentText(rounded) : numberText(rounded);
+}
+
+export function questionText(field: FieldName, choices: FieldChoice[]): string {
+  if (choices.every(({ value }) => value === null))
+    return `The ${nameInSentence(field)} is empty for this company. Read it from here for others?`;
+  const values = [...new Set(choices.map(({ value }) => figureText(field, value)))];
+  return values.length > 2 || values.length < choices.length
+    ? `Which is the ${nameInSentence(field)}?`
+    : `Is the ${nameInSentence(field)} ${values.join(' or ')}?`;
+}

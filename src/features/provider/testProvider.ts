@@ -1,0 +1,50 @@
+import { tryProfile } from '@/services/provider/draft/tryProfile';
+import type { Errand } from '@/services/provider/errand';
+import { readSetup } from '@/services/provider/providerSetup';
+import { readKey } from '@/services/provider/readKey';
+import { readProfile } from '@/services/provider/readProfile';
+import { services } from '@/services/wiring';
+import { ExplainedError } from '@/utils/explainedError';
+import type { Reading } from '@/utils/reading';
+import { isSampleTicker, readTicker } from '@/utils/ticker';
+
+import { FIGURE_ORDER } from './figureNames';
+import { readFigures } from './readFigures';
+
+export type TestInput = { profileText: string; typedKey: string; symbol: string };
+
+function valueOf<T>({ value, problem }: Reading<T>): T {
+  if (problem !== undefined) throw new ExplainedError(problem);
+  return value;
+}
+
+/** The saved key goes only to the host that it was saved for. */
+async function savedKeyFor(baseUrl: string): Promise<string> {
+  const saved = await readSetup();
+  const { origin, host } = new URL(baseUrl);
+  if (saved?.key && new URL(saved.profile.baseUrl).origin === origin) return saved.key;
+  throw new ExplainedError(`Enter your key for ${host} first.`);
+}
+
+/** Tries the profile and the key as they stand in the form, saved or not. */
+export async function testProvider({ profileText, typedKey, symbol }: TestInput, errand: Errand) {
+  const profile = valueOf(readProfile(profileText));
+  const ticker = valueOf(readTicker(symbol));
+  if (isSampleTicker(ticker))
+    throw new ExplainedError('Sample tickers never reach a provider. Try a real one.');
+  const key = !profile.key
+    ? ''
+    : typedKey.trim()
+      ? valueOf(readKey(typedKey))
+      : await savedKeyFor(profile.baseUrl);
+
+  const now = services.now();
+  const { replies, faults, failsScan, search } = await tryProfile({ profile, key, ticker, now, errand });
+  const { values, preview } = readFigures(profile.fields, replies, ticker, now);
+  const empty = FIGURE_ORDER.filter((field) => profile.fields[field] && (values[field] ?? null) === null);
+  // Behind a failed request, empty fields are no news.
+  const emptyFaults = failsScan
+    ? []
+    : empty.map((field) => `fields.${field}: ${profile.fields[field]} reads nothing usable.`);
+  return { values, preview: failsScan ? null : preview, empty, faults: [...faults, ...emptyFaults], search };
+}
