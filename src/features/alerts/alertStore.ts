@@ -1,28 +1,37 @@
-import { changeTracked, withLastPrices, type LastPrice, type Priced } from '@/features/prices/lastPrices';
+import { changeTracked, withLastPrices, type Priced } from '@/features/prices/lastPrices';
 import { change, selectAll } from '@/services/database/database';
 import { services } from '@/services/wiring';
 
-import type { AlertTerms, PriceAlert } from './priceAlert';
+import type { AlertTerms, PriceAlert } from '@/features/alert-triggers/priceAlert';
+
+const STORED_FIELDS = ['id', 'ticker', 'direction', 'target', 'currency', 'state', 'createdAt', 'triggeredAt', 'triggeredPrice'] as const;
 
 type FiredAlert = PriceAlert & { triggeredAt: string; triggeredPrice: number };
 
 export async function readAlerts(): Promise<Priced<PriceAlert>[]> {
-  return withLastPrices(await selectAll<PriceAlert>('SELECT * FROM alerts ORDER BY rowid DESC'));
+  return withLastPrices(await selectAll<PriceAlert>('SELECT * FROM alerts ORDER BY createdAt DESC, rowid DESC'));
 }
 
-export function readActiveAlerts(): Promise<PriceAlert[]> {
-  return selectAll("SELECT * FROM alerts WHERE state = 'ACTIVE'");
+export async function readAlertedTickers(): Promise<string[]> {
+  const rows = await selectAll<PriceAlert>("SELECT DISTINCT ticker FROM alerts WHERE state = 'ACTIVE'");
+  return rows.map(({ ticker }) => ticker);
 }
 
 export function readBannerAlerts(): Promise<FiredAlert[]> {
   return selectAll('SELECT * FROM alerts WHERE needsBanner ORDER BY triggeredAt, rowid');
 }
 
-export async function addAlert({ ticker, direction, target, currency }: AlertTerms): Promise<void> {
-  await change(
-    "INSERT INTO alerts (id, ticker, direction, target, currency, state, createdAt) VALUES (?, ?, ?, ?, ?, 'ACTIVE', ?)",
-    [services.newId(), ticker, direction, target, currency, services.now().toISOString()],
-  );
+/** Stores an alert as it is, which also undoes a deletion. */
+export function restoreAlert(alert: PriceAlert): Promise<void> {
+  const values = STORED_FIELDS.map((field) => alert[field]);
+  return changeTracked(`INSERT OR IGNORE INTO alerts (${STORED_FIELDS}) VALUES (${values.map(() => '?')})`, values);
+}
+
+/** Gives the new alert's id. */
+export async function addAlert(terms: AlertTerms): Promise<string> {
+  const [id, createdAt] = [services.newId(), services.now().toISOString()];
+  await restoreAlert({ ...terms, id, createdAt, state: 'ACTIVE', triggeredAt: null, triggeredPrice: null });
+  return id;
 }
 
 /** Turning a triggered alert on arms it again. */
@@ -39,19 +48,3 @@ export function deleteAlert(id: string): Promise<void> {
   return changeTracked('DELETE FROM alerts WHERE id = ?', [id]);
 }
 
-/**
- * True for exactly one caller, and for none once the alert is paused or deleted. The banner is
- * owed from this moment, so the alert is not lost if the app dies before it can notify.
- */
-export async function claimAlert(id: string, { price, fetchedAt }: LastPrice): Promise<boolean> {
-  const changed = await change(
-    `UPDATE alerts SET state = 'TRIGGERED', triggeredAt = ?, triggeredPrice = ?, needsBanner = 1
-     WHERE id = ? AND state = 'ACTIVE'`,
-    [fetchedAt, price, id],
-  );
-  return changed > 0;
-}
-
-export async function clearBanner(id: string): Promise<void> {
-  await change('UPDATE alerts SET needsBanner = 0 WHERE id = ?', [id]);
-}

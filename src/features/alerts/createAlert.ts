@@ -1,24 +1,38 @@
+import { termsText, type AlertTerms } from '@/features/alert-triggers/priceAlert';
 import { readLastPrices } from '@/features/prices/lastPrices';
 import { refreshPrices } from '@/features/prices/refreshPrices';
 import { notifications } from '@/services/notifications/notifications';
+import { services } from '@/services/wiring';
+import { ExplainedError } from '@/utils/explainedError';
 
-import { addAlert, readAlerts } from './alertStore';
-import { isMet, type AlertTerms } from './priceAlert';
+import { addAlert, readAlerts, setAlertActive } from './alertStore';
 
-/** Saves the alert, and asks for notification permission if it is the first. */
-export async function createAlert(terms: AlertTerms): Promise<void> {
-  const isFirst = (await readAlerts()).length === 0;
-  await addAlert(terms);
-  // Whatever the answer, the alert stands: without permission it shows as a banner.
-  if (isFirst) await notifications.askPermission().catch(() => undefined);
+const TERMS = ['ticker', 'direction', 'target', 'currency'] as const;
+
+/** Why an alert can never trigger, or null. */
+export function currencyClash({ ticker, currency }: AlertTerms, pricedIn = currency): string | null {
+  return pricedIn === currency
+    ? null
+    : `${ticker} is priced in ${pricedIn}, so an alert in ${currency} cannot trigger.`;
 }
 
-/** What a new alert's owner needs to know about it, from a fresh price; null when it is simply waiting. */
-export async function remarkOnAlert(terms: AlertTerms): Promise<string | null> {
-  const failure = (await refreshPrices([terms.ticker]))[terms.ticker];
-  if (failure) return `The alert is saved, but its price could not be checked. ${failure}`;
-  const price = (await readLastPrices([terms.ticker])).get(terms.ticker);
-  return price && isMet(terms, price)
-    ? `The ${terms.ticker} alert is already met, so the next check may trigger it.`
-    : null;
+/** Saves the alert, or turns an identical one back on, and gives its id. The first asks to send notifications. */
+export async function createAlert(terms: AlertTerms): Promise<string> {
+  const clash = currencyClash(terms, (await readLastPrices([terms.ticker])).get(terms.ticker)?.currency);
+  if (clash) throw new ExplainedError(clash);
+  const saved = await readAlerts();
+  const twin = saved.find((alert) => TERMS.every((term) => alert[term] === terms[term]));
+  if (twin?.state === 'ACTIVE')
+    throw new ExplainedError(`You already have an alert for ${terms.ticker} ${termsText(terms)}.`);
+  if (twin) await setAlertActive(twin.id, true);
+  const id = twin?.id ?? (await addAlert(terms));
+  // Whatever the answer, the alert stands: without permission it shows as a banner.
+  if (saved.length === 0) await notifications.askPermission().catch(() => undefined);
+  return id;
+}
+
+/** Fetches a new alert's price, which triggers it if it is already met. Gives the time of that, or null. */
+export async function checkNewAlert({ id, ticker }: { id: string; ticker: string }): Promise<string | null> {
+  await refreshPrices([ticker], services.now().getTime(), { purpose: 'user' });
+  return (await readAlerts()).find((alert) => alert.id === id)?.triggeredAt ?? null;
 }

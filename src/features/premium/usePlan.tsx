@@ -1,6 +1,7 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { createContext, use, type PropsWithChildren } from 'react';
+import { createContext, use, useEffect, type PropsWithChildren } from 'react';
 
+import { cutLine } from '@/services/provider/providerLine';
 import { services } from '@/services/wiring';
 import { HOUR_MS } from '@/utils/time';
 
@@ -21,6 +22,9 @@ function recheckDelay(plan: Plan | undefined): number {
 /** Refreshes the plan at launch, on each foreground, and when a trial ends with the app open. */
 export function PlanProvider({ children }: PropsWithChildren) {
   const { data } = useQuery({ ...planQuery, refetchInterval: ({ state }) => recheckDelay(state.data) });
+  const isPremium = data?.isPremium;
+  // A lapse cancels the price checks and list scans that Premium started.
+  useEffect(() => (isPremium ? () => void cutLine(async () => undefined) : undefined), [isPremium]);
   return <PlanContext value={data}>{children}</PlanContext>;
 }
 

@@ -1,4 +1,4 @@
-import { ageText, dayText, momentText } from '@/utils/time';
+import { ageText, DAY_MS, dayText, momentText } from '@/utils/time';
 
 import type { LastPrice } from './lastPrices';
 
@@ -14,4 +14,12 @@ export function priceAgeText({ quotedAt, fetchedAt }: LastPrice, now: Date): str
   return quotedAt === null
     ? `fetched ${ageText(fetchedAt, now)}`
     : `quoted ${dateOnly(quotedAt) ?? ageText(quotedAt, now)}`;
+}
+
+/** Below 0 when `arrived` is the older quote, above 0 when it is the newer, and 0 when the times cannot tell. */
+export function compareQuoteTimes(arrived: string | null, stored: string | null, now: Date): number {
+  // A time far ahead is a slip, and would keep every later price out.
+  if (arrived === null || stored === null || Date.parse(stored) > now.getTime() + DAY_MS) return 0;
+  const gap = Date.parse(arrived) - Date.parse(stored);
+  return (dateOnly(arrived) || dateOnly(stored)) && Math.abs(gap) < DAY_MS ? 0 : gap;
 }

@@ -1,60 +1,67 @@
-import { failureKindOf, MarketDataError } from '@/services/market-data/failures';
+import { transaction } from '@/services/database/database';
+import { failureKindOf, stopsEveryTicker } from '@/services/market-data/failures';
 import { sourceFor } from '@/services/market-data/sourceFor';
-import type { NamedSource } from '@/services/market-data/types';
+import { anySignal, type Errand } from '@/services/provider/errand';
+import { lineSignal } from '@/services/provider/providerLine';
+import { refreshStoredSoon } from '@/services/queries/queryClient';
 import { services } from '@/services/wiring';
 import { causeOf } from '@/utils/explainedError';
+import { inTurns } from '@/utils/inTurns';
 import { isSampleTicker } from '@/utils/ticker';
 
-import { readLastPrices, saveLastPrices, type LastPrice } from './lastPrices';
+import { readAttempts, saveChecks } from './priceChecks';
+import { sourcesFor, type RecordingSources } from './sourcesFor';
 
-const AT_A_TIME = 4;
+/** Quotes on their way, so that runs side by side share them. Each gives its failure, or null. */
+const underWay = new Map<string, Promise<unknown>>();
 
-/** Why each ticker that got no fresh price did not. */
-export type PriceFailures = Record<string, string>;
+async function ask(ticker: string, sources: RecordingSources): Promise<unknown> {
+  const failure = await sourceFor(ticker, sources)
+    .then(({ source }) => source.getQuote(ticker))
+    .then(
+      () => null,
+      (error: unknown) => error,
+    );
+  await sources.recorded(ticker);
+  return failure;
+}
+
+async function askOnce(ticker: string, sources: RecordingSources, since: number): Promise<unknown> {
+  const attemptedAt = (await readAttempts([ticker])).get(ticker) ?? 0;
+  if (attemptedAt > since && attemptedAt <= services.now().getTime()) return null;
+  for (let shared = underWay.get(ticker); shared; shared = underWay.get(ticker)) {
+    const failure = await shared;
+    // The other run may have been called off while this one still wants the price.
+    if (failureKindOf(failure) !== 'cancelled') return failure;
+  }
+  const own = ask(ticker, sources).finally(() => underWay.delete(ticker));
+  underWay.set(ticker, own);
+  return own;
+}
 
 /**
- * Asks `getQuote` once per ticker, a few at a time, and uses no scan. A rate limit or a refused key stops it,
- * so the oldest prices go first and none is always the one left out.
+ * Asks `getQuote` once for each ticker not tried after `since`, the longest untried first, and uses no scan.
+ * It stops at a failure that the rest would meet too, which then stands beside each of them.
  */
-export async function refreshPrices(
-  tickers: string[],
-  onPrice?: (price: LastPrice) => Promise<void>,
-): Promise<PriceFailures> {
-  const known = await readLastPrices(tickers);
-  const fetchedAt = (ticker: string) => Date.parse(known.get(ticker)?.fetchedAt ?? '') || 0;
-  const waiting = [...new Set(tickers)].sort((a, b) => fetchedAt(a) - fetchedAt(b));
-  const fresh: LastPrice[] = [];
-  const failures: PriceFailures = {};
-  let provider: Promise<NamedSource> | undefined;
+export async function refreshPrices(tickers: string[], since: number, errand: Errand): Promise<void> {
+  const signal = anySignal(await lineSignal(), errand.signal);
+  const stop = new AbortController();
+  const sources = sourcesFor({ ...errand, signal, dropWaiting: anySignal(stop.signal, errand.dropWaiting) });
+  const attempts = await readAttempts(tickers);
+  const inOrder = [...new Set(tickers)].sort((a, b) => (attempts.get(a) ?? 0) - (attempts.get(b) ?? 0));
+  const missed: string[] = [];
   let stoppedBy: unknown;
 
-  const sources = {
-    samples: services.samples,
-    connectProvider: () => (provider ??= services.connectProvider()),
-  };
+  await inTurns(inOrder, async (ticker) => {
+    if (signal.aborted || errand.dropWaiting?.aborted) return;
+    const failure = await askOnce(ticker, sources, since);
+    if (!failure || !stopsEveryTicker(failure) || isSampleTicker(ticker)) return;
+    if (failureKindOf(failure) !== 'cancelled') stoppedBy ??= failure;
+    if (failureKindOf(failure) === 'cancelled' || !sources.recorded(ticker)) missed.push(ticker);
+    stop.abort();
+  });
 
-  async function fetchPrice(ticker: string): Promise<LastPrice | null> {
-    try {
-      if (stoppedBy instanceof MarketDataError && !isSampleTicker(ticker)) throw stoppedBy;
-      const quote = await (await sourceFor(ticker, sources)).source.getQuote(ticker);
-      return { ticker, ...quote, fetchedAt: services.now().toISOString() };
-    } catch (error) {
-      if (failureKindOf(error) === 'rateLimit' || failureKindOf(error) === 'badKey') stoppedBy = error;
-      failures[ticker] = causeOf(error);
-      return null;
-    }
-  }
-
-  async function work(): Promise<void> {
-    for (let ticker = waiting.shift(); ticker; ticker = waiting.shift()) {
-      const price = await fetchPrice(ticker);
-      if (!price) continue;
-      fresh.push(price);
-      await onPrice?.(price);
-    }
-  }
-
-  await Promise.all(Array.from({ length: AT_A_TIME }, work));
-  if (fresh.length > 0) await saveLastPrices(fresh);
-  return failures;
+  if (!stoppedBy || signal.aborted || missed.length === 0) return;
+  await transaction((sql) => saveChecks(sql, missed, { attemptedAt: null, failure: causeOf(stoppedBy) }));
+  refreshStoredSoon();
 }

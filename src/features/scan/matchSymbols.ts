@@ -1,5 +1,6 @@
 import { SAMPLE_SYMBOLS } from '@/services/market-data/sampleCompanies';
 import type { SymbolMatch } from '@/services/market-data/types';
+import { readTicker } from '@/utils/ticker';
 
 export const MATCHES_SHOWN = 8;
 const SAMPLES_SHOWN = 3;
@@ -16,4 +17,14 @@ export function mergeMatches(...lists: SymbolMatch[][]): SymbolMatch[] {
   const byTicker = new Map<string, SymbolMatch>();
   for (const match of lists.flat()) if (!byTicker.has(match.ticker)) byTicker.set(match.ticker, match);
   return [...byTicker.values()].slice(0, MATCHES_SHOWN);
+}
+
+const wordsOf = (text: string) => ` ${text.toUpperCase().split(/[\s,.]+/).join(' ')} `;
+
+/** True for text that cannot be a ticker, or that the provider lists as part of a name and not as a ticker. */
+export function isCompanyName(query: string, provided: SymbolMatch[] = []): boolean {
+  const ticker = readTicker(query).value;
+  if (!ticker) return query.replace(/[\s.-]/g, '') !== '';
+  if (provided.some((match) => match.ticker === ticker)) return false;
+  return provided.some(({ name }) => wordsOf(name).includes(wordsOf(query)));
 }

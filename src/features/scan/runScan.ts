@@ -1,14 +1,20 @@
 import { freeScansLeft } from '@/features/premium/freeTier';
+import { sourcesFor } from '@/features/prices/sourcesFor';
 import type { Scan } from '@/features/saved-scans/scanRecord';
 import { newestScanId, saveScan } from '@/features/saved-scans/scanStore';
-import { failureKindOf, MarketDataError } from '@/services/market-data/failures';
+import { lateCodeFaultOf } from '@/services/lateCode/lateCodeError';
+import { loadLateCode } from '@/services/lateCode/loadLateCode';
+import { failureKindOf, MarketDataError, ProviderDownError } from '@/services/market-data/failures';
+import type { Sources } from '@/services/market-data/sourceFor';
+import type { Errand } from '@/services/provider/errand';
 import { services } from '@/services/wiring';
 import { readTicker } from '@/utils/ticker';
 import { localDay } from '@/utils/time';
 
-import { lookUpStock } from './lookUpStock';
-
-export type ScanOutcome = { kind: 'saved' | 'stale'; id: string } | { kind: 'limit' | 'left' };
+export type ScanOutcome =
+  | { kind: 'saved'; id: string }
+  | { kind: 'stale'; id: string; isProviderDown: boolean }
+  | { kind: 'limit' | 'left' };
 
 export function tickerOrFail(typed: string): string {
   const { value } = readTicker(typed);
@@ -16,28 +22,33 @@ export function tickerOrFail(typed: string): string {
   return value;
 }
 
+export function loadScanRules() {
+  return loadLateCode(() => import('./lookUpStock'));
+}
+
+export async function fetchScan(ticker: string, sources: Sources): Promise<Scan> {
+  const { lookUpStock } = await loadScanRules();
+  return (await lookUpStock(ticker, { ...services, ...sources })).scan;
+}
+
 async function lastSavedOrFail(ticker: string, error: unknown): Promise<ScanOutcome> {
-  if (failureKindOf(error) !== 'unreachable') throw error;
+  if (failureKindOf(error) !== 'unreachable' && lateCodeFaultOf(error) !== 'offline') throw error;
   const id = await newestScanId(ticker);
-  if (!id) throw new MarketDataError('unreachable', `No connection, and no saved result for ${ticker}`);
-  return { kind: 'stale', id };
+  const isProviderDown = error instanceof ProviderDownError;
+  if (id) return { kind: 'stale', id, isProviderDown };
+  const message = isProviderDown
+    ? `${error.message}, and there is no saved result for ${ticker}`
+    : `No connection, and no saved result for ${ticker}`;
+  throw new MarketDataError('unreachable', message);
 }
 
 /** A scan that the user has left by the time its reply arrives is neither saved nor counted. */
-export async function runScan(
-  typed: string,
-  isPremium: boolean,
-  wasLeft: () => boolean,
-): Promise<ScanOutcome> {
+export async function runScan(typed: string, isPremium: boolean, errand: Errand = {}): Promise<ScanOutcome> {
   const ticker = tickerOrFail(typed);
   if (!isPremium && (await freeScansLeft(localDay(services.now()))) === 0) return { kind: 'limit' };
 
-  let scan: Scan;
-  try {
-    ({ scan } = await lookUpStock(ticker, services));
-  } catch (error) {
-    return lastSavedOrFail(ticker, error);
-  }
-  if (wasLeft()) return { kind: 'left' };
-  return (await saveScan(scan, isPremium)) ? { kind: 'saved', id: scan.id } : { kind: 'limit' };
+  const [lookUp] = await Promise.allSettled([fetchScan(ticker, sourcesFor(errand))]);
+  if (errand.signal?.aborted) return { kind: 'left' };
+  if (lookUp.status === 'rejected') return lastSavedOrFail(ticker, lookUp.reason);
+  return (await saveScan(lookUp.value, isPremium)) ? { kind: 'saved', id: lookUp.value.id } : { kind: 'limit' };
 }

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { planQuery } from '@/features/premium/usePlan';
@@ -8,7 +8,7 @@ import { planQuery } from '@/features/premium/usePlan';
 import { savedScanQuery } from '@/features/saved-scans/savedScanQuery';
 import { runScan, type ScanOutcome } from './runScan';
 
-type Attempt = { typed: string; isLeft: boolean };
+type Attempt = { typed: string; leaving: AbortController };
 
 export type Scanner = ReturnType<typeof useScanner>;
 
@@ -16,7 +16,7 @@ function show(outcome: ScanOutcome, open: 'push' | 'replace'): void {
   Keyboard.dismiss();
   if (outcome.kind === 'limit') router.push('/paywall?reason=limit');
   if (outcome.kind === 'saved') router[open](`/result/${outcome.id}`);
-  if (outcome.kind === 'stale') router[open](`/result/${outcome.id}?stale=1`);
+  if (outcome.kind === 'stale') router[open](`/result/${outcome.id}?stale=${outcome.isProviderDown ? 'down' : '1'}`);
 }
 
 /** Runs one scan at a time and opens its result. Cancelling or leaving the screen drops it. */
@@ -24,12 +24,16 @@ export function useScanner(open: 'push' | 'replace', onScanned?: () => void) {
   const client = useQueryClient();
   // A ref, so that a second tap in the same frame is seen. After a success it is held until the screen is left.
   const current = useRef<Attempt | null>(null);
+  const [waitSeconds, setWaitSeconds] = useState(0);
 
   const { mutate, reset, isPending, error, variables } = useMutation({
     meta: { shownInline: true },
     mutationFn: async (attempt: Attempt) => {
       const { isPremium } = await client.ensureQueryData(planQuery);
-      const outcome = await runScan(attempt.typed, isPremium, () => attempt.isLeft);
+      const outcome = await runScan(attempt.typed, isPremium, {
+        signal: attempt.leaving.signal,
+        onWait: (ms) => setWaitSeconds(Math.ceil(ms / 1000)),
+      });
       // Read now, ahead of the lists that the save makes stale, so that Result opens whole.
       if ('id' in outcome) await client.prefetchQuery(savedScanQuery(outcome.id));
       return outcome;
@@ -37,7 +41,7 @@ export function useScanner(open: 'push' | 'replace', onScanned?: () => void) {
   });
 
   const cancel = useCallback(() => {
-    if (current.current) current.current.isLeft = true;
+    current.current?.leaving.abort();
     current.current = null;
     reset();
   }, [reset]);
@@ -45,7 +49,8 @@ export function useScanner(open: 'push' | 'replace', onScanned?: () => void) {
 
   const start = (typed: string) => {
     if (current.current) return;
-    current.current = { typed, isLeft: false };
+    current.current = { typed, leaving: new AbortController() };
+    setWaitSeconds(0);
     mutate(current.current, {
       onSuccess: (outcome) => {
         if (outcome.kind !== 'limit') onScanned?.();
@@ -57,5 +62,5 @@ export function useScanner(open: 'push' | 'replace', onScanned?: () => void) {
     });
   };
 
-  return { start, cancel, isPending, error, typed: variables?.typed ?? '' };
+  return { start, cancel, isPending, waitSeconds, error, typed: variables?.typed ?? '' };
 }

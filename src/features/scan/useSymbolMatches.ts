@@ -1,32 +1,58 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { searchSavedStocks } from '@/features/saved-scans/scanStore';
-import type { SymbolMatch } from '@/services/market-data/types';
+import { onSetupChange } from '@/services/provider/providerSetup';
+import type { SearchResult } from '@/services/provider/searchProvider';
 import { useStored } from '@/services/queries/useStored';
 import { services } from '@/services/wiring';
-import { isSampleTicker } from '@/utils/ticker';
-import { MINUTE_MS } from '@/utils/time';
+import { isSampleTicker, readTicker } from '@/utils/ticker';
 
 import { MATCHES_SHOWN, matchSamples, mergeMatches } from './matchSymbols';
+import { searchNote } from './searchNote';
 
-const PAUSE_MS = 300;
+// Longer than a slow typist's gap between keys, since each search is a request of the plan's few.
+const PAUSE_MS = 800;
+const SEARCH = 'providerSearch';
 
-/** Saved and sample stocks at once, then the provider's. A failed search only leaves its rows out. */
-export function useSymbolMatches(query: string, askProvider: boolean): SymbolMatch[] {
+export type SymbolSearch = ReturnType<typeof useSymbolMatches>;
+
+/** Saved and sample stocks at once. The provider is asked after a pause in typing, or `now` for a submitted name. */
+export function useSymbolMatches(query: string, ask: 'afterPause' | 'now' | 'never') {
+  const client = useQueryClient();
+  const isFocused = useIsFocused();
   const [settled] = useDebounce(query, PAUSE_MS);
-  const saved = useStored(
-    ['matches', query],
-    () => searchSavedStocks(query, MATCHES_SHOWN / 2),
-    query !== '',
-  );
-  // Keyed by the current text, so that a late reply to earlier text is never shown.
+  const [waitSeconds, setWaitSeconds] = useState(0);
+  useEffect(() => onSetupChange(() => void client.resetQueries({ queryKey: [SEARCH] })), [client]);
+
+  const saved = useStored(['matches', query], () => searchSavedStocks(query, MATCHES_SHOWN / 2), query !== '');
+  const isKnown = saved.data?.some(({ ticker }) => ticker === readTicker(query).value);
+  const isAsked = ask === 'now';
+  const isDue = isAsked || (ask === 'afterPause' && settled === query && isKnown === false);
+  // Keyed by the current text, so that a search for earlier text is cancelled and never shown.
   const provided = useQuery({
-    queryKey: ['providerSearch', query],
-    queryFn: async () => (await (await services.connectProvider()).search(query))?.matches ?? [],
-    enabled: askProvider && query !== '' && settled === query && !isSampleTicker(query),
-    staleTime: MINUTE_MS,
+    queryKey: [SEARCH, query, isAsked],
+    queryFn: async ({ signal }) => {
+      const onWait = (ms: number) => setWaitSeconds(Math.ceil(ms / 1000));
+      const provider = await services.connectProvider({ purpose: isAsked ? 'user' : 'search', signal, onWait });
+      return provider.search(query);
+    },
+    initialData: () => client.getQueryData<SearchResult | null>([SEARCH, query, false]),
+    enabled: isFocused && isDue && query !== '' && !isSampleTicker(query),
+    staleTime: Infinity,
     refetchOnWindowFocus: false,
+    refetchOnReconnect: false,
   });
-  return query === '' ? [] : mergeMatches(matchSamples(query), saved.data ?? [], provided.data ?? []);
+
+  return {
+    matches: query === '' ? [] : mergeMatches(matchSamples(query), saved.data ?? [], provided.data?.matches ?? []),
+    provided: provided.data?.matches,
+    isSearching: provided.isFetching,
+    waitSeconds,
+    error: provided.error,
+    retry: () => void provided.refetch({ cancelRefetch: false }),
+    note: provided.isFetching ? null : searchNote(query, provided, isAsked),
+  };
 }

@@ -1,16 +1,10 @@
-import { subMonths } from 'date-fns/subMonths';
-
-import { respellShareClass } from '@/utils/ticker';
-import { localDay } from '@/utils/time';
-
 import { allOrWorst, failureKindOf } from '../market-data/failures';
 import type { Fundamentals, MarketDataSource, Quote } from '../market-data/types';
 import { anySignal, type Errand } from './errand';
 import type { ProviderProfile } from './profileSchema';
 import { requestJson } from './providerRequest';
 import { fundamentalsFrom, quoteFrom } from './readFields';
-
-const SERIES_MONTHS = 7;
+import { filledPath } from './requestPath';
 
 /** The calls under way for one ticker. They share their requests, and one's failure spares the rest. */
 type LookUp = { calls: number; replies: Map<string, Promise<unknown>>; failed: AbortController };
@@ -70,10 +64,7 @@ export class ProfileMarketDataSource implements MarketDataSource {
     request: ProviderProfile['requests'][string],
     { replies, failed }: LookUp,
   ) {
-    const symbol = respellShareClass(ticker, '.', this.profile.classSeparator);
-    const path = request.path
-      .replaceAll('{symbol}', encodeURIComponent(symbol))
-      .replaceAll('{from}', localDay(subMonths(this.now(), SERIES_MONTHS)));
+    const path = filledPath(request.path, ticker, this.profile.classSeparator, this.now());
     if (!replies.has(path)) {
       const dropWaiting = anySignal(failed.signal, this.errand.dropWaiting);
       replies.set(path, requestJson(this.profile, this.key, path, { ...this.errand, dropWaiting }));

@@ -38,6 +38,11 @@ export async function readProfileText(): Promise<string | null> {
   return (await readPreference('providerProfile')) ?? BUNDLED_PROFILE;
 }
 
+/** Whether the user has connected one. It reads no profile, so it loads none of the provider's libraries. */
+export async function hasProvider(): Promise<boolean> {
+  return (await readPreference('providerProfile')) !== null || (await readSecret('providerKey')) !== null;
+}
+
 export async function readSetup(): Promise<ProviderSetup | null> {
   const text = await readProfileText();
   if (text === null) return null;

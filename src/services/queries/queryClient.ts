@@ -9,6 +9,23 @@ export function refreshStored(client: QueryClient): Promise<void> {
   return client.invalidateQueries({ queryKey: [STORED] });
 }
 
+const GATHER_MS = 400;
+
+let current: QueryClient | null = null;
+let gathering: { isOwed: boolean } | null = null;
+
+/** For writes that no screen is waiting on, such as arriving prices. A burst of them shares one re-read. */
+export function refreshStoredSoon(): void {
+  if (gathering) gathering.isOwed = true;
+  if (gathering || !current) return;
+  const gathered = (gathering = { isOwed: false });
+  void refreshStored(current);
+  setTimeout(() => {
+    gathering = null;
+    if (gathered.isOwed) refreshStoredSoon();
+  }, GATHER_MS);
+}
+
 /** A failed write goes to `report`, unless its screen shows the error itself and says so in `meta.shownInline`. */
 export function createQueryClient(report: (error: unknown) => void): QueryClient {
   const client: QueryClient = new QueryClient({
@@ -26,5 +43,6 @@ export function createQueryClient(report: (error: unknown) => void): QueryClient
       onSettled: () => void refreshStored(client),
     }),
   });
+  current = client;
   return client;
 }

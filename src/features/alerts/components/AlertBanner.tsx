@@ -4,11 +4,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { usePageStyle } from '@/components/ui/usePageStyle';
+import { clearBanner } from '@/features/alert-triggers/fireAlerts';
 import { useStored } from '@/services/queries/useStored';
 import { momentText } from '@/utils/time';
 
-import { clearBanner, readBannerAlerts } from '../alertStore';
-import { alertMessage } from '../priceAlert';
+import { readBannerAlerts } from '../alertStore';
+import { alertMessage } from '@/features/alert-triggers/priceAlert';
 
 /** Alerts that could not be sent as notifications, one at a time, each until it is dismissed. */
 export function AlertBanner() {

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -7,34 +7,53 @@ import { Card } from '@/components/ui/Card';
 import { Choices } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
 import { showToast } from '@/components/ui/Toasts';
+import { DIRECTIONS, type AlertTerms, type PriceAlert } from '@/features/alert-triggers/priceAlert';
 import { CurrencyField, TickerField } from '@/features/prices/components/TickerFields';
+import type { Priced } from '@/features/prices/lastPrices';
+import { usePriceFailures } from '@/features/prices/usePriceFailures';
 import { useStockDraft } from '@/features/prices/useStockDraft';
+import { useAction } from '@/services/queries/useAction';
+import { causeOf } from '@/utils/explainedError';
 
-import { createAlert, remarkOnAlert } from '../createAlert';
-import { DIRECTIONS, readAlertTerms, type AlertTerms } from '../priceAlert';
+import { checkNewAlert, createAlert, currencyClash } from '../createAlert';
+import { readAlertTerms } from '../readAlertTerms';
 
-export function AlertForm({ ticker }: { ticker: string }) {
+/** Read from the alert as it is now, so that a remark ends with its cause. */
+function remarkOn(alert: Priced<PriceAlert>, metAt: string | null, failure?: string): string | null {
+  if (metAt !== null && alert.triggeredAt === metAt)
+    return `The ${alert.ticker} alert was already met, so it has triggered.`;
+  if (alert.state !== 'ACTIVE') return null;
+  if (failure) return `The alert is saved, but its price could not be checked. ${failure}`;
+  return currencyClash(alert, alert.lastPrice?.currency);
+}
+
+export function AlertForm({ ticker, alerts = [] }: { ticker: string; alerts?: Priced<PriceAlert>[] }) {
   const draft = useStockDraft<AlertTerms>(
     { ticker, direction: 'ABOVE', target: '', currency: '' },
     readAlertTerms,
   );
-  const remark = useMutation({ mutationFn: remarkOnAlert });
-  const creation = useMutation({
+  const check = useMutation({ mutationFn: checkNewAlert });
+  const creation = useAction({
+    meta: { shownInline: true },
     mutationFn: createAlert,
-    onSuccess: (_result, terms) => {
+    onSuccess: (id, terms) => {
       draft.reset();
       showToast('Alert created', 'action');
-      remark.mutate(terms);
+      check.mutate({ id, ticker: terms.ticker });
     },
   });
-  // A ref, so that a second tap in the same frame is seen.
-  const isSaving = useRef(false);
   const create = () => {
     const terms = draft.submit();
-    if (!terms || isSaving.current) return;
-    isSaving.current = true;
-    creation.mutate(terms, { onSettled: () => (isSaving.current = false) });
+    if (terms) creation.run(terms);
   };
+
+  const failures = usePriceFailures();
+  const created = check.isSuccess ? alerts.find(({ id }) => id === check.variables.id) : undefined;
+  const remark = created && remarkOn(created, check.data ?? null, failures[created.ticker]);
+  // A refusal is about these terms and these alerts, and goes when either changes.
+  const { reset } = creation;
+  const refusable = JSON.stringify([draft.typed, alerts.map(({ id, state }) => id + state)]);
+  useEffect(() => reset, [refusable, reset]);
 
   return (
     <Card title="New alert">
@@ -48,7 +67,8 @@ export function AlertForm({ ticker }: { ticker: string }) {
       <Field label="Target price" inputMode="decimal" onSubmitEditing={create} {...draft.field('target')} />
       <CurrencyField {...draft.field('currency')} />
       <Button kind="filled" label="Create alert" onPress={create} />
-      {remark.data && <Callout tone="caution" message={remark.data} />}
+      {creation.error && <Callout message={causeOf(creation.error)} />}
+      {remark && <Callout tone="caution" message={remark} />}
     </Card>
   );
 }

@@ -9,11 +9,14 @@ import { SampleBadge } from '@/components/ui/SampleBadge';
 import { Text } from '@/components/ui/Text';
 import { LastPriceNote } from '@/features/prices/components/LastPriceNote';
 import type { Priced } from '@/features/prices/lastPrices';
+import { showToast } from '@/components/ui/Toasts';
+import { useAction } from '@/services/queries/useAction';
 import { exactPriceText } from '@/utils/money';
 import { momentText } from '@/utils/time';
 
-import { deleteAlert, setAlertActive } from '../alertStore';
-import { termsText, type PriceAlert } from '../priceAlert';
+import { deleteAlert, restoreAlert, setAlertActive } from '../alertStore';
+import { currencyClash } from '../createAlert';
+import { termsText, type PriceAlert } from '@/features/alert-triggers/priceAlert';
 
 const STATE_BADGES: Record<PriceAlert['state'], BadgeContent> = {
   ACTIVE: { label: 'Active', tone: 'positive' },
@@ -25,8 +28,14 @@ export function AlertRow({ alert, failure }: { alert: Priced<PriceAlert>; failur
   const { id, ticker, state, currency, lastPrice, triggeredAt, triggeredPrice } = alert;
   const isActive = state === 'ACTIVE';
   const name = `${ticker} ${termsText(alert)}`;
+  const clash = currencyClash(alert, lastPrice?.currency);
   const toggle = useMutation({ mutationFn: () => setAlertActive(id, !isActive) });
-  const removal = useMutation({ mutationFn: () => deleteAlert(id) });
+  const restoring = useMutation({ mutationFn: restoreAlert });
+  const removal = useAction({
+    mutationFn: () => deleteAlert(id),
+    onSuccess: () =>
+      showToast(`${ticker} alert deleted`, 'action', { label: 'Undo', onPress: () => restoring.mutate(alert) }),
+  });
   return (
     <Row edge={STATE_BADGES[state].tone}>
       <Text variant="lead">{name}</Text>
@@ -42,9 +51,9 @@ export function AlertRow({ alert, failure }: { alert: Priced<PriceAlert>; failur
       ) : (
         <LastPriceNote lastPrice={lastPrice} failure={failure} />
       )}
-      {lastPrice && lastPrice.currency !== currency && (
+      {clash && (
         <Text variant="small" tone="caution">
-          {`The price is in ${lastPrice.currency} and this alert is in ${currency}, so it cannot trigger.`}
+          {clash}
         </Text>
       )}
       <Wrap spread>
@@ -59,7 +68,7 @@ export function AlertRow({ alert, failure }: { alert: Priced<PriceAlert>; failur
           label={`Delete alert for ${name}`}
           icon="delete"
           tone="negative"
-          onPress={removal.mutate}
+          onPress={removal.run}
         />
       </Wrap>
     </Row>

@@ -1,16 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 
-import { Callout } from '@/components/ui/Callout';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { ListScreen } from '@/components/ui/Screen';
 import { ShortNotice, TopicNotice } from '@/features/disclaimer/components/ShortNotice';
 import { PremiumScreen } from '@/features/premium/components/PremiumGate';
+import { usePriceFailures } from '@/features/prices/usePriceFailures';
 import { useStored } from '@/services/queries/useStored';
-import { causeOf } from '@/utils/explainedError';
 
 import { readAlerts } from '../alertStore';
-import { alertCheckQuery } from '../useAlertChecks';
 import { AlertForm } from './AlertForm';
 import { AlertRow } from './AlertRow';
 
@@ -27,19 +24,18 @@ export function AlertsScreen() {
 function SavedAlerts() {
   const { ticker = '' } = useLocalSearchParams<{ ticker?: string }>();
   const alerts = useStored(['alerts'], readAlerts);
-  const lastCheck = useQuery({ ...alertCheckQuery, enabled: false });
+  const failures = usePriceFailures();
   return (
     <ListScreen
       title={TITLE}
       query={alerts}
       empty={<EmptyCard icon="alert" message="No alerts yet. Create one above." />}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <AlertRow alert={item} failure={lastCheck.data?.[item.ticker]} />}
+      renderItem={({ item }) => <AlertRow alert={item} failure={failures[item.ticker]} />}
     >
       <ShortNotice />
       <TopicNotice topic="alerts" />
-      {lastCheck.error && <Callout message={`The last check failed. ${causeOf(lastCheck.error)}`} />}
-      <AlertForm ticker={ticker} />
+      <AlertForm ticker={ticker} alerts={alerts.data} />
     </ListScreen>
   );
 }

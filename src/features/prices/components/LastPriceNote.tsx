@@ -1,4 +1,5 @@
 import { Text } from '@/components/ui/Text';
+import { oldQuoteAge } from '@/features/rating/quoteAge';
 import { useNow } from '@/services/queries/Clock';
 import { exactPriceText } from '@/utils/money';
 
@@ -7,15 +8,16 @@ import { priceAgeText } from '../priceAge';
 
 type Props = { lastPrice: LastPrice | null; failure?: string; showPrice?: typeof exactPriceText };
 
-/** A price with its age, marked when the latest try for a fresh one failed. */
+/** A price with its age, marked when it is old or the latest try for a fresh one failed. */
 export function LastPriceNote({ lastPrice, failure, showPrice = exactPriceText }: Props) {
   const now = useNow();
   const label = failure ? 'Last known price' : 'Price';
+  const oldAge = lastPrice && oldQuoteAge(lastPrice.quotedAt, lastPrice.fetchedAt);
   const known =
     lastPrice &&
-    `${label} ${showPrice(lastPrice.price, lastPrice.currency)}, ${priceAgeText(lastPrice, now)}`;
+    `${label} ${showPrice(lastPrice.price, lastPrice.currency)}, ${oldAge ?? priceAgeText(lastPrice, now)}`;
   return (
-    <Text variant="small" muted tone={failure ? 'caution' : undefined}>
+    <Text variant="small" muted tone={failure || oldAge ? 'caution' : undefined}>
       {[known ?? 'No price yet', failure].filter(Boolean).join('. ')}
     </Text>
   );

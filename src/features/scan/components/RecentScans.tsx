@@ -20,7 +20,7 @@ export function RecentScans() {
           scans.length > 0 ? (
             scans.map((scan) => <ScanRow key={scan.id} scan={scan} />)
           ) : (
-            <Text muted>No scans yet. Type a ticker or tap a sample.</Text>
+            <Text muted>No scans yet. Type a ticker or a company’s name.</Text>
           )
         }
       </Loaded>

@@ -5,8 +5,14 @@ import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { PremiumGate } from '@/features/premium/components/PremiumGate';
+import { Text } from '@/components/ui/Text';
+import { failureKindOf } from '@/services/market-data/failures';
 
+import { isCompanyName } from '../matchSymbols';
+import { loadScanRules } from '../runScan';
 import { useScanner } from '../useScanner';
+import { useSymbolMatches } from '../useSymbolMatches';
+import { NameStatus } from './NameStatus';
 import { RecentScans } from './RecentScans';
 import { SampleCompanies } from './SampleCompanies';
 import { ScansLeft } from './ScansLeft';
@@ -17,15 +23,34 @@ const MAX_QUERY_LENGTH = 60;
 
 export function ScanScreen() {
   const [typed, setTyped] = useState('');
-  const scanner = useScanner('push', () => setTyped(''));
-  const submit = () => scanner.start(typed);
+  const [isName, setIsName] = useState(false);
   const type = (text: string) => {
     setTyped(text);
+    setIsName(false);
+  };
+  const scanner = useScanner('push', () => type(''));
+
+  const query = typed.trim();
+  // Text that turns out to be no ticker may be a name.
+  const isNoTicker = failureKindOf(scanner.error) === 'notFound' && scanner.typed === typed;
+  const search = useSymbolMatches(query, isName || isNoTicker ? 'now' : scanner.typed ? 'never' : 'afterPause');
+  const offersMatches = isNoTicker ? search.isSearching || search.matches.length > 0 : isName && !scanner.typed;
+
+  const submit = () => {
+    if (scanner.isPending) return;
+    if (!isCompanyName(query, search.provided)) return scanner.start(typed);
+    scanner.cancel();
+    setIsName(true);
+  };
+  const edit = (text: string) => {
+    type(text);
     if (scanner.error) scanner.cancel();
+    // Fetched while the user types, so that the scan does not wait for it. A failure shows when it is needed.
+    if (typed === '') loadScanRules().catch(() => undefined);
   };
 
   return (
-    <Screen tab title="Scan" subtitle="Rate a stock on six factors." scrollsToTopOn={scanner.error}>
+    <Screen tab title="Scan" subtitle="Rate a stock on six factors.">
       <Column gap="xs">
         <Field
           label="Ticker"
@@ -34,15 +59,26 @@ export function ScanScreen() {
           enterKeyHint="search"
           maxLength={MAX_QUERY_LENGTH}
           value={typed}
-          onChangeText={type}
+          onChangeText={edit}
           onSubmitEditing={submit}
           beside={<Button kind="filled" label="Scan" onPress={submit} />}
         />
         <PremiumGate locked={<ScansLeft />} />
       </Column>
-      <ScanStatus scanner={scanner} />
+      {offersMatches ? (
+        <NameStatus query={query} search={search} onScanAsTicker={isNoTicker ? undefined : () => scanner.start(typed)} />
+      ) : (
+        <>
+          <ScanStatus scanner={scanner} />
+          {search.note && (
+            <Text role="status" variant="small" muted>
+              {search.note}
+            </Text>
+          )}
+        </>
+      )}
       <Column gap="xl">
-        <SymbolMatches query={typed.trim()} askProvider={scanner.typed === ''} onPick={scanner.start} />
+        <SymbolMatches matches={search.matches} onPick={scanner.start} />
         <RecentScans />
         <SampleCompanies onPick={scanner.start} />
       </Column>

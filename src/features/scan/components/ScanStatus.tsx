@@ -3,13 +3,15 @@ import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Wrap } from '@/components/ui/Layout';
+import { RetryButton } from '@/components/ui/RetryButton';
 import { Text } from '@/components/ui/Text';
 import { failureKindOf, type FailureKind } from '@/services/market-data/failures';
 import { causeOf } from '@/utils/explainedError';
 
 import type { Scanner } from '../useScanner';
+import { SetUpButton } from './SetUpButton';
+import { WaitNote } from './WaitNote';
 
-const NEEDS_SET_UP: (FailureKind | null)[] = ['noProvider', 'badKey', 'notInPlan', 'badReply'];
 const RETRY_CANNOT_HELP: (FailureKind | null)[] = [
   'noProvider',
   'badKey',
@@ -23,6 +25,7 @@ export function ScanStatus({ scanner }: { scanner: Scanner }) {
   if (scanner.isPending) {
     return (
       <Callout tone="action" message={`Scanning ${scanner.typed.trim().toUpperCase()}…`}>
+        <WaitNote seconds={scanner.waitSeconds} />
         <Button label="Cancel" onPress={scanner.cancel} />
       </Callout>
     );
@@ -37,11 +40,9 @@ export function ScanStatus({ scanner }: { scanner: Scanner }) {
       {kind !== 'notFound' && kind !== 'badTicker' && (
         <Wrap>
           {!RETRY_CANNOT_HELP.includes(kind) && (
-            <Button label="Retry" onPress={() => scanner.start(scanner.typed)} />
+            <RetryButton error={scanner.error} onRetry={() => scanner.start(scanner.typed)} />
           )}
-          {NEEDS_SET_UP.includes(kind) && (
-            <Button label="Set up a provider" onPress={() => router.navigate('/settings/provider')} />
-          )}
+          <SetUpButton error={scanner.error} />
           {kind === 'noProvider' && (
             <Button label="Try the formula" onPress={() => router.navigate('/method?start=try')} />
           )}

@@ -2,13 +2,11 @@ import { Column, Wrap } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
 import { SampleBadge } from '@/components/ui/SampleBadge';
 import { Heading, Text } from '@/components/ui/Text';
+import type { SymbolMatch } from '@/services/market-data/types';
 
-import { useSymbolMatches } from '../useSymbolMatches';
+type Props = { matches: SymbolMatch[]; onPick: (ticker: string) => void };
 
-type Props = { query: string; askProvider: boolean; onPick: (ticker: string) => void };
-
-export function SymbolMatches({ query, askProvider, onPick }: Props) {
-  const matches = useSymbolMatches(query, askProvider);
+export function SymbolMatches({ matches, onPick }: Props) {
   if (matches.length === 0) return null;
   return (
     <Column>

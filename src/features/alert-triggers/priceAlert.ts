@@ -1,0 +1,44 @@
+import type { Quote } from '@/services/market-data/types';
+import type { LocalNotification } from '@/services/notifications/notifications';
+import { Decimal } from '@/utils/decimal';
+import { exactPriceText } from '@/utils/money';
+import { isSampleTicker, SAMPLE_LABEL } from '@/utils/ticker';
+
+export const DIRECTIONS = { ABOVE: 'Above', BELOW: 'Below' };
+
+export type AlertTerms = {
+  ticker: string;
+  direction: keyof typeof DIRECTIONS;
+  target: string;
+  currency: string;
+};
+
+export type PriceAlert = AlertTerms & {
+  id: string;
+  state: 'ACTIVE' | 'TRIGGERED' | 'PAUSED';
+  createdAt: string;
+  triggeredAt: string | null;
+  triggeredPrice: number | null;
+};
+
+/** At or past the target, and in the alert's own currency. */
+export function isMet(
+  { direction, target, currency }: AlertTerms,
+  quote: Pick<Quote, 'price' | 'currency'>,
+): boolean {
+  if (quote.currency !== currency) return false;
+  return direction === 'ABOVE' ? Decimal(quote.price).gte(target) : Decimal(quote.price).lte(target);
+}
+
+export function termsText({ direction, target, currency }: AlertTerms): string {
+  return `at or ${DIRECTIONS[direction].toLowerCase()} ${exactPriceText(target, currency)}`;
+}
+
+/** The ticker, the price and the target; never a rating. */
+export function alertMessage(alert: AlertTerms, price: number): LocalNotification {
+  const sample = isSampleTicker(alert.ticker) ? ` (${SAMPLE_LABEL})` : '';
+  return {
+    title: `Price alert: ${alert.ticker}${sample}`,
+    body: `${alert.ticker}${sample} reached ${exactPriceText(price, alert.currency)}. Your alert was for a price ${termsText(alert)}.`,
+  };
+}
