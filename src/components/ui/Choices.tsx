@@ -12,25 +12,40 @@ type ChipProps = {
   label: string;
   checked: boolean;
   onPress: () => void;
-  role?: 'checkbox' | 'radio' | 'switch';
+  role?: 'checkbox' | 'radio' | 'switch' | 'button';
+  /** For a button: whether the choices that it unfolds are showing. */
+  expanded?: boolean;
+  /** Shares the line's spare width with its neighbours. */
+  fills?: boolean;
   icon?: GlyphName;
   spokenLabel?: string;
 };
 
-export function Chip({ label, checked, onPress, role = 'checkbox', icon, spokenLabel }: ChipProps) {
+export function Chip({
+  label,
+  checked,
+  onPress,
+  role = 'checkbox',
+  expanded,
+  fills,
+  icon,
+  spokenLabel,
+}: ChipProps) {
   const glyph = checked ? 'check' : icon;
   return (
     <Tappable
       role={role}
-      aria-checked={checked}
+      aria-checked={role === 'button' ? undefined : checked}
+      aria-expanded={expanded}
       aria-label={spokenLabel}
       onPress={onPress}
-      style={[styles.chip, checked && styles.checked]}
+      style={[styles.chip, checked && styles.checked, fills && styles.fills]}
     >
       {glyph && <Icon name={glyph} size={16} tone={checked ? 'action' : undefined} />}
       <Text variant="badge" tone={checked ? 'action' : 'neutral'}>
         {label}
       </Text>
+      {expanded !== undefined && !glyph && <Icon name={expanded ? 'up' : 'down'} size={16} />}
     </Tappable>
   );
 }
@@ -72,5 +87,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: space.sm,
   },
+  fills: { flexGrow: 1 },
   checked: { backgroundColor: tones.action.fill, borderColor: tones.action.line },
 });

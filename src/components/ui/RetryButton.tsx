@@ -4,11 +4,13 @@ import { lateCodeFaultOf } from '@/services/lateCode/lateCodeError';
 
 import { Button } from './Button';
 
+type Props = { error: unknown; onRetry: () => void; label?: string };
+
 /** Once a newer build has replaced the site's files, trying again cannot work and only a reload can. */
-export function RetryButton({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+export function RetryButton({ error, onRetry, label = 'Retry' }: Props) {
   return lateCodeFaultOf(error) === 'replaced' ? (
     <Button label="Reload" onPress={reloadAppAsync} />
   ) : (
-    <Button label="Retry" onPress={onRetry} />
+    <Button label={label} onPress={onRetry} />
   );
 }

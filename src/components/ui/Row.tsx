@@ -8,20 +8,21 @@ import { Column, Inline } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-type Props = PropsWithChildren<{ edge?: Tone; onPress?: () => void; control?: ReactNode }>;
+type Props = PropsWithChildren<{ edge?: Tone; onPress?: () => void; control?: ReactNode; dense?: boolean }>;
 
 /** A list row. `control` sits beside the pressable part, never inside it. */
-export function Row({ edge, onPress, control, children }: Props) {
+export function Row({ edge, onPress, control, dense, children }: Props) {
+  const body = [styles.body, dense && styles.dense, dense && Boolean(control) && styles.besideControl];
   return (
     <View style={[styles.row, { borderLeftColor: edge ? tones[edge].line : palette.border }]}>
       {onPress ? (
-        <Tappable onPress={onPress} style={styles.body}>
+        <Tappable onPress={onPress} style={body}>
           {children}
         </Tappable>
       ) : (
-        <View style={styles.body}>{children}</View>
+        <View style={body}>{children}</View>
       )}
-      {control && <View style={styles.control}>{control}</View>}
+      {control && <View style={[styles.control, dense && styles.denseControl]}>{control}</View>}
     </View>
   );
 }
@@ -45,5 +46,8 @@ export function LinkRow({ title, detail, ...rest }: Props & { title: string; det
 const styles = StyleSheet.create({
   row: { ...surface, alignItems: 'center', borderLeftWidth: size.stripe, flexDirection: 'row' },
   body: { flex: 1, gap: space.xs, justifyContent: 'center', minHeight: size.row, padding: space.md },
+  dense: { gap: 0, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  besideControl: { paddingRight: space.xs },
+  denseControl: { paddingRight: space.xs, paddingVertical: space.xs },
   control: { gap: space.xs, paddingRight: space.sm, paddingVertical: space.sm },
 });

@@ -1,38 +1,22 @@
-import type { Rating } from '@/features/rating/bands';
 import { change, selectAll, selectFirst, transaction } from '@/services/database/database';
 import type { PageRange } from '@/services/queries/useStored';
 import { withFlags, type ScanSummary } from './scanSummary';
 
 const CHART_SLICES = 50;
 
-export type HistoryEntry = ScanSummary & { previousRating: Rating | null };
 export type ScorePoint = { scannedAt: string; score: number };
 
 export async function countScans(): Promise<number> {
   return (await selectFirst<{ count: number }>('SELECT TOTAL(scanCount) AS count FROM stocks'))?.count ?? 0;
 }
 
-export async function countHiddenByHalal(undervaluedOnly: boolean): Promise<number> {
-  const row = await selectFirst<{ count: number }>(
-    "SELECT COUNT(*) AS count FROM newestScans WHERE halalStatus != 'COMPLIANT' AND (NOT ? OR undervalued)",
-    [Number(undervaluedOnly)],
-  );
-  return row?.count ?? 0;
-}
-
-/** Newest first. `previousRating` skips scans with insufficient data, and is null on them. */
+/** Newest first. */
 export async function readTickerHistory(
   ticker: string,
   { limit, offset }: PageRange,
-): Promise<HistoryEntry[]> {
-  const rows = await selectAll<HistoryEntry>(
-    `SELECT *, (
-       SELECT rating FROM scans earlier
-       WHERE earlier.ticker = scans.ticker AND earlier.seq < scans.seq
-         AND NOT earlier.insufficientData AND NOT scans.insufficientData
-       ORDER BY earlier.seq DESC LIMIT 1
-     ) AS previousRating
-     FROM scans WHERE ticker = ? ORDER BY seq DESC LIMIT ? OFFSET ?`,
+): Promise<ScanSummary[]> {
+  const rows = await selectAll<ScanSummary>(
+    'SELECT * FROM comparedScans WHERE ticker = ? ORDER BY seq DESC LIMIT ? OFFSET ?',
     [ticker, limit, offset],
   );
   return rows.map(withFlags);

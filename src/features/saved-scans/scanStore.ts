@@ -1,7 +1,6 @@
 import { countFreeScan } from '@/features/premium/freeTier';
 import { selectAll, selectFirst, transaction } from '@/services/database/database';
 import type { SymbolMatch } from '@/services/market-data/types';
-import type { PageRange } from '@/services/queries/useStored';
 import { readTicker } from '@/utils/ticker';
 import { localDay } from '@/utils/time';
 
@@ -32,18 +31,10 @@ export async function newestScanId(ticker: string): Promise<string | null> {
   );
 }
 
-export type StockFilter = { halalOnly: boolean; undervaluedOnly: boolean };
-type NewestScan = ScanSummary & { scanCount: number };
-
-/** Each ticker's newest scan, the most recent first. */
-export async function readNewestScans(
-  { limit, offset }: PageRange,
-  filter?: StockFilter,
-): Promise<NewestScan[]> {
-  const rows = await selectAll<NewestScan>(
-    `SELECT * FROM newestScans WHERE (NOT ? OR halalStatus = 'COMPLIANT') AND (NOT ? OR undervalued)
-     ORDER BY newestSeq DESC LIMIT ? OFFSET ?`,
-    [filter?.halalOnly ? 1 : 0, filter?.undervaluedOnly ? 1 : 0, limit, offset],
+export async function readSummaries(ids: string[]): Promise<ScanSummary[]> {
+  const rows = await selectAll<ScanSummary>(
+    'SELECT * FROM comparedScans WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(ids)],
   );
   return rows.map(withFlags);
 }

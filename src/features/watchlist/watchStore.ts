@@ -1,3 +1,4 @@
+import { withLastPrices, type LastPrice } from '@/features/prices/lastPrices';
 import { withFlags, type ScanSummary } from '@/features/saved-scans/scanSummary';
 import { change, selectAll, selectFirst, transaction, type Sql } from '@/services/database/database';
 import { services } from '@/services/wiring';
@@ -6,7 +7,7 @@ import { ExplainedError } from '@/utils/explainedError';
 export const WATCHLIST_LIMIT = 100;
 
 export type WatchItem = { ticker: string; addedAt: string; sortOrder: number; lastScanId: string | null };
-export type WatchedStock = { item: WatchItem; scan: ScanSummary | null };
+export type WatchedStock = { item: WatchItem; scan: ScanSummary | null; lastPrice: LastPrice | null };
 
 /** The last scan is looked up, not stored, so deleting one can never leave a row pointing at nothing. */
 export async function readWatchlist(): Promise<WatchedStock[]> {
@@ -14,9 +15,10 @@ export async function readWatchlist(): Promise<WatchedStock[]> {
     `SELECT scans.*, watchItems.* FROM watchItems
      LEFT JOIN stocks USING (ticker) LEFT JOIN comparedScans scans ON scans.seq = stocks.newestSeq ORDER BY sortOrder`,
   );
-  return rows.map(({ addedAt, sortOrder, ...scan }) => ({
+  return (await withLastPrices(rows)).map(({ addedAt, sortOrder, lastPrice, ...scan }) => ({
     item: { ticker: scan.ticker, addedAt, sortOrder, lastScanId: scan.id },
     scan: scan.id ? withFlags(scan) : null,
+    lastPrice,
   }));
 }
 

@@ -11,10 +11,15 @@ export function useStored<T>(key: readonly unknown[], read: () => Promise<T>, en
 }
 
 /** A long list, read a page at a time so that opening it costs the same at any length. */
-export function useStoredPages<T>(key: readonly unknown[], readPage: (range: PageRange) => Promise<T[]>) {
+export function useStoredPages<T>(
+  key: readonly unknown[],
+  readPage: (range: PageRange) => Promise<T[]>,
+  enabled = true,
+) {
   const query = useInfiniteQuery({
     queryKey: [STORED, ...key],
     queryFn: ({ pageParam }) => readPage({ limit: PAGE_SIZE, offset: pageParam }),
+    enabled,
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) => (page.length < PAGE_SIZE ? null : offset + PAGE_SIZE),
     select: ({ pages }) => pages.flat(),

@@ -1,33 +1,30 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
-import { Button } from '@/components/ui/Button';
+import { GlyphButton } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
 import { ListScreen } from '@/components/ui/Screen';
 import { useConfirm } from '@/components/ui/useConfirm';
+import { ListActions } from '@/features/saved-scans/components/ListActions';
+import { ListFilters, NoMatch } from '@/features/saved-scans/components/ListFilters';
 import { ListNotices } from '@/features/saved-scans/components/ListNotices';
 import { NothingScanned } from '@/features/saved-scans/components/NothingScanned';
 import { ScanRow } from '@/features/saved-scans/components/ScanRow';
-import {
-  NO_FILTER,
-  NoMatch,
-  StockFilters,
-  useStockFilter,
-} from '@/features/saved-scans/components/StockFilters';
-import { clearHistory, countHiddenByHalal, countScans } from '@/features/saved-scans/scanHistory';
-import { readNewestScans } from '@/features/saved-scans/scanStore';
+import { clearHistory, countScans } from '@/features/saved-scans/scanHistory';
+import { readNewestScans } from '@/features/saved-scans/stockLists';
+import { useListView } from '@/features/saved-scans/useListView';
 import { useStored, useStoredPages } from '@/services/queries/useStored';
 import { countText } from '@/utils/numberText';
 
 export function HistoryScreen() {
-  const [filter, setFilter] = useStockFilter();
-  const { halalOnly, undervaluedOnly } = filter;
-  const { query, readMore } = useStoredPages(['history', filter], (range) => readNewestScans(range, filter));
-  const { data: total = 0 } = useStored(['scanCount'], countScans);
-  const hidden = useStored(
-    ['hiddenByHalal', undervaluedOnly],
-    () => countHiddenByHalal(undervaluedOnly),
-    halalOnly,
+  const controls = useListView('historySort');
+  const { view, isReady } = controls;
+  const { query, readMore } = useStoredPages(
+    ['history', view],
+    (range) => readNewestScans(range, view),
+    isReady,
   );
+  const { data: total = 0 } = useStored(['scanCount'], countScans);
   const clearing = useMutation({ mutationFn: clearHistory });
   const { ask, dialog } = useConfirm();
 
@@ -44,10 +41,13 @@ export function HistoryScreen() {
       tab
       title="History"
       subtitle="Each stock’s newest scan."
+      control={
+        total > 0 && <GlyphButton label="Clear history" icon="delete" tone="negative" onPress={askToClear} />
+      }
       query={query}
       empty={
         total > 0 ? (
-          <NoMatch onClear={() => setFilter(NO_FILTER)} />
+          <NoMatch controls={controls} />
         ) : (
           <NothingScanned message="Your scans will be kept here." />
         )
@@ -57,16 +57,17 @@ export function HistoryScreen() {
       renderItem={({ item }) => (
         <ScanRow
           scan={item}
-          detail={[item.companyName, countText(item.scanCount, 'scan')].filter(Boolean).join(' · ')}
+          aside={countText(item.scanCount, 'scan')}
           onPress={() => router.navigate(`/history/${item.ticker}`)}
         />
       )}
     >
       <ListNotices scans={query.data} />
       {total > 0 && (
-        <StockFilters filter={filter} onChange={setFilter} hiddenByHalal={hidden.data}>
-          <Button kind="danger" label="Clear history" onPress={askToClear} />
-        </StockFilters>
+        <Column gap="xs">
+          <ListActions controls={controls} ownOrder="Newest" />
+          <ListFilters controls={controls} />
+        </Column>
       )}
       {dialog}
     </ListScreen>

@@ -1,18 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 
-import { Badge } from '@/components/ui/Badge';
 import { GlyphButton } from '@/components/ui/Button';
-
 import { ListScreen } from '@/components/ui/Screen';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { ratingChangeText } from '@/features/rating/sinceLastScan';
-import { scoreText } from '@/features/rating/verdictText';
 import { ListNotices } from '@/features/saved-scans/components/ListNotices';
 import { NothingScanned } from '@/features/saved-scans/components/NothingScanned';
-
 import { ScanRow } from '@/features/saved-scans/components/ScanRow';
-import { deleteScan, readTickerHistory, type HistoryEntry } from '@/features/saved-scans/scanHistory';
+import { deleteScan, readTickerHistory } from '@/features/saved-scans/scanHistory';
+import type { ScanSummary } from '@/features/saved-scans/scanSummary';
 import { useStoredPages } from '@/services/queries/useStored';
 import { isSampleTicker, readTicker, SAMPLE_LABEL } from '@/utils/ticker';
 import { momentText } from '@/utils/time';
@@ -28,7 +24,7 @@ export function TickerHistoryScreen() {
   const { ask, dialog } = useConfirm();
   const newest = query.data?.[0];
 
-  const askToDelete = ({ id, scannedAt }: HistoryEntry) =>
+  const askToDelete = ({ id, scannedAt }: ScanSummary) =>
     ask({
       title: 'Delete this scan?',
       message: `The ${ticker} scan of ${momentText(scannedAt)} cannot be brought back.`,
@@ -40,7 +36,6 @@ export function TickerHistoryScreen() {
     <ListScreen
       title={ticker || 'History'}
       subtitle={[newest?.companyName, isSampleTicker(ticker) && SAMPLE_LABEL].filter(Boolean).join(' · ')}
-
       query={query}
       empty={<NothingScanned message="There are no saved scans of this stock." />}
       keyExtractor={({ id }) => id}
@@ -54,15 +49,12 @@ export function TickerHistoryScreen() {
   );
 }
 
-function EntryRow({ entry, onDelete }: { entry: HistoryEntry; onDelete: () => void }) {
-  const { previousRating, rating, scannedAt } = entry;
-  const changed = previousRating !== null && previousRating !== rating;
+function EntryRow({ entry, onDelete }: { entry: ScanSummary; onDelete: () => void }) {
+  const { scannedAt } = entry;
   return (
     <ScanRow
       scan={entry}
-      title={`Score ${scoreText(entry)}`}
-      detail={momentText(scannedAt)}
-      mark={changed && <Badge label={ratingChangeText(previousRating, rating)} tone="action" />}
+      title={momentText(scannedAt)}
       control={
         <GlyphButton
           label={`Delete scan of ${momentText(scannedAt)}`}

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -12,6 +11,7 @@ import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { CurrencyField, TickerField } from '@/features/prices/components/TickerFields';
 import { useStockDraft } from '@/features/prices/useStockDraft';
 import { useNow } from '@/services/queries/Clock';
+import { useAction } from '@/services/queries/useAction';
 import { services } from '@/services/wiring';
 import { localDay } from '@/utils/time';
 
@@ -26,9 +26,8 @@ export function HoldingForm({ saved, ticker }: { saved: Holding | null; ticker: 
     saved ? asTyped(saved) : { ticker, shares: '', avgCost: '', currency: '', boughtOn: today, note: '' },
     (typed) => readHolding(typed, latestDay),
   );
-  // Fixed for the form's life, so that a double tap saves one holding.
   const [id] = useState(() => saved?.id ?? services.newId());
-  const write = useMutation({
+  const write = useAction({
     mutationFn: (values: HoldingValues | null) =>
       values ? saveHolding({ id, ...values }) : deleteHolding(id),
     onSuccess: (_result, values) => showToast(values ? 'Holding saved' : 'Holding deleted', 'action'),
@@ -42,14 +41,14 @@ export function HoldingForm({ saved, ticker }: { saved: Holding | null; ticker: 
 
   const save = () => {
     const values = draft.submit();
-    if (values && !write.isSuccess) write.mutate(values);
+    if (values) write.run(values);
   };
   const askToDelete = () =>
     ask({
       title: 'Delete this holding?',
       message: 'It cannot be brought back.',
       confirmLabel: 'Delete',
-      onConfirm: () => write.mutate(null),
+      onConfirm: () => write.run(null),
     });
 
   return (

@@ -1,44 +1,80 @@
 import { router } from 'expo-router';
 
-import { Fact } from '@/components/ui/Figure';
+import { GlyphButton } from '@/components/ui/Button';
 import { Wrap } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
-import { SampleBadge } from '@/components/ui/SampleBadge';
 import { Text } from '@/components/ui/Text';
 import { LastPriceNote } from '@/features/prices/components/LastPriceNote';
 import type { Priced } from '@/features/prices/lastPrices';
-import { exactPriceText, priceText, toMainUnits } from '@/utils/money';
-import { numberText, toneOfSign } from '@/utils/numberText';
-import { dayText } from '@/utils/time';
+import { ratingBadge } from '@/features/rating/verdictText';
+import { TitleLine, VerdictLine } from '@/features/saved-scans/components/StockLines';
+import type { ScanSummary } from '@/features/saved-scans/scanSummary';
+import { useNow } from '@/services/queries/Clock';
+import { exactPriceText, priceTextFor, toMainUnits } from '@/utils/money';
+import { numberText } from '@/utils/numberText';
+import { ageText, dayText } from '@/utils/time';
 
 import type { Holding } from '../holding';
 import { valueHolding } from '../valuation';
-import { ValuationFacts } from './ValuationFacts';
+import { GainText, ValueText } from './ValuationText';
 
-export function HoldingRow({ holding, failure }: { holding: Priced<Holding>; failure?: string }) {
+type Props = {
+  holding: Priced<Holding>;
+  scan?: ScanSummary;
+  failure?: string;
+  onScan: (ticker: string) => void;
+};
+
+/** Opens the stock's result, or scans it when there is none. */
+export function HoldingRow({ holding, scan, failure, onScan }: Props) {
   const { id, ticker, shares, avgCost, currency, boughtOn, note, lastPrice } = holding;
+  const now = useNow();
   const valuation = valueHolding(holding);
+  const cost = exactPriceText(toMainUnits(avgCost, currency), currency);
   return (
     <Row
-      edge={toneOfSign(valuation?.gain ?? null)}
-      onPress={() => router.navigate({ pathname: '/holding', params: { id } })}
+      dense
+      edge={scan && ratingBadge(scan).tone}
+      onPress={() => (scan ? router.navigate(`/result/${scan.id}`) : onScan(ticker))}
+      control={
+        <GlyphButton
+          label={`Edit ${ticker} holding`}
+          icon="edit"
+          onPress={() => router.navigate({ pathname: '/holding', params: { id } })}
+        />
+      }
     >
-      <Wrap spread>
-        <Text variant="lead">{ticker}</Text>
-        <SampleBadge ticker={ticker} />
+      <TitleLine ticker={ticker} name={scan?.companyName}>
+        <ValueText valuation={valuation} currency={currency} />
+      </TitleLine>
+      <VerdictLine scan={scan}>
+        {scan && (
+          <Text variant="small" muted>
+            {ageText(scan.scannedAt, now)}
+          </Text>
+        )}
+      </VerdictLine>
+      <Wrap spread gap="xs">
+        <Text variant="small" muted>
+          {`${numberText(shares)} at ${cost}, ${dayText(boughtOn)}`}
+        </Text>
+        <GainText valuation={valuation} currency={currency} />
       </Wrap>
-      <Fact label="Shares" value={numberText(shares)} />
-      <Fact label="Average cost" value={exactPriceText(toMainUnits(avgCost, currency), currency)} />
-      <ValuationFacts valuation={valuation} currency={currency} />
-      <LastPriceNote lastPrice={lastPrice} failure={failure} showPrice={priceText} />
+      <LastPriceNote
+        lastPrice={lastPrice}
+        failure={failure}
+        showPrice={(price, code) => priceTextFor(shares, price, code)}
+      />
       {lastPrice && !valuation && (
         <Text variant="small" tone="caution">
           {`The price is in ${lastPrice.currency} and this holding is in ${currency}, so it has no value or gain.`}
         </Text>
       )}
-      <Text variant="small" muted>
-        {[`Bought ${dayText(boughtOn)}`, note].filter(Boolean).join(' · ')}
-      </Text>
+      {note && (
+        <Text variant="small" muted>
+          {note}
+        </Text>
+      )}
     </Row>
   );
 }

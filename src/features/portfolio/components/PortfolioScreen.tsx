@@ -2,24 +2,42 @@ import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { Card } from '@/components/ui/Card';
 import { EmptyCard } from '@/components/ui/EmptyCard';
-import { Column, Wrap } from '@/components/ui/Layout';
+import { Column, Inline, Wrap } from '@/components/ui/Layout';
 import { ListScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { ShortNotice } from '@/features/disclaimer/components/ShortNotice';
 import { PremiumScreen } from '@/features/premium/components/PremiumGate';
+import { usePriceFailures } from '@/features/prices/usePriceFailures';
+import { HalalOnlyChip, HalalOnlyNote } from '@/features/saved-scans/components/HalalOnly';
+import { NoMatch } from '@/features/saved-scans/components/ListFilters';
+import { readNewestOf } from '@/features/saved-scans/stockLists';
+import { useListView, useShownRows } from '@/features/saved-scans/useListView';
+import { ScanStatus } from '@/features/scan/components/ScanStatus';
+import { useScanner } from '@/features/scan/useScanner';
+import { ScanAllButton } from '@/features/scan-all/components/ScanAllButton';
+import { ScanAllStatus } from '@/features/scan-all/components/ScanAllStatus';
+import { useStored } from '@/services/queries/useStored';
 import { causeOf } from '@/utils/explainedError';
 import { countText } from '@/utils/numberText';
-import { SAMPLE_LABEL } from '@/utils/ticker';
 
-import { usePortfolio } from '../usePortfolio';
-import { totalsOf, type CurrencyTotal } from '../valuation';
+import { complianceText } from '../complianceText';
+import type { Holding } from '../holding';
+import { readHoldings } from '../holdingStore';
+import { useHeldPrices } from '../useHeldPrices';
+import { totalsOf } from '../valuation';
 import { HoldingRow } from './HoldingRow';
-import { ValuationFacts } from './ValuationFacts';
+import { TotalRow } from './TotalRow';
 
 const HEADER = { tab: true, title: 'Portfolio', subtitle: 'Your holdings at their last known prices.' };
 const ADD = { label: 'Add holding', onPress: () => router.navigate('/holding') };
+
+const tickerOf = ({ ticker }: Holding) => ticker;
+
+async function readPortfolio() {
+  const holdings = await readHoldings();
+  return { holdings, scans: await readNewestOf(holdings.map(tickerOf)) };
+}
 
 export function PortfolioScreen() {
   return (
@@ -30,53 +48,78 @@ export function PortfolioScreen() {
 }
 
 function HoldingList() {
-  const { holdings, refresh } = usePortfolio();
-  const totals = totalsOf(holdings.data ?? []);
-  const failures = Object.keys(refresh.data ?? {}).length;
+  const query = useStored(['portfolio'], readPortfolio);
+  const { holdings, scans = {} } = query.data ?? {};
+  const controls = useListView();
+  const { shown, tickers, error } = useShownRows(holdings, tickerOf, controls);
+  const prices = useHeldPrices(tickers);
+  const failures = usePriceFailures();
+  const scanner = useScanner('push');
+  const failed = tickers.filter((ticker) => failures[ticker]).length;
+  const hasHoldings = tickers.length > 0;
+
   return (
     <ListScreen
       {...HEADER}
-      query={holdings}
-      empty={<EmptyCard icon="portfolio" message="Add your first holding." action={ADD} />}
+      query={{ data: shown, error: query.error ?? error, refetch: query.refetch }}
+      empty={
+        hasHoldings ? (
+          <NoMatch controls={controls} />
+        ) : (
+          <EmptyCard icon="portfolio" message="Add your first holding." action={ADD} />
+        )
+      }
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <HoldingRow holding={item} failure={refresh.data?.[item.ticker]} />}
-    >
-      <ShortNotice />
-      {refresh.error && <Callout message={causeOf(refresh.error)} />}
-      {failures > 0 && (
-        <Callout tone="caution" message={`${countText(failures, 'price')} could not be refreshed.`} />
+      renderItem={({ item }) => (
+        <HoldingRow
+          holding={item}
+          scan={scans[item.ticker]}
+          failure={failures[item.ticker]}
+          onScan={scanner.start}
+        />
       )}
-      {totals.map((total) => (
-        <TotalCard key={`${total.currency} ${total.isSample}`} {...total} />
-      ))}
-      {totals.length > 0 && (
-        <Wrap>
-          <Button kind="filled" {...ADD} />
-          <Button
-            label={refresh.isFetching ? 'Refreshing…' : 'Refresh prices'}
-            onPress={() => refresh.refetch({ cancelRefetch: false })}
-          />
-        </Wrap>
-      )}
-    </ListScreen>
-  );
-}
-
-function TotalCard({ currency, isSample, valuation, leftOut }: CurrencyTotal) {
-  return (
-    <Card
-      title={`Total in ${currency}${isSample ? ` (${SAMPLE_LABEL})` : ''}`}
-      stripe={isSample ? 'caution' : 'action'}
     >
       <Column gap="xs">
-        <ValuationFacts valuation={valuation} currency={currency} />
-        {leftOut > 0 && (
+        <ShortNotice />
+        {totalsOf(holdings ?? []).map((total) => (
+          <TotalRow key={`${total.currency} ${total.isSample}`} {...total} />
+        ))}
+        {hasHoldings && (
+          <>
+            <Wrap gap="xs">
+              <ScanAllButton tickers={tickers} />
+              <Button {...ADD} />
+              <Button
+                label={prices.isRefreshing ? 'Refreshing…' : 'Refresh prices'}
+                disabled={prices.isRefreshing}
+                onPress={prices.refresh}
+              />
+            </Wrap>
+            <Inline>
+              <HalalOnlyChip controls={controls} />
+              <Text variant="small" muted>
+                {complianceText(tickers.map((ticker) => scans[ticker]))}
+              </Text>
+            </Inline>
+            <HalalOnlyNote view={controls.view} tickers={tickers} />
+          </>
+        )}
+        {prices.isWaiting && (
+          <Text role="status" variant="small" muted>
+            Waiting for a turn within your provider plan’s limits.
+          </Text>
+        )}
+        {failed > 0 && (
           <Text
+            role="status"
             variant="small"
             tone="caution"
-          >{`Leaves out ${countText(leftOut, 'holding')} with no price in ${currency}.`}</Text>
+          >{`${countText(failed, 'price')} could not be refreshed.`}</Text>
         )}
       </Column>
-    </Card>
+      {prices.error && <Callout message={causeOf(prices.error)} />}
+      <ScanAllStatus />
+      <ScanStatus scanner={scanner} />
+    </ListScreen>
   );
 }

@@ -2,63 +2,69 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
-import { Wrap } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
-import { SampleBadge } from '@/components/ui/SampleBadge';
 import { Text } from '@/components/ui/Text';
-import { HALAL_BADGES } from '@/features/halal/halalText';
-import { PremiumGate } from '@/features/premium/components/PremiumGate';
-import { ratingBadge, UNDERVALUED_BADGE } from '@/features/rating/verdictText';
+import type { LastPrice } from '@/features/prices/lastPrices';
+import { factorValueText } from '@/features/rating/factors';
+import { oldQuoteAge } from '@/features/rating/quoteAge';
+import { ratingBadge, scoreText } from '@/features/rating/verdictText';
 import { useNow } from '@/services/queries/Clock';
 import { priceText } from '@/utils/money';
+import { toneOfSign } from '@/utils/numberText';
 import { ageText } from '@/utils/time';
 
-import type { ScanSummary } from '../scanStore';
+import { undervaluedMark } from '../changeMarks';
+import type { ScanSummary } from '../scanSummary';
+import { TitleLine, VerdictLine } from './StockLines';
 
 type Props = {
   scan: ScanSummary;
+  /** In place of the ticker and the name, where the list is about one stock. */
   title?: string;
-  detail?: string;
-  mark?: ReactNode;
+  /** Across from the verdicts. */
+  aside?: string;
+  /** Shown in place of the scan's price when it has moved since. */
+  lastPrice?: LastPrice | null;
   control?: ReactNode;
   onPress?: () => void;
 };
 
 /** A scan in any list. It opens its result unless told otherwise. */
-export function ScanRow({
-  scan,
-  title = scan.ticker,
-  detail = scan.companyName,
-  mark,
-  control,
-  onPress,
-}: Props) {
-  const age = `Scanned ${ageText(scan.scannedAt, useNow())}`;
-  const rating = ratingBadge(scan);
+export function ScanRow({ scan, title, aside, lastPrice, control, onPress }: Props) {
+  const now = useNow();
+  const hasMoved = lastPrice && lastPrice.fetchedAt >= scan.scannedAt && lastPrice.price !== scan.price;
+  const quote = hasMoved ? lastPrice : { ...scan, fetchedAt: scan.scannedAt };
+  const oldAge = oldQuoteAge(quote.quotedAt, quote.fetchedAt);
+  const note = oldAge ? `Price ${oldAge}` : hasMoved ? ageText(quote.fetchedAt, now) : aside;
+  const age = ageText(scan.scannedAt, now);
+  const undervalued = undervaluedMark(scan);
   return (
     <Row
-      edge={rating.tone}
+      dense
+      edge={ratingBadge(scan).tone}
       control={control}
       onPress={onPress ?? (() => router.navigate(`/result/${scan.id}`))}
     >
-      <Wrap spread>
-        <Text variant="lead">{title}</Text>
+      <TitleLine ticker={scan.ticker} title={title} name={title ? '' : scan.companyName}>
+        {undervalued && <Badge {...undervalued} />}
         <Text tabular variant="lead">
-          {priceText(scan.price, scan.currency)}
+          {priceText(quote.price, quote.currency)}
         </Text>
-      </Wrap>
+      </TitleLine>
+      <VerdictLine scan={scan}>
+        {note && (
+          <Text variant="small" muted tone={oldAge ? 'caution' : undefined}>
+            {note}
+          </Text>
+        )}
+      </VerdictLine>
       <Text variant="small" muted>
-        {detail ? `${detail} · ${age}` : age}
+        Score <Text variant="badge">{scoreText(scan)}</Text> · Upside{' '}
+        <Text variant="badge" tone={toneOfSign(scan.upsidePct)}>
+          {factorValueText('upside', scan.upsidePct)}
+        </Text>
+        {hasMoved ? ` at ${priceText(scan.price, scan.currency)}, ${age}` : ` · Scanned ${age}`}
       </Text>
-      <Wrap gap="xs">
-        <Badge {...rating} />
-        {mark}
-        {scan.undervalued && <Badge {...UNDERVALUED_BADGE} />}
-        <PremiumGate>
-          <Badge {...HALAL_BADGES[scan.halalStatus]} />
-        </PremiumGate>
-        <SampleBadge ticker={scan.ticker} />
-      </Wrap>
     </Row>
   );
 }

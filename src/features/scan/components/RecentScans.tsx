@@ -4,13 +4,14 @@ import { Heading, Text } from '@/components/ui/Text';
 
 import { ListNotices } from '@/features/saved-scans/components/ListNotices';
 import { ScanRow } from '@/features/saved-scans/components/ScanRow';
-import { readNewestScans } from '@/features/saved-scans/scanStore';
+import { PLAIN_VIEW } from '@/features/saved-scans/listView';
+import { readNewestScans } from '@/features/saved-scans/stockLists';
 import { useStored } from '@/services/queries/useStored';
 
 const RECENT = { limit: 5, offset: 0 };
 
 export function RecentScans() {
-  const recent = useStored(['recentScans'], () => readNewestScans(RECENT));
+  const recent = useStored(['recentScans'], () => readNewestScans(RECENT, PLAIN_VIEW));
   return (
     <Column>
       <Heading>Recent scans</Heading>

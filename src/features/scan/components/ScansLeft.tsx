@@ -1,12 +1,9 @@
 import { Text } from '@/components/ui/Text';
-import { FREE_SCANS_PER_DAY, freeScansLeft } from '@/features/premium/freeTier';
-import { useNow } from '@/services/queries/Clock';
-import { useStored } from '@/services/queries/useStored';
-import { localDay } from '@/utils/time';
+import { FREE_SCANS_PER_DAY } from '@/features/premium/freeTier';
+import { useFreeScansLeft } from '@/features/premium/useFreeScansLeft';
 
 export function ScansLeft() {
-  const today = localDay(useNow());
-  const { data: left } = useStored(['scansLeft', today], () => freeScansLeft(today));
+  const left = useFreeScansLeft();
   return (
     <Text variant="small" muted tone={left === 0 ? 'caution' : undefined}>
       {left === undefined

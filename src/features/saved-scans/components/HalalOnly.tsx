@@ -1,0 +1,48 @@
+import { Chip } from '@/components/ui/Choices';
+import { Text } from '@/components/ui/Text';
+import { TopicNotice } from '@/features/disclaimer/components/ShortNotice';
+import { openPaywall } from '@/features/premium/components/PremiumGate';
+import { useStored } from '@/services/queries/useStored';
+import { countText } from '@/utils/numberText';
+
+import type { ListView } from '../listView';
+import { countHiddenByHalal } from '../stockLists';
+import type { ListControls } from '../useListView';
+
+export function HalalOnlyChip({
+  controls: { view, setFilter },
+  fills,
+}: {
+  controls: ListControls;
+  fills?: boolean;
+}) {
+  return (
+    <Chip
+      fills={fills}
+      label="Halal only"
+      icon={view.seesHalal ? undefined : 'lock'}
+      checked={view.halalOnly}
+      onPress={view.seesHalal ? () => setFilter({ halalOnly: !view.halalOnly }) : openPaywall}
+    />
+  );
+}
+
+export function HalalOnlyNote({ view, tickers }: { view: ListView; tickers?: string[] }) {
+  const hidden = useStored(
+    ['hiddenByHalal', view, tickers],
+    () => countHiddenByHalal(view, tickers),
+    view.halalOnly,
+  );
+  return (
+    view.halalOnly && (
+      <>
+        <Text role="status" variant="small" muted>
+          {hidden.data === undefined
+            ? ' '
+            : `Halal only hides ${countText(hidden.data, 'stock')} not found compliant.`}
+        </Text>
+        <TopicNotice topic="halal" />
+      </>
+    )
+  );
+}

@@ -1,0 +1,72 @@
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useIsPremium } from '@/features/premium/usePlan';
+import { readPreference, writePreference } from '@/services/preferences';
+import { STORED } from '@/services/queries/queryClient';
+import { useStored } from '@/services/queries/useStored';
+
+import { isPlain, NO_FILTER, SORTS, type ListFilter, type ListView, type Sort } from './listView';
+import { pickTickers } from './stockLists';
+
+type SortName = 'watchlistSort' | 'historySort';
+
+export type ListControls = ReturnType<typeof useListView>;
+
+async function readSort(name: SortName | undefined): Promise<Sort> {
+  const saved = name && (await readPreference(name));
+  return (Object.keys(SORTS) as Sort[]).find((sort) => sort === saved) ?? 'own';
+}
+
+/** A list's filters, and its sort, which is remembered under `sortName`. */
+export function useListView(sortName?: SortName) {
+  const seesHalal = useIsPremium();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [chosenSort, setChosenSort] = useState<Sort>();
+  const savedSort = useStored(['sort', sortName], () => readSort(sortName));
+  const remembering = useMutation({
+    mutationFn: async (sort: Sort) => sortName && writePreference(sortName, sort),
+  });
+
+  const sort = chosenSort ?? savedSort.data ?? 'own';
+  const view: ListView = { ...filter, halalOnly: filter.halalOnly && seesHalal, sort, seesHalal };
+  return {
+    view,
+    /** False until the remembered sort is known, so that rows do not show in one order and then another. */
+    isReady: !savedSort.isPending,
+    isTouched: chosenSort !== undefined || filter !== NO_FILTER,
+    setFilter: (changes: Partial<ListFilter>) => setFilter({ ...filter, ...changes }),
+    setSort: (chosen: Sort) => {
+      setChosenSort(chosen);
+      remembering.mutate(chosen);
+    },
+  };
+}
+
+/** The `rows` that the view shows, in its order. Undefined until that is known. */
+export function useShownRows<Row>(
+  rows: Row[] | undefined,
+  tickerOf: (row: Row) => string,
+  controls: ListControls,
+) {
+  const { view, isReady } = controls;
+  const tickers = [...new Set(rows?.map(tickerOf))].sort();
+  const { data: picked, error } = useQuery({
+    queryKey: [STORED, 'picked', view, tickers],
+    queryFn: () => pickTickers(tickers, view),
+    enabled: rows !== undefined && !isPlain(view),
+    placeholderData: keepPreviousData,
+  });
+  if (!rows || !isReady) return { shown: undefined, tickers, error };
+  if (isPlain(view)) return { shown: rows, tickers, error: null };
+  // A list opens only once it is sorted, but a choice just made leaves the rows in place meanwhile.
+  if (!picked) return { shown: controls.isTouched ? rows : undefined, tickers, error };
+
+  const placeOf = (row: Row) => picked.indexOf(tickerOf(row));
+  const shown = rows.filter((row) => placeOf(row) >= 0);
+  return {
+    shown: view.sort === 'own' ? shown : shown.sort((a, b) => placeOf(a) - placeOf(b)),
+    tickers,
+    error,
+  };
+}
