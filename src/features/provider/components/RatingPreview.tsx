@@ -4,7 +4,8 @@ import { Card } from '@/components/ui/Card';
 import { Wrap } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { ShortNotice } from '@/features/disclaimer/components/ShortNotice';
-import { ratingBadge, verdictLine } from '@/features/rating/verdictText';
+import { ratingBadge } from '@/features/rating/verdictText';
+import { verdictLine } from '@/features/rating/whyText';
 import type { Scan } from '@/features/saved-scans/scanRecord';
 
 export function RatingPreview({ scan }: { scan: Scan }) {
