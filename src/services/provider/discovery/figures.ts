@@ -1,13 +1,13 @@
 import { DAY_MS } from '@/utils/time';
 
 import { momentOf, plainText } from '../replyValues';
+import { byKeys, isNear } from './compare';
 import { CONCEPTS, type Concept, type ConceptName } from './meaning/concepts';
-import { matchName, type Fit, type Naming } from './meaning/matchName';
-import { wordSet, wordsOf } from './meaning/words';
+import { matchName, type Fit } from './meaning/matchName';
+import { namingFor, type Naming } from './meaning/naming';
 import { numberIn } from './shapes/numberForms';
-import { periodIn, type Period } from './shapes/periods';
+import { periodAskedFor, periodIn, type Period } from './shapes/periods';
 import type { Place } from './shapes/place';
-import type { Example } from './types';
 
 /** A value whose name fits a concept. */
 export type Figure = Place &
@@ -16,35 +16,14 @@ export type Figure = Place &
     number: number | null;
     /** The name is there, but this company has no value for it. */
     blank: boolean;
-    /** The same for figures of one statement and date, or of the undated part of one reply. */
+    /** The same for the figures of one table, or of the undated part of one reply. */
     scope: string;
   };
 
-// Under such a name, as in `{ raw, fmt }` or `{ ttm, annual }`, the meaning is in the parent's.
-const WRAPPER_WORDS = wordSet('value v trailing year quarter percent millions');
 const PERIOD_ORDER = ['trailing', undefined, 'day', 'year', 'quarter'];
+const MOST_FIGURES = 40;
 const FUTURE_MS = 7 * DAY_MS;
-
-function namingOf(trail: string[], path: string, read: (name: string) => string[]): Naming {
-  const levels = trail.map(read);
-  let own = levels.pop() ?? [];
-  while (levels.length > 0 && own.every((word) => WRAPPER_WORDS.has(word)))
-    own = [...(levels.pop() ?? []), ...own.filter((word) => word !== 'v')];
-  const [route = '', query = ''] = path.replace(/\{\w+\}/g, '').split('?');
-  const routeWords = route.split('/').flatMap((part) => (/^v?\d/.test(part) ? [] : read(part)));
-  const settings = query.split('&').filter((setting) => !/=(?:false|0|no|none)$/i.test(setting));
-  return {
-    own: own.length > 0 ? own : routeWords.slice(-1),
-    parent: levels.at(-1) ?? [],
-    around: [...levels.flat(), ...routeWords.filter((word) => word !== 'previous')],
-    hints: settings.flatMap(read),
-  };
-}
-
-function periodOf({ period, table }: Place, { own, around, hints }: Naming): Period | undefined {
-  const said = period ?? periodIn(around) ?? (table ? periodIn(hints) : undefined);
-  return periodIn(own) ?? (said === 'trailing' ? said : (table?.period ?? said));
-}
+const STALE_MS = 500 * DAY_MS;
 
 function isOfKind(value: unknown, { kind }: Concept): boolean {
   if (kind === 'time') return momentOf(value) !== null;
@@ -53,16 +32,6 @@ function isOfKind(value: unknown, { kind }: Concept): boolean {
     numberIn(value) !== null || value === null || (typeof value === 'string' && plainText(value) === null)
   );
 }
-
-export const byKeys =
-  <Item>(keysOf: (item: Item) => (number | boolean)[]) =>
-  (a: Item, b: Item) => {
-    const [first, second] = [keysOf(a), keysOf(b)];
-    return first.map((key, at) => Number(key) - Number(second[at])).find(Boolean) ?? 0;
-  };
-
-export const isNear = (a: number | null | undefined, b: number | null | undefined, times: number) =>
-  a != null && b != null && (a === b || (a / b <= times && a / b >= 1 / times));
 
 const standing = (figure: Figure) => [
   figure.blank,
@@ -85,56 +54,83 @@ function withRivalsInDoubt(figures: Figure[]): Figure[] {
   );
 }
 
-const MOST_FIGURES = 40;
+/** The figures of one reply, under each concept that their names fit. */
+export function figuresOfReply(places: Place[], path: string, now: Date): [ConceptName, Figure][] {
+  const namingOf = namingFor(path);
+  const asked = periodAskedFor(path);
+  // A table that runs into the future holds forecasts.
+  const reported = places.filter(({ table }) => (table?.times[0] ?? 0) <= now.getTime() + FUTURE_MS);
+  const newest = reported.reduce((time, { table }) => Math.max(time, table?.times[0] ?? 0), 0);
 
-/** The replies' values, looked up by what they mean. */
-export function figuresIn(places: Place[], { paths, now }: Example) {
-  const known = new Map<string, string[]>();
-  const read = (name: string) => known.get(name) ?? (known.set(name, wordsOf(name)).get(name) as string[]);
-  const named = places
-    // A table that runs into the future holds forecasts.
-    .filter(({ table }) => !table || (table.times[0] ?? 0) <= now.getTime() + FUTURE_MS)
-    .map((place) => ({ place, naming: namingOf(place.trail, paths[place.request] ?? '', read) }));
-  const found = new Map<ConceptName, Figure[]>();
-
-  function search(concept: ConceptName): Figure[] {
-    const figures = named.flatMap(({ place, naming }): Figure[] => {
-      const fit = matchName(concept, naming);
+  return reported.flatMap((place) => {
+    const { table, value } = place;
+    const naming = namingOf(place.trail);
+    const said: Period | undefined = place.period ?? periodIn(naming.around) ?? asked;
+    const period = periodIn(naming.own) ?? (said === 'trailing' ? said : (table?.period ?? said));
+    const isStale = newest - (table?.times[0] ?? newest) > STALE_MS;
+    return matchName(naming).flatMap(([concept, fit]): [ConceptName, Figure][] => {
       const about: Concept = CONCEPTS[concept];
-      if (!fit || !isOfKind(place.value, about)) return [];
-      const number = numberIn(place.value);
+      if (!isOfKind(value, about)) return [];
+      const number = numberIn(value);
+      const doubtful = fit.doubtful || place.guessed === true || isStale;
+      const scope = table?.id ?? place.request;
       return [
-        {
-          ...place,
-          ...fit,
-          naming,
-          number,
-          doubtful: fit.doubtful || place.guessed === true,
-          blank: !about.kind && number === null,
-          period: periodOf(place, naming),
-          scope: place.table?.id ?? place.request,
-        },
+        [
+          concept,
+          {
+            ...place,
+            ...fit,
+            naming,
+            number,
+            doubtful,
+            blank: !about.kind && number === null,
+            period,
+            scope,
+          },
+        ],
       ];
     });
-    return withRivalsInDoubt(figures.sort(byKeys(standing)).slice(0, MOST_FIGURES));
-  }
+  });
+}
+
+export const isSamePeriod = (a: Figure, b: Figure) => (a.period ?? 'trailing') === (b.period ?? 'trailing');
+
+/** The replies' figures, looked up by what they mean. */
+export function figuresIn(found: [ConceptName, Figure][]) {
+  const lists = new Map<ConceptName, Figure[]>();
 
   /** Every figure that fits, the likeliest first. */
-  const all = (concept: ConceptName) =>
-    found.get(concept) ?? (found.set(concept, search(concept)).get(concept) as Figure[]);
+  function all(concept: ConceptName): Figure[] {
+    const list =
+      lists.get(concept) ??
+      withRivalsInDoubt(
+        found
+          .flatMap(([name, figure]) => (name === concept ? [figure] : []))
+          .sort(byKeys(standing))
+          .slice(0, MOST_FIGURES),
+      );
+    lists.set(concept, list);
+    return list;
+  }
+
   /** Those that can serve as evidence. */
   const firm = (concept: ConceptName) => all(concept).filter(({ doubtful, blank }) => !doubtful && !blank);
+
   return {
     all,
     firm,
     /** The best firm number that is not a single quarter's. */
     yearly: (concept: ConceptName) => firm(concept).find(({ period }) => period !== 'quarter')?.number ?? NaN,
-    /** The figure of the same statement and period as another. */
-    beside: (figure: Figure, concept: ConceptName) =>
-      all(concept).find(
-        ({ scope, period }) =>
-          scope === figure.scope && (period ?? 'trailing') === (figure.period ?? 'trailing'),
-      ),
+    /** The figure of the same period as another: in its table, or in a table of that reply with the same last date. */
+    beside(figure: Figure, concept: ConceptName): Figure | undefined {
+      const alike = all(concept).filter(
+        (other) => other.request === figure.request && isSamePeriod(other, figure),
+      );
+      return (
+        alike.find(({ scope }) => scope === figure.scope) ??
+        alike.find(({ table }) => table && table.times[0] === figure.table?.times[0])
+      );
+    },
   };
 }
 

@@ -1,33 +1,18 @@
-import { findingOf, type Basis } from './choices';
-import {
-  cashProposals,
-  debtProposals,
-  equityProposals,
-  incomeProposals,
-  marketCapProposals,
-  statementCurrencyProposals,
-} from './fields/amounts';
+import { evaluate } from '../expressions';
+import { findingOf, scanValue, type Basis } from './choices';
+import { cashProposals, debtProposals, equityProposals, statementCurrencyProposals } from './fields/balances';
 import { companyNameProposals, industryProposals } from './fields/company';
+import { currenciesNear, currencyProposals } from './fields/currency';
+import { incomeProposals } from './fields/income';
 import { momentumProposals } from './fields/momentum';
-import {
-  epsProposals,
-  peProposals,
-  rangeProposals,
-  targetCurrencyProposals,
-  targetProposals,
-} from './fields/perShare';
-import {
-  currenciesNear,
-  currencyProposals,
-  priceProposals,
-  pricesIn,
-  quotedAtProposals,
-} from './fields/quote';
+import { rangeProposals, targetCurrencyProposals, targetProposals } from './fields/priceLevels';
+import { priceProposals, pricesIn, quotedAtProposals } from './fields/quote';
 import { dividendYieldProposals, growthProposals, marginProposals, roeProposals } from './fields/ratios';
-import { figuresIn } from './figures';
+import { epsProposals, marketCapProposals, peProposals } from './fields/valuation';
+import { figuresIn, figuresOfReply } from './figures';
 import { asStated, type Proposal } from './proposals';
-import type { Place } from './shapes/place';
 import { survey } from './shapes/survey';
+import { literal } from './shapes/syntax';
 import type { Example, FieldName, Findings, Replies } from './types';
 import { marketOf } from './units/market';
 
@@ -46,16 +31,19 @@ function pacer() {
 /** Every profile field that the replies hold or that follows from them, each either sure or a question. */
 export async function findFields(replies: Replies, example: Example): Promise<Findings> {
   const pause = pacer();
-  const places: Place[][] = [];
+  const found = [];
   for (const [request, reply] of Object.entries(replies)) {
-    places.push(survey(request, reply, example));
+    const places = survey(request, reply, example);
+    await pause();
+    found.push(figuresOfReply(places, example.paths[request] ?? '', example.now));
     await pause();
   }
-  const figures = figuresIn(places.flat(), example);
+  const figures = figuresIn(found.flat());
   const prices = pricesIn(figures);
   const [code] = currenciesNear(figures, prices[0]);
   const market = marketOf(figures, prices[0], code && String(code.value));
   const currencies = currencyProposals(market);
+  const income = incomeProposals(market);
   const stated = (concept: 'sector' | 'beta') => figures.all(concept).map((figure) => asStated(figure));
 
   // A field stands after those that its reading depends on.
@@ -77,8 +65,8 @@ export async function findFields(replies: Replies, example: Example): Promise<Fi
     marketCap: () => marketCapProposals(market),
     debt: () => debtProposals(market),
     cashAndSecurities: () => cashProposals(market),
-    impureIncome: () => incomeProposals(market).impureIncome,
-    revenue: () => incomeProposals(market).revenue,
+    impureIncome: () => income.impureIncome,
+    revenue: () => income.revenue,
     statementCurrency: () => statementCurrencyProposals(market, currencies[0]),
     beta: () => stated('beta'),
     eps: () => epsProposals(market),
@@ -90,12 +78,14 @@ export async function findFields(replies: Replies, example: Example): Promise<Fi
   const findings: Findings = {};
   const basis: Basis = {};
   for (const field of Object.keys(finders) as FieldName[]) {
-    await pause();
-    const finding = findingOf(field, finders[field](), replies, basis);
+    const finding = await findingOf(field, finders[field](), async (expression) => {
+      await pause();
+      return scanValue(field, expression, replies, basis);
+    });
     if (!finding) continue;
     findings[field] = finding;
     if (field === 'currency' || field === 'targetCurrency' || field === 'cashAndSecurities')
-      basis[field] = finding.choices[0]?.expression;
+      basis[field] = literal(evaluate(finding.choices[0]?.expression, replies));
   }
   return findings;
 }

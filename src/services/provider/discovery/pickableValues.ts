@@ -3,7 +3,8 @@ import { isCurrencyCode } from '@/utils/money';
 import { TEXT_FUNDAMENTALS } from '../../market-data/types';
 import { plainText } from '../replyValues';
 import { readingsOf, scanValue } from './choices';
-import { asStated } from './proposals';
+import { FIXED_CURRENCIES, fixedCurrency } from './fields/currency';
+import { asStated, type Proposal } from './proposals';
 import { timeOf } from './shapes/dates';
 import { numberIn } from './shapes/numberForms';
 import { survey } from './shapes/survey';
@@ -23,6 +24,13 @@ function ofKind(field: FieldName, value: unknown): string | number | null {
   return TEXT_FUNDAMENTALS.some((name) => name === field) ? text : numberIn(value);
 }
 
+function choicesOf(field: FieldName, proposal: Proposal, replies: Replies): FieldChoice[] {
+  return readingsOf(field, proposal).map((reading) => ({
+    ...reading,
+    value: scanValue(field, reading.expression, replies, {}),
+  }));
+}
+
 /** The replies' values of the right kind for a field, for picking one by hand. Each reply gets its share of the list. */
 export function pickableValues(
   replies: Replies,
@@ -34,7 +42,7 @@ export function pickableValues(
   );
   let share = MOST_VALUES;
   while (perReply.reduce((sum, places) => sum + Math.min(places.length, share), 0) > MOST_VALUES) share -= 1;
-  return perReply
+  const stated = perReply
     .flatMap((places) => places.slice(0, share))
     .flatMap((place) => {
       // The value is at hand, which spares sorting its table once for each of its columns.
@@ -43,6 +51,8 @@ export function pickableValues(
         ? []
         : readingsOf(field, asStated(place)).map((reading) => ({ ...reading, value }));
     });
+  const fixed = /currency$/i.test(field) ? FIXED_CURRENCIES.map(fixedCurrency) : [];
+  return [...stated, ...fixed.flatMap((proposal) => choicesOf(field, proposal, {}))];
 }
 
 /** A picked value in each unit that it may be in. One choice alone means that there is nothing to ask. */
@@ -50,8 +60,5 @@ export function unitVariants(replies: Replies, field: FieldName, choice: FieldCh
   const factors = field.endsWith('Pct') ? PERCENT_FACTORS : AMOUNTS.includes(field) ? AMOUNT_FACTORS : [];
   if (factors.length === 0) return [choice];
   const scale = { group: `picked ${field}`, factors: [...factors].sort((a, b) => a - b) };
-  return readingsOf(field, { ...choice, trusted: false, scale }).map((reading) => ({
-    ...reading,
-    value: scanValue(field, reading.expression, replies, {}),
-  }));
+  return choicesOf(field, { ...choice, trusted: false, scale }, replies);
 }

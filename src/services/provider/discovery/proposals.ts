@@ -1,6 +1,6 @@
 import { evaluate } from '../expressions';
 import type { Figure } from './figures';
-import { spokenName } from './meaning/words';
+import { spokenName, wordsOf } from './meaning/words';
 import { numberIn, undressed } from './shapes/numberForms';
 import type { Period } from './shapes/periods';
 import type { Place } from './shapes/place';
@@ -16,6 +16,8 @@ export type Proposal = {
   requests: string[];
   trusted: boolean;
   scale?: Scale;
+  /** The provider has a place for the figure, so other companies may have it where the example does not. */
+  named?: boolean;
 };
 
 const PERIOD_TEXT: Record<Period, string> = {
@@ -26,10 +28,9 @@ const PERIOD_TEXT: Record<Period, string> = {
 };
 
 export function nameText({ trail }: Place): string {
-  const names = trail.map(spokenName).filter(Boolean);
-  const own = names.at(-1) ?? 'value';
-  const needsParent = !own.includes(' ') && names.length > 1;
-  return `“${names.slice(needsParent ? -2 : -1).join(': ') || own}”`;
+  const names = trail.map(spokenName).filter((name) => name && wordsOf(name).join() !== 'value');
+  const needsParent = !names.at(-1)?.includes(' ');
+  return `“${names.slice(needsParent ? -2 : -1).join(': ') || 'value'}”`;
 }
 
 export function sourceText({ request, table, period = table?.period }: Place): string {
@@ -47,6 +48,16 @@ export function operand(figure: Place, back = 0): string {
   return `num(${undressed(path, figure.value)})`;
 }
 
+/** The same, but null unless it is for the date of `anchor`: one table may lag behind another. */
+export function operandBeside(anchor: Figure, figure: Figure): string {
+  if (!anchor.table || !figure.table || anchor.scope === figure.scope) return operand(figure);
+  const [first, second] = [anchor.table, figure.table].map(({ sorted, date }) => `(${sorted}[-1] | ${date})`);
+  return `num(${first} == ${second} && ${operand(figure)})`;
+}
+
+// The brackets matter: this JMESPath multiplies before it divides.
+export const percentOf = (top: string, bottom: string) => `(${top} / ${bottom}) * \`100\``;
+
 export function earlierNumber(figure: Figure, back: number): number {
   return numberIn(evaluate(fromHere(cellOf(figure)), figure.table?.recent[back] ?? null)) ?? NaN;
 }
@@ -58,6 +69,7 @@ export function asStated(figure: Place & { doubtful?: boolean }, trusted = true,
     requests: [figure.request],
     trusted: trusted && !figure.doubtful,
     scale,
+    named: true,
   };
 }
 

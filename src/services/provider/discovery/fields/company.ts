@@ -1,6 +1,7 @@
-import { byKeys, type Figure, type Figures } from '../figures';
+import { byKeys } from '../compare';
+import type { Figure, Figures } from '../figures';
 import { asStated, type Proposal } from '../proposals';
-import { isTicker } from '../shapes/records';
+import { isTicker } from '../shapes/companyKeys';
 
 const LONGEST_NAME = 100;
 

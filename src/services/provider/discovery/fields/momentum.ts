@@ -1,5 +1,6 @@
 import { evaluate } from '../../expressions';
-import { byKeys, type Figure } from '../figures';
+import { byKeys } from '../compare';
+import type { Figure } from '../figures';
 import { wordsOf } from '../meaning/words';
 import { asStated, cellOf, derived, nameText, type Proposal } from '../proposals';
 import { undressed } from '../shapes/numberForms';

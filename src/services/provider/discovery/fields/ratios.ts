@@ -1,39 +1,35 @@
+import { distinctBy, isNear } from '../compare';
 import type { Figure } from '../figures';
-import { asStated, derived, earlierNumber, nameText, operand, type Proposal } from '../proposals';
-import { isYearApart } from '../shapes/periods';
-import { statementScale } from '../units/amounts';
+import type { ConceptName } from '../meaning/concepts';
+import {
+  asStated,
+  derived,
+  earlierNumber,
+  nameText,
+  operand,
+  operandBeside,
+  percentOf,
+  type Proposal,
+} from '../proposals';
+import { isTotal, statementScale } from '../units/amounts';
 import type { Market } from '../units/market';
 import { percentScale, type Ratio } from '../units/percents';
+import { coversYear, fourQuarters, rowsToYearBefore } from './years';
 
 const MOST_OF_A_KIND = 4;
 
-/** A year or the last twelve months. An undated figure in a summary is taken for the latter. */
-export const coversYear = ({ period, table }: Figure) =>
-  period === 'year' || period === 'trailing' || (!period && !table);
-
-const percentOf = (top: string, bottom: string) => `${top} / ${bottom} * \`100\``;
-
-/** The last four quarters added up, where the table has them. */
-export function fourQuarters(figure: Figure): string | undefined {
-  const { table, period } = figure;
-  const isWhole =
-    period === 'quarter' && table?.period === 'quarter' && Number.isFinite(earlierNumber(figure, 3));
-  return isWhole ? `(${[0, 1, 2, 3].map((back) => operand(figure, back)).join(' + ')})` : undefined;
-}
-
-function stated(ratio: Ratio, market: Market, isRightPeriod: (figure: Figure) => boolean): Proposal[] {
+function stated(ratio: Ratio, market: Market, isRight: (figure: Figure) => boolean): Proposal[] {
   return market.figures
     .all(ratio)
     .slice(0, MOST_OF_A_KIND)
-    .map((figure) => asStated(figure, isRightPeriod(figure), percentScale(ratio, figure, market)));
+    .map((figure) => asStated(figure, isRight(figure), percentScale(ratio, figure, market)));
 }
 
 export function growthProposals(market: Market): Proposal[] {
   // A quarter's growth may be on the quarter before, unless it says otherwise.
   const isYearOnYear = (growth: Figure) => growth.naming.own.includes('yoy') || coversYear(growth);
   const worked = market.figures.all('revenue').flatMap((revenue) => {
-    const times = revenue.table?.times ?? [];
-    const back = [1, 4].find((rows) => isYearApart(times[0], times[rows]));
+    const back = rowsToYearBefore(revenue);
     if (!back) return [];
     const expression = `(${operand(revenue)} / ${operand(revenue, back)} - \`1\`) * \`100\``;
     return [
@@ -59,30 +55,40 @@ export function marginProposals(market: Market): Proposal[] {
       ...(profits && revenues
         ? [derived(percentOf(profits, revenues), `${how}, for four quarters,`, [profit, revenue], false)]
         : []),
-      derived(percentOf(operand(profit), operand(revenue)), how, [profit, revenue], coversYear(profit)),
+      derived(
+        percentOf(operandBeside(revenue, profit), operand(revenue)),
+        how,
+        [profit, revenue],
+        coversYear(profit),
+      ),
     ];
   });
-  return [...stated('margin', market, coversYear), ...worked];
+  // Some providers put the gross margin under this name, or 0 for a deep loss.
+  const isBorneOut = (margin: Figure) => {
+    const part = (concept: ConceptName) => beside(margin, concept)?.number ?? NaN;
+    const fraction = part('netIncome') / part('revenue');
+    const isOff =
+      Number.isFinite(fraction) && ![1, 100].some((times) => isNear(margin.number, fraction * times, 1.5));
+    return margin.blank || (!isOff && margin.number !== part('grossMargin'));
+  };
+  return [...stated('margin', market, (margin) => coversYear(margin) && isBorneOut(margin)), ...worked];
 }
 
 /** Always a question when worked out: it can be on closing or average equity, which differ by a lot. */
 function workedRoe(profit: Figure, market: Market): Proposal[] {
   const profits = profit.period === 'quarter' ? fourQuarters(profit) : operand(profit);
   const factorOf = (figure: Figure) => statementScale(figure, market).factors[0] ?? 1;
-  const totals = market.figures
-    .firm('equity')
-    .filter(({ naming }) => naming.own.includes('equity') && !naming.own.includes('pershare'));
+  const totals = market.figures.firm('equity').filter(isTotal);
   const equity =
     totals.find(({ scope }) => scope === profit.scope) ??
     totals.find(({ period }) => period === profit.period) ??
     totals[0];
   if (!profits || !equity) return [];
   const factor = equity.request === profit.request ? 1 : factorOf(profit) / factorOf(equity);
-  const top = factor === 1 ? profits : `${profits} * \`${factor}\``;
+  const top = factor === 1 ? profits : `(${profits} * \`${factor}\`)`;
   const how = `${nameText(profit)} over ${nameText(equity)}`;
   const closing = derived(percentOf(top, operand(equity)), how, [profit, equity], false);
-  const times = equity.table?.times ?? [];
-  const back = [1, 4].find((rows) => isYearApart(times[0], times[rows]));
+  const back = rowsToYearBefore(equity);
   if (!back) return [closing];
   const average = `((${operand(equity)} + ${operand(equity, back)}) / \`2\`)`;
   return [
@@ -92,9 +98,7 @@ function workedRoe(profit: Figure, market: Market): Proposal[] {
 }
 
 export function roeProposals(market: Market): Proposal[] {
-  const profits = market.figures
-    .firm('netIncome')
-    .filter((profit, at, all) => all.findIndex(({ scope }) => scope === profit.scope) === at);
+  const profits = distinctBy(market.figures.firm('netIncome'), ({ scope }) => scope);
   return [
     ...stated('roe', market, coversYear),
     ...profits.slice(0, 3).flatMap((profit) => workedRoe(profit, market)),

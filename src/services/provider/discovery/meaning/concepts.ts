@@ -17,7 +17,7 @@ export type Concept = {
 /** Under any of these, a figure is not this company's own, or not a reported one. */
 export const FOREIGN = 'estimate forward previous extended peer holder segment news sector industry';
 
-const PERIOD = 'trailing year quarter fiscal last';
+const PERIOD = 'trailing year quarter fiscal last current';
 const PERCENT = `${PERIOD} percent fraction ratio`;
 const SCALE = 'thousands millions billions';
 const AMOUNT = `${PERIOD} ${SCALE} total reporting`;
@@ -27,9 +27,10 @@ const NOT_PRICES = 'target analyst dividend year high low bid change mean eps in
 
 export const CONCEPTS = {
   price: {
-    names: 'last price, market price, last trade, price, last, ltp, last close, close, c, trade p',
+    names:
+      'last price, current price, market price, last trade, price, last, ltp, current, last close, close, c, trade p',
     vague: 'p, mid, mark, previous close, adjusted close',
-    may: 'last regular market trade quote security shares day',
+    may: 'last current regular market trade quote security shares day',
     notUnder: NOT_PRICES,
   },
   close: {
@@ -122,7 +123,7 @@ export const CONCEPTS = {
 
   marketCap: {
     names: 'marketcap',
-    may: `${SCALE} last total`,
+    may: `${SCALE} last current total basic`,
     doubts: 'diluted span',
     notUnder: NOT_AMOUNTS,
   },
@@ -152,12 +153,13 @@ export const CONCEPTS = {
   },
   debt: {
     names: 'total debt, shortlongterm debt total, debt',
-    may: `${AMOUNT} gross`,
+    // Not "current", which makes it the short-term part.
+    may: `year quarter fiscal last reporting ${SCALE} gross`,
     doubts: 'lease obligations capital including',
-    notUnder: `${NOT_BALANCES} last longterm shortterm`,
+    notUnder: `${NOT_BALANCES} current longterm shortterm`,
   },
   shortDebt: {
-    names: 'shortterm debt, last debt, last longterm debt, shortlongterm debt',
+    names: 'shortterm debt, current debt, current longterm debt, shortlongterm debt',
     may: `${AMOUNT} portion lease obligations capital`,
     notUnder: NOT_BALANCES,
   },
@@ -179,7 +181,7 @@ export const CONCEPTS = {
     notUnder: NOT_BALANCES,
   },
   securities: {
-    names: 'shortterm investments, last investments, shortterm securities, last securities',
+    names: 'shortterm investments, current investments, shortterm securities, current securities',
     vague: 'securities',
     may: `${AMOUNT} other`,
     notUnder: NOT_BALANCES,
@@ -200,7 +202,7 @@ export const CONCEPTS = {
   },
   dividend: {
     names: 'dividend pershare, dividend rate, dividend',
-    may: 'trailing year indicated forward last',
+    may: 'trailing year indicated forward last current',
     notUnder: 'growth change',
   },
   priceToSales: { names: 'ps', may: `${PERIOD} ratio` },

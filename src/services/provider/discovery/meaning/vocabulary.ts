@@ -4,7 +4,8 @@
  */
 export const SYNONYMS = `
 price, prices, px, pricing
-last, latest, current, curr, most recent, recent, realtime, real time, live, now
+last, latest, most recent, recent, realtime, real time, live, now
+current, curr
 close, closing, closes
 previous, prev, prior, yesterday, ago, last year, previous year
 open, opening

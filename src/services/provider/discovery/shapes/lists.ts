@@ -1,53 +1,21 @@
-import { isKnownWord, wordSet, wordsOf } from '../meaning/words';
 import { dateColumnOf, timeOf } from './dates';
-import { numberIn } from './numberForms';
-import { periodKeysOf, periodOfLabel } from './periods';
+import { byLabel } from './labels';
+import { periodKeysOf } from './periods';
 import { stepInto, type Place } from './place';
-import { filterStep, identifier, isRecord, keyStep, literal, type Row } from './syntax';
+import { columnsOf, isRecord, keyStep, type Row } from './syntax';
 import { FIRST_CELL, newestRow, splitByPeriod } from './tables';
 
-const MOST_ROWS = 400;
-const MOST_COLUMNS = 300;
-const SAMPLE_ROWS = 30;
+const MOST_UNLIKE_ROWS = 400;
 // Date, open, high, low, close: the usual order of a price bar with no names.
 const CLOSE_CELL = 4;
-const CODE_WORDS = wordSet('code concept tag field');
-
-const columnsOf = (row: Row) => Object.keys(row).slice(0, MOST_COLUMNS);
-
-/** The key whose values name what each row holds, as in `{ label: 'Total debt', value: 5 }`. Codes outlast labels. */
-function labelKeyOf(rows: Row[]): string | undefined {
-  const sample = rows.slice(0, SAMPLE_ROWS);
-  const scored = columnsOf(sample[0] ?? {}).flatMap((key) => {
-    const labels = [...new Set(sample.map((row) => row[key]))].filter((label) => typeof label === 'string');
-    const named = labels.filter(
-      (label) => numberIn(label) === null && timeOf(label) === null && wordsOf(label).some(isKnownWord),
-    );
-    const isCode = wordsOf(key).some((word) => CODE_WORDS.has(word));
-    const isLabel =
-      named.length >= 2 && named.length * 2 >= labels.length && !wordsOf(key).includes('symbol');
-    return isLabel ? [{ key, score: named.length * (isCode ? 1.5 : 1) }] : [];
-  });
-  return scored.sort((a, b) => b.score - a.score)[0]?.key;
-}
-
-function byLabel(list: Place, rows: Row[], key: string): Place[] {
-  const labels = [...new Set(rows.map((row) => row[key]))].filter((label) => typeof label === 'string');
-  return labels
-    .filter((label) => !/(?:19|20)\d\d/.test(label))
-    .slice(0, MOST_ROWS)
-    .map((label) => {
-      const kept = rows.filter((row) => row[key] === label);
-      return stepInto(list, filterStep(`${identifier(key)} == ${literal(label)}`), kept, label);
-    });
-}
 
 /** Rows that each hold something else, under a key of their own. */
 function byOwnKey(list: Place, rows: Row[]): Place[] {
-  const keys = rows.flatMap(columnsOf);
+  const counts = new Map<string, number>();
+  for (const key of rows.flatMap(columnsOf)) counts.set(key, (counts.get(key) ?? 0) + 1);
   return rows.flatMap((row) =>
     columnsOf(row)
-      .filter((key) => keys.indexOf(key) === keys.lastIndexOf(key))
+      .filter((key) => counts.get(key) === 1 && !/\d{4}/.test(key))
       .map((key) => stepInto(list, `[*]${keyStep(key)} | [0]`, row[key], key)),
   );
 }
@@ -56,23 +24,20 @@ function openRecords(list: Place, rows: Row[], first: Row): Place[] {
   const keys = columnsOf(first);
   const column = dateColumnOf(first, keys);
   const only = stepInto(list, '[0]', first);
-  if (column) {
-    const sample = rows.slice(0, MOST_ROWS);
-    const mixedKey = periodKeysOf(first, keys).find(
-      (key) => new Set(sample.map((row) => periodOfLabel(key, row[key]) ?? 'other')).size > 1,
-    );
-    if (mixedKey) return splitByPeriod(list, mixedKey);
-    const isStamp =
-      !list.period && periodKeysOf(first, keys).length === 0 && String(column.read(first)).length > 10;
-    if (rows.length === 1 && (list.table || isStamp || typeof column.read(first) === 'number')) return [only];
-    const newest = newestRow(list, column);
-    const labelKey = newest.guessed && labelKeyOf(rows);
-    return labelKey ? byLabel(list, rows.slice(0, MOST_ROWS * 10), labelKey) : [newest];
+  if (!column) {
+    if (rows.length === 1) return [only];
+    const unlike = byOwnKey(list, rows.slice(0, MOST_UNLIKE_ROWS));
+    const labelled = unlike.length * 2 > rows.length && !('value' in first) ? null : byLabel(list, rows);
+    return labelled ?? [...unlike, { ...only, guessed: true }];
   }
-  if (rows.length === 1) return [only];
-  const labelKey = labelKeyOf(rows);
-  if (labelKey) return byLabel(list, rows.slice(0, MOST_ROWS), labelKey);
-  return [...byOwnKey(list, rows.slice(0, SAMPLE_ROWS)), { ...only, guessed: true }];
+  const periodKeys = list.period ? [] : periodKeysOf(first, keys);
+  if (periodKeys.length > 0) return splitByPeriod(list, periodKeys, column);
+  // A quote comes as a list of one, with the moment at which it was made.
+  const date = column.read(first);
+  const isMoment = String(date).length > 10 ? !/00:00:00/.test(String(date)) : Number(date) > 1e8;
+  if (rows.length === 1 && (list.table || (isMoment && !list.period))) return [only];
+  const newest = newestRow(list, column);
+  return (newest.guessed && byLabel(list, rows)) || [newest];
 }
 
 /** What a list holds: its newest row, its labelled rows, or its only item. */

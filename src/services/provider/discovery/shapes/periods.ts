@@ -42,3 +42,12 @@ export function periodOfSteps(times: number[]): Period | undefined {
   if (within(75, 120)) return 'quarter';
   return within(0, 35) ? 'day' : undefined;
 }
+
+/** From a setting in the request's address, such as `period=quarter`. */
+export function periodAskedFor(path: string): Period | undefined {
+  const settings = Object.fromEntries(
+    (path.split('?')[1] ?? '').split('&').map((setting) => setting.split('=')),
+  );
+  const [key] = periodKeysOf(settings, Object.keys(settings));
+  return key === undefined ? undefined : periodOfLabel(key, settings[key]);
+}

@@ -1,4 +1,5 @@
 import { wordSet, wordsOf } from '../meaning/words';
+import { isAnotherCompany, underTicker } from './companyKeys';
 import { timeOf } from './dates';
 import { periodKeysOf, periodOfLabel } from './periods';
 import { stepInto, type Place } from './place';
@@ -8,14 +9,6 @@ import { FIRST_CELL, newestRow } from './tables';
 const MOST_KEYS = 1000;
 const MOST_ODD_KEYS = 3;
 const AXIS_WORDS = wordSet('date time t period year day');
-
-const bare = (symbol: string) => symbol.toUpperCase().replace(/[^A-Z0-9]/g, '');
-
-/** Whether text is the ticker, with or without an exchange before or after it. */
-export function isTicker(text: string, ticker: string): boolean {
-  const forms = [text, text.replace(/[.:][A-Za-z]+$/, ''), text.replace(/^[A-Za-z_]+[:|.]/, '')];
-  return forms.some((form) => bare(form) === bare(ticker));
-}
 
 function openDated(place: Place, record: Row, keys: string[]): Place[] {
   const odd = keys.filter((key) => !/\d{4}/.test(key)).slice(0, MOST_ODD_KEYS);
@@ -71,19 +64,13 @@ export function openRecord(place: Place, ticker: string): Place[] {
   const [periodKey] = periodKeysOf(record, keys);
   const period =
     place.period ?? (periodKey === undefined ? undefined : periodOfLabel(periodKey, record[periodKey]));
-  const holder = { ...place, record, period };
-  const nested = keys.filter((key) => typeof record[key] === 'object' && record[key] !== null);
-  const children = keys.flatMap((key) => {
-    if (/(?:19|20)\d\d/.test(key)) return [];
-    // A lone letter beside others is a price bar's, even where the ticker is C.
-    const isCompany =
-      isTicker(key, ticker) &&
-      (keys.length === 1 || (nested.includes(key) && (key.length > 1 || key === ticker)));
-    if (!isCompany) return [stepInto(holder, keyStep(key), record[key], key)];
-    if (keys.length === 1) return [stepInto(holder, ' | values(@)[0]', record[key])];
-    const others = keys.filter((other) => other !== key).map(quoted);
-    return [stepInto(holder, ` | items(@)[?!contains([${others.join(', ')}], @[0])] | [0][1]`, record[key])];
-  });
+  const guessed = place.guessed || (place.trail.length > 0 && isAnotherCompany(record, keys, ticker));
+  const holder = { ...place, record, period, guessed };
+  const keyed = underTicker(holder, keys, ticker);
+  const children = (keyed?.rest ?? keys)
+    .filter((key) => !/(?:19|20)\d\d/.test(key))
+    .map((key) => stepInto(holder, keyStep(key), record[key], key));
   const axis = axisAmong(children) ?? place.axis;
-  return children.map((child) => ({ ...withColumnNames(child, children), axis }));
+  const opened = children.map((child) => ({ ...withColumnNames(child, children), axis }));
+  return keyed ? [keyed.company, ...opened] : opened;
 }

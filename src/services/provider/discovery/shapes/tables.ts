@@ -1,9 +1,11 @@
+import { byKeys } from '../compare';
 import { sortable, sortableExpression, timeOf, type DateColumn } from './dates';
 import { periodOfLabel, periodOfSteps, type Period } from './periods';
 import { stepInto, type Place } from './place';
 import { filterStep, identifier, isRecord, literal } from './syntax';
 
 const RECENT_ROWS = 8;
+const SAMPLE_ROWS = 400;
 
 export const FIRST_CELL: DateColumn = { steps: '[0]', read: (row) => (row as unknown[] | null)?.[0] };
 
@@ -37,9 +39,17 @@ export function newestRow(list: Place, column: DateColumn, id = list.path): Plac
   };
 }
 
-/** One list for each kind of period, where years, quarters and trailing figures share a list. */
-export function splitByPeriod(list: Place, key: string): Place[] {
+const isForm = (label: unknown) => /^\d\d-[KQF]$/i.test(String(label));
+
+/** One list for each kind of period, since years, quarters and trailing figures can share a list. */
+export function splitByPeriod(list: Place, keys: string[], column: DateColumn): Place[] {
   const rows = (list.value as unknown[]).filter(isRecord);
+  const kindsAt = (key: string) =>
+    new Set(rows.slice(0, SAMPLE_ROWS).map((row) => periodOfLabel(key, row[key]))).size;
+  const [key = ''] = [...keys].sort(byKeys((other) => [isForm(rows[0]?.[other]), -kindsAt(other)]));
+  // Among quarters, the row from an annual filing may hold the year or only its last quarter.
+  const isUnclear =
+    isForm(rows[0]?.[key]) && kindsAt(key) > 1 && newestRow(list, column).table?.period === 'quarter';
   const labels = [...new Set(rows.map((row) => row[key]))];
   const labelsOf = (period: Period) => labels.filter((label) => periodOfLabel(key, label) === period);
   return (['trailing', 'year', 'quarter'] as const).flatMap((period) => {
@@ -51,7 +61,13 @@ export function splitByPeriod(list: Place, key: string): Place[] {
         ? `${identifier(key)} == ${wanted[0]}`
         : `contains([${wanted.join(', ')}], ${identifier(key)})`;
     const kept = rows.filter((row) => own.includes(row[key]));
-    return [{ ...stepInto(list, filterStep(condition), kept), period }];
+    return [
+      {
+        ...stepInto(list, filterStep(condition), kept),
+        period,
+        guessed: list.guessed || (isUnclear && period === 'year'),
+      },
+    ];
   });
 }
 

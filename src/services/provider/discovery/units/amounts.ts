@@ -1,4 +1,5 @@
-import { isNear, type Figure } from '../figures';
+import { isNear } from '../compare';
+import type { Figure } from '../figures';
 import type { ConceptName } from '../meaning/concepts';
 import { wordsOf } from '../meaning/words';
 import type { Scale } from '../proposals';
@@ -10,8 +11,9 @@ const NAMED_FACTORS = Object.entries({ thousands: 1e3, millions: 1e6, billions: 
 // Sizes past which a figure cannot be in thousands: a thousand times more is beyond any listed company.
 const MANY_SHARES = 5e7;
 const HUGE_MARKET_CAP = 2e10;
-const HUGE_STATEMENT = 2e9;
+const HUGE_STATEMENT = { dollarSized: 2e9, middling: 5e10, tiny: 1e12 };
 const DOLLAR_SIZED = ['USD', 'EUR', 'GBP', 'CHF', 'CAD', 'AUD'];
+const MIDDLING = 'CNY HKD TWD SEK NOK DKK PLN BRL MXN ZAR SAR AED MYR SGD NZD ILS TRY THB INR'.split(' ');
 const TYPICAL_SHARES = 1e9;
 const TYPICAL_AMOUNT = 3e10;
 
@@ -24,6 +26,10 @@ const SIZED: ConceptName[] = [
   'netIncome',
   'assets',
 ];
+
+/** A bare "book value" is usually per share. */
+export const isTotal = ({ naming }: Figure) =>
+  !naming.own.some((word) => ['pershare', 'bookvalue', 'bvps'].includes(word));
 
 /** From its own name, a suffix such as "3.2B", or a note beside it such as `unit: 'millions'`. */
 function statedFactor({ naming, value, record = {} }: Figure): number | undefined {
@@ -92,33 +98,36 @@ function expectedTotals(market: Market, cap: number): [ConceptName, number][] {
 
 /** The unit of a statement's amounts, from all that stands in the same reply. */
 export function statementScale(figure: Figure, market: Market): Scale {
-  const group = `${figure.request} amounts`;
+  const group = `${figure.request} ${figure.table ? 'statements' : 'amounts'}`;
   const stated = statedFactor(figure);
   if (stated) return { group, factors: [stated] };
 
-  const { figures, foreign, currency } = market;
+  const { figures, foreign, statementCurrency = foreign ? '' : 'USD' } = market;
   const cap = settledMarketCap(market);
   const isAlike = (other: Figure) =>
     other.request === figure.request && !other.table === !figure.table && !statedFactor(other);
-  const alike = (concept: ConceptName) => figures.firm(concept).filter(isAlike);
+  const alike = (concept: ConceptName) =>
+    figures.firm(concept).filter((other) => isAlike(other) && isTotal(other));
   const largest = (concepts: ConceptName[]) =>
     Math.max(0, ...concepts.flatMap(alike).map(({ number }) => Math.abs(number ?? 0)));
 
   // A bank's assets and debt can be dozens of times its market value, so they are left out of these two tests.
   const size = largest(['revenue', 'equity', 'netIncome']);
+  const kind = DOLLAR_SIZED.includes(statementCurrency)
+    ? 'dollarSized'
+    : MIDDLING.includes(statementCurrency)
+      ? 'middling'
+      : 'tiny';
   const isLarge =
-    size / cap >= 0.05 ||
-    (DOLLAR_SIZED.includes(currency ?? 'USD') && Math.max(size, largest(SIZED) / 4) >= HUGE_STATEMENT);
+    (!foreign && size / cap >= 0.05) || Math.max(size, largest(SIZED) / 4) >= HUGE_STATEMENT[kind];
+  const totals = foreign ? [] : expectedTotals(market, cap);
   const confirmed = AMOUNT_FACTORS.filter((factor) =>
-    expectedTotals(market, cap).some(([concept, total]) =>
-      alike(concept).some(
-        ({ number, naming }) =>
-          !naming.own.includes('pershare') && isNear((number ?? NaN) * factor, total, 1.6),
-      ),
+    totals.some(([concept, total]) =>
+      alike(concept).some(({ number }) => isNear((number ?? NaN) * factor, total, 1.6)),
     ),
   );
   const settled = [...new Set([...confirmed, ...(isLarge ? [1] : [])])];
-  if (!foreign && settled.length === 1) return { group, factors: settled };
+  if (settled.length === 1) return { group, factors: settled };
   const whole = Math.max(largest(SIZED), Math.abs(figure.number ?? 0));
   return { group, factors: byLikelihood(whole, cap > 0 ? cap / 2 : TYPICAL_AMOUNT) };
 }

@@ -1,8 +1,9 @@
-import { isNear, type Figure } from '../figures';
+import { isNear } from '../compare';
+import type { Figure } from '../figures';
 import type { ConceptName } from '../meaning/concepts';
 import { earlierNumber, type Scale } from '../proposals';
 import { numberIn } from '../shapes/numberForms';
-import { settledMarketCap, statementScale } from './amounts';
+import { isTotal, settledMarketCap, statementScale } from './amounts';
 import type { Market } from './market';
 
 export const PERCENT_FACTORS = [100, 1];
@@ -20,17 +21,20 @@ const LIKELY_PERCENT: Record<Ratio, number> = {
   momentum: 1.5,
 };
 
-function quotients({ figures }: Market, top: ConceptName, bottom: ConceptName): number[] {
-  return figures
-    .firm(top)
-    .filter(({ period }) => bottom === 'revenue' || period !== 'quarter')
-    .map((figure) => (figure.number ?? NaN) / (figures.beside(figure, bottom)?.number ?? NaN));
+/** The profit over another total of the same statement. Equity needs a whole year's. */
+function profitOver(concept: 'revenue' | 'equity', { figures }: Market): number[] {
+  return figures.firm('netIncome').flatMap((profit) => {
+    const other = figures.beside(profit, concept);
+    const isUsable = other && isTotal(other) && (concept === 'revenue' || profit.period !== 'quarter');
+    return isUsable ? [(profit.number ?? NaN) / (other.number ?? NaN)] : [];
+  });
 }
 
+/** In the main unit, where its unit is settled. */
 function total(market: Market, concept: ConceptName): number {
   const figure = market.figures
     .firm(concept)
-    .find(({ period }) => concept === 'equity' || period !== 'quarter');
+    .find((one) => isTotal(one) && (concept === 'equity' || one.period !== 'quarter'));
   const factors = figure ? statementScale(figure, market).factors : [];
   return factors.length === 1 ? (figure?.number ?? NaN) * (factors[0] ?? NaN) : NaN;
 }
@@ -45,7 +49,7 @@ function workedOut(ratio: Ratio, market: Market): number[] {
   switch (ratio) {
     case 'margin':
       return [
-        ...quotients(market, 'netIncome', 'revenue'),
+        ...profitOver('revenue', market),
         ...mixed([
           yearly('eps') / yearly('revenuePerShare'),
           yearly('priceToSales') / yearly('pe'),
@@ -55,7 +59,7 @@ function workedOut(ratio: Ratio, market: Market): number[] {
     case 'roe':
       return [
         total(market, 'netIncome') / total(market, 'equity'),
-        ...quotients(market, 'netIncome', 'equity'),
+        ...profitOver('equity', market),
         ...mixed([yearly('eps') / latest('bookPerShare'), latest('priceToBook') / yearly('pe')]),
       ];
     case 'growth':

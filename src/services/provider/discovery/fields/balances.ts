@@ -1,13 +1,13 @@
 import { isCurrencyCode } from '@/utils/money';
 
-import { byKeys, isNear, type Figure } from '../figures';
+import { byKeys, distinctBy, isNear } from '../compare';
+import type { Figure } from '../figures';
 import type { ConceptName } from '../meaning/concepts';
-import { asStated, derived, nameText, operand, type Proposal } from '../proposals';
-import { AMOUNT_FACTORS, marketCapScale, statementScale } from '../units/amounts';
+import { asStated, derived, nameText, operand, operandBeside, type Proposal } from '../proposals';
+import { keyStep } from '../shapes/syntax';
+import { statementScale } from '../units/amounts';
 import type { Market } from '../units/market';
-import { isCurrent } from './perShare';
-import { currenciesNear } from './quote';
-import { coversYear, fourQuarters } from './ratios';
+import { currenciesNear } from './currency';
 
 const MOST_STATEMENTS = 3;
 
@@ -15,26 +15,25 @@ const MOST_STATEMENTS = 3;
 function balances({ figures }: Market, concept: ConceptName): Figure[] {
   const age = ({ table, period }: Figure) =>
     table ? -(table.times[0] ?? 0) : period === 'year' ? 0 : -Number.MAX_SAFE_INTEGER;
-  return [...figures.all(concept)]
-    .sort(
-      byKeys((figure) => [
-        figure.blank,
-        figure.doubtful,
-        age(figure),
-        figure.period !== 'quarter',
-        figure.rank,
-      ]),
-    )
-    .filter(
-      (figure, at, all) => figure.doubtful || all.findIndex(({ scope }) => scope === figure.scope) === at,
-    )
-    .slice(0, MOST_STATEMENTS);
+  const sorted = [...figures.all(concept)].sort(
+    byKeys((figure) => [
+      figure.blank,
+      figure.doubtful,
+      age(figure),
+      figure.period !== 'quarter',
+      figure.rank,
+    ]),
+  );
+  return distinctBy(sorted, (figure) => (figure.doubtful ? figure : figure.scope)).slice(0, MOST_STATEMENTS);
 }
 
 /** A company with none of the further parts leaves them empty, so only the first must be there. */
 function added(parts: [Figure, ...Figure[]], trusted: boolean, market: Market): Proposal {
   const [first, ...rest] = parts;
-  const expression = [operand(first), ...rest.map((part) => `not_null(${operand(part)}, \`0\`)`)].join(' + ');
+  const expression = [
+    operand(first),
+    ...rest.map((part) => `not_null(${operandBeside(first, part)}, \`0\`)`),
+  ].join(' + ');
   return derived(
     expression,
     parts.map(nameText).join(' plus '),
@@ -44,28 +43,8 @@ function added(parts: [Figure, ...Figure[]], trusted: boolean, market: Market): 
   );
 }
 
-const amount = (figure: Figure, market: Market, trusted = true) =>
+export const amount = (figure: Figure, market: Market, trusted = true) =>
   asStated(figure, trusted, statementScale(figure, market));
-
-export function marketCapProposals(market: Market): Proposal[] {
-  const { figures, quote, price, quotedPrice } = market;
-  const stated = figures
-    .all('marketCap')
-    .slice(0, MOST_STATEMENTS)
-    .map((cap) => asStated(cap, isCurrent(cap), marketCapScale(cap, market)));
-  const [shares] = figures.firm('shares');
-  if (!quote || !shares || stated.some(({ trusted }) => trusted)) return stated;
-  const expression = `${operand(quote)} * ${operand(shares)}${price === quotedPrice ? '' : ` / \`${Math.round(quotedPrice / price)}\``}`;
-  const factors =
-    (shares.number ?? 0) < 1e5 ? [1e6, 1e3, 1] : AMOUNT_FACTORS.filter((factor) => factor <= 1e3);
-  return [
-    ...stated,
-    derived(expression, `The price times ${nameText(shares)}`, [shares, quote], false, {
-      group: 'shares',
-      factors,
-    }),
-  ];
-}
 
 export function debtProposals(market: Market): Proposal[] {
   const { beside } = market.figures;
@@ -101,50 +80,20 @@ export function equityProposals(market: Market): Proposal[] {
   return balances(market, 'equity').map((equity) => asStated(equity));
 }
 
-/** Interest income with the revenue of the same statement and period, since the Halal screen divides one by the other. */
-export function incomeProposals(market: Market): Record<'impureIncome' | 'revenue', Proposal[]> {
-  const { all, beside } = market.figures;
-  const [pair] = all('interestIncome')
-    .flatMap((interest) => {
-      const revenue = beside(interest, 'revenue');
-      return revenue && !revenue.blank ? [{ interest, revenue }] : [];
-    })
-    .sort(byKeys(({ interest }) => [interest.doubtful, !coversYear(interest), !interest.number]));
-  const summed = (figure: Figure) => {
-    const expression = fourQuarters(figure);
-    return expression
-      ? [
-          derived(
-            expression,
-            `Four quarters of ${nameText(figure)}`,
-            [figure],
-            false,
-            statementScale(figure, market),
-          ),
-        ]
-      : [];
-  };
-  if (!pair) {
-    const revenues = all('revenue').slice(0, MOST_STATEMENTS + 1);
-    return {
-      impureIncome: [],
-      revenue: revenues.flatMap((revenue) => [
-        ...summed(revenue),
-        amount(revenue, market, coversYear(revenue)),
-      ]),
-    };
-  }
-  const ofPeriod = (concept: ConceptName) =>
-    all(concept).filter(
-      ({ scope, period }) =>
-        scope === pair.interest.scope && (period ?? 'trailing') === (pair.interest.period ?? 'trailing'),
-    );
-  return {
-    impureIncome: ofPeriod('interestIncome').map((interest) =>
-      amount(interest, market, coversYear(interest) && (interest.number ?? 0) >= 0),
-    ),
-    revenue: ofPeriod('revenue').map((revenue) => amount(revenue, market, coversYear(revenue))),
-  };
+/** The code in `{ value, unit: 'USD' }`. */
+function unitOf(balance: Figure): Proposal[] {
+  const { record, path, trail } = balance;
+  const step = keyStep(trail.at(-1) ?? '');
+  if (typeof record?.unit !== 'string' || !/^(?:[A-Z]{3}|usd)$/.test(record.unit) || !path.endsWith(step))
+    return [];
+  return [
+    asStated({
+      ...balance,
+      path: `${path.slice(0, -step.length)}.unit`,
+      value: record.unit,
+      trail: [...trail, 'unit'],
+    }),
+  ];
 }
 
 /** `priceCurrency` is offered where the statements name none, never assumed: a foreign company reports in its own. */
@@ -163,6 +112,7 @@ export function statementCurrencyProposals(market: Market, priceCurrency?: Propo
   const near = currenciesNear(figures, balance).sort(byKeys((code) => [!isInStatement(code)]));
   return [
     ...named.map((code) => asStated(code)),
+    ...unitOf(balance),
     ...near.slice(0, 2).map((code) => asStated(code, isInStatement(code))),
     ...(priceCurrency
       ? [

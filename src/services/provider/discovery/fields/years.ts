@@ -1,0 +1,33 @@
+import type { Figure } from '../figures';
+import { wordSet, wordsOf } from '../meaning/words';
+import { earlierNumber, operand } from '../proposals';
+import { isYearApart } from '../shapes/periods';
+import { columnsOf } from '../shapes/syntax';
+
+const PERIOD_END_WORDS = wordSet('reporting fiscal period end date');
+
+/** A summary says nothing of a period's end. One statement by itself does, and may be a quarter's. */
+function isSummary({ table, record = {} }: Figure): boolean {
+  const namesPeriodEnd = (key: string) => {
+    const words = wordsOf(key);
+    return words.length > 1 && words.every((word) => PERIOD_END_WORDS.has(word));
+  };
+  return !table && !columnsOf(record).some((key) => typeof record[key] === 'string' && namesPeriodEnd(key));
+}
+
+/** A year or the last twelve months. A summary's figure that names no period is taken for the latter. */
+export const coversYear = (figure: Figure) =>
+  figure.period ? figure.period === 'year' || figure.period === 'trailing' : isSummary(figure);
+
+/** How many rows back the same period of the year before stands, if the table has it. */
+export const rowsToYearBefore = ({ table }: Figure) =>
+  [1, 4].find((rows) => isYearApart(table?.times[0], table?.times[rows]));
+
+/** The last four quarters added up, where the table has them. */
+export function fourQuarters(figure: Figure): string | undefined {
+  const isWhole =
+    figure.period === 'quarter' &&
+    figure.table?.period === 'quarter' &&
+    Number.isFinite(earlierNumber(figure, 3));
+  return isWhole ? `(${[0, 1, 2, 3].map((back) => operand(figure, back)).join(' + ')})` : undefined;
+}
