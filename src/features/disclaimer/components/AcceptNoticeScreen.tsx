@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { Column } from '@/components/ui/Layout';
 import { Heading } from '@/components/ui/Text';
 import { usePageStyle } from '@/components/ui/usePageStyle';
 import { palette } from '@/constants/theme';
+import { useAction } from '@/services/queries/useAction';
 import { causeOf } from '@/utils/explainedError';
 
 import { saveAcceptance } from '../acceptance';
@@ -21,7 +22,7 @@ export function AcceptNoticeScreen({ reworded }: { reworded: boolean }) {
   const client = useQueryClient();
   // After "Delete all data", nothing from before may linger in memory either.
   useEffect(() => client.removeQueries({ type: 'inactive' }), [client]);
-  const accept = useMutation({ mutationFn: saveAcceptance, meta: { shownInline: true } });
+  const accept = useAction({ mutationFn: saveAcceptance, meta: { shownInline: true } });
   return (
     <View role="main" style={styles.fill}>
       {/* Focusable, so that the text can be scrolled by keyboard. */}
@@ -35,7 +36,7 @@ export function AcceptNoticeScreen({ reworded }: { reworded: boolean }) {
       <View style={styles.footer}>
         <Column style={page}>
           {accept.error && <Callout message={causeOf(accept.error)} />}
-          <Button kind="filled" label="I understand" onPress={accept.mutate} />
+          <Button kind="filled" label="I understand" onPress={accept.run} />
         </Column>
       </View>
     </View>

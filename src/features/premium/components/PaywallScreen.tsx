@@ -13,6 +13,7 @@ import { ShortNotice } from '@/features/disclaimer/components/ShortNotice';
 import { causeOf } from '@/utils/explainedError';
 
 import { FREE_SCANS_PER_DAY } from '../freeTier';
+import { useFreeScansLeft } from '../useFreeScansLeft';
 import { usePlan } from '../usePlan';
 import { useOffer, usePurchase } from '../usePurchase';
 import { PlanStatus } from './PlanStatus';
@@ -29,17 +30,18 @@ const FEATURES = [
 export function PaywallScreen() {
   const { reason } = useLocalSearchParams<{ reason?: string }>();
   const plan = usePlan();
+  const scansLeft = useFreeScansLeft();
   const offer = useOffer();
   const purchase = usePurchase(() => {
     showToast('Premium is unlocked', 'positive');
     goBack();
   });
-  // Stays off after a success too, so that a double tap cannot start the trial and then subscribe.
+  // Stays off after a success too, while the screen slides away, since the next purchase would be the subscription.
   const busy = purchase.isPending || purchase.isSuccess;
 
   return (
     <Screen title="Premium">
-      {reason === 'limit' && !plan?.isPremium && (
+      {reason === 'limit' && plan?.isPremium === false && scansLeft === 0 && (
         <Callout
           tone="caution"
           message={`You have used today’s ${FREE_SCANS_PER_DAY} free scans. They reset at midnight.`}
@@ -64,13 +66,13 @@ export function PaywallScreen() {
                   kind="filled"
                   label={trialAvailable ? 'Start free trial' : 'Subscribe'}
                   disabled={busy}
-                  onPress={() => purchase.mutate('purchase')}
+                  onPress={() => purchase.run('purchase')}
                 />
               </>
             )}
           </Loaded>
         )}
-        <Button label="Restore purchases" disabled={busy} onPress={() => purchase.mutate('restore')} />
+        <Button label="Restore purchases" disabled={busy} onPress={() => purchase.run('restore')} />
         {purchase.error && <Callout message={causeOf(purchase.error)} />}
       </Card>
       <ShortNotice />
