@@ -2,8 +2,10 @@ import { test as base, expect } from '@playwright/test';
 
 import { KEY, startProvider } from '../../tests/support/loopbackProvider';
 import { SEED_PAGE, serveExport } from './browser';
+import { centreOf, fingerOn } from './finger';
 
-const TOUCH_STEPS = 20;
+export const HOLD_MS = 400;
+const AFTER_TAPS_MS = 700;
 
 /** The app as a user drives it. Screens behind the current one stay in the page, so only visible text counts. */
 export function driver(page, provider) {
@@ -92,17 +94,26 @@ export function driver(page, provider) {
       await expect(page.locator('h1').filter({ visible: true }).first()).toBeVisible();
       await expect(page.getByRole('progressbar')).toHaveCount(0);
     },
-    /** A finger's path over the screen, as real touch events. */
-    async touch(target, { x = 0, y = 0 }) {
-      const box = await target.boundingBox();
-      const cdp = await page.context().newCDPSession(page);
-      const at = (share) => [{ x: box.x + box.width / 2 + x * share, y: box.y + box.height / 2 + y * share }];
-      for (let step = 0; step <= TOUCH_STEPS; step += 1) {
-        const type = step === 0 ? 'touchStart' : 'touchMove';
-        await cdp.send('Input.dispatchTouchEvent', { type, touchPoints: at(step / TOUCH_STEPS) });
-        await page.waitForTimeout(step === 0 ? 300 : 30);
-      }
-      await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    /** A finger rests on `target`, moves by `distance` and lifts. */
+    async touch(target, distance) {
+      const finger = await fingerOn(page);
+      await finger.land(await centreOf(target), HOLD_MS);
+      await finger.move(distance);
+      await finger.lift();
+    },
+    /** Two taps at one place, `gapMs` apart, and time for whatever the second might set off. */
+    async doubleTap(target, gapMs = 120) {
+      await target.scrollIntoViewIfNeeded();
+      const { x, y } = await centreOf(target);
+      const finger = await fingerOn(page);
+      await finger.taps(
+        [
+          { x, y },
+          { x: x + 3, y: y - 2 },
+        ],
+        gapMs,
+      );
+      await page.waitForTimeout(AFTER_TAPS_MS);
     },
     /** What a screen reader is given. */
     spoken: () => page.locator('body').ariaSnapshot(),

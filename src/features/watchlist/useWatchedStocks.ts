@@ -1,27 +1,37 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 
-import { showToast } from '@/components/ui/Toasts';
 import { refreshStored } from '@/services/queries/queryClient';
 import { useStored } from '@/services/queries/useStored';
 
-import { readWatchlist, reorderWatchlist, unwatch, type WatchedStock } from './watchStore';
+import { withEdit, type ListEdit } from './pendingEdits';
+import { useUnwatch } from './useUnwatch';
+import { readWatchlist, reorderWatchlist, type WatchedStock } from './watchStore';
 
+/** The list with its pending changes already made, so that each change builds on the one before. */
 export function useWatchedStocks() {
   const client = useQueryClient();
-  const query = useStored(['watchlist'], readWatchlist);
-  const removal = useMutation({
-    mutationFn: unwatch,
-    onSuccess: (_result, ticker) => showToast(`${ticker} removed from your watchlist`, 'action'),
+  const { data, error, refetch } = useStored(['watchlist'], readWatchlist);
+  // State, not the mutation's own, so that a dropped row is in its new place in the same render.
+  const [pending, setPending] = useState<ListEdit[]>([]);
+  const unwatch = useUnwatch();
+  const { mutate } = useMutation({
+    mutationFn: (edit: ListEdit) => ('order' in edit ? reorderWatchlist(edit.order) : unwatch(edit.removed)),
+    // Pending until the stored list is read back, so that no row jumps.
+    onSettled: async (_result, _error, edit) => {
+      await refreshStored(client);
+      setPending((edits) => edits.filter((other) => other !== edit));
+    },
   });
-  const move = useMutation({
-    mutationFn: (stocks: WatchedStock[]) => reorderWatchlist(stocks.map(({ item }) => item.ticker)),
-    // Stays pending until the stored order is read back, so that a dropped row does not jump.
-    onSettled: () => refreshStored(client),
-  });
+  const make = (edit: ListEdit) => {
+    setPending((edits) => [...edits, edit]);
+    mutate(edit);
+  };
   return {
-    query,
-    remove: removal.mutate,
-    reorder: move.mutate,
-    pendingOrder: move.isPending ? move.variables : null,
+    query: { data: data && pending.reduce(withEdit, data), error, refetch },
+    remove: (ticker: string) => make({ removed: ticker }),
+    /** Takes the shown stocks in their new order. */
+    reorder: (stocks: WatchedStock[]) => make({ order: stocks.map(({ item }) => item.ticker) }),
+    pendingOrder: null,
   };
 }

@@ -1,19 +1,21 @@
 // The only file that imports gestures and Reanimated, so that they load with the watchlist and not at start-up.
-import { useRef, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView, type FlatList } from 'react-native-gesture-handler';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { FeedbackArea } from '@/components/ui/FeedbackArea';
 import { Icon } from '@/components/ui/Icon';
 import { useListPage, type ListPage } from '@/components/ui/Screen';
-import { radius, size, space, tones } from '@/constants/theme';
+import { radius, space, tones } from '@/constants/theme';
 
-import type { WatchedStock } from '../watchStore';
+import { WATCHLIST_LIMIT, type WatchedStock } from '../watchStore';
+import { DragHandle } from './DragHandle';
 
 const SWIPE_WIDTH = 120;
-const DRAG_FROM = 8;
+/** A row carried further than this many places could leave the drawn part of the list, and the finger with it. */
+const FAR = 6;
 
 export type GestureListProps = ListPage<WatchedStock> & {
   renderRow: (stock: WatchedStock, handle: ReactNode) => ReactNode;
@@ -23,41 +25,47 @@ export type GestureListProps = ListPage<WatchedStock> & {
   onRemove: (ticker: string) => void;
 };
 
-export function GestureList({ renderRow, draggable = true, onReorder, onRemove, ...page }: GestureListProps) {
+type Drag = { props: GestureListProps; from: number; isFar: boolean };
+
+export function GestureList(latest: GestureListProps) {
   const list = useRef<FlatList<WatchedStock>>(null);
+  const [drag, setDrag] = useState<Drag | null>(null);
+  // The page stands still under a dragged row, whatever scans land meanwhile.
+  const { renderRow, draggable = true, onReorder, onRemove, ...page } = drag?.props ?? latest;
   return (
     <GestureHandlerRootView>
       <FeedbackArea scroller={list}>
         <DraggableFlatList
           ref={list}
           {...useListPage(page)}
+          {...(drag?.isFar && { windowSize: WATCHLIST_LIMIT })}
           containerStyle={styles.fill}
-          // Without a threshold the list's own pan would take the swipe.
-          activationDistance={DRAG_FROM}
           keyExtractor={({ item }) => item.ticker}
-          onDragEnd={({ data, from, to }) => from !== to && onReorder(data)}
-          renderItem={({ item: stock, drag }) => (
-            <RemovableRow onRemove={() => onRemove(stock.item.ticker)}>
-              {renderRow(stock, draggable && <DragHandle ticker={stock.item.ticker} onDrag={drag} />)}
-            </RemovableRow>
+          onDragBegin={(from) => setDrag({ props: latest, from, isFar: false })}
+          onPlaceholderIndexChange={(to) =>
+            setDrag((now) =>
+              now && !now.isFar && Math.abs(to - now.from) > FAR ? { ...now, isFar: true } : now,
+            )
+          }
+          onDragEnd={({ data, from, to }) => {
+            setDrag(null);
+            if (from !== to) onReorder(data);
+          }}
+          renderItem={({ item: stock, drag: onDrag, isActive }) => (
+            <Swipeable
+              overshootRight={false}
+              renderRightActions={RemoveHint}
+              onSwipeableWillOpen={() => onRemove(stock.item.ticker)}
+            >
+              {renderRow(
+                stock,
+                draggable && <DragHandle ticker={stock.item.ticker} {...{ isActive, onDrag }} />,
+              )}
+            </Swipeable>
           )}
         />
       </FeedbackArea>
     </GestureHandlerRootView>
-  );
-}
-
-function RemovableRow({ onRemove, children }: { onRemove: () => void; children: ReactNode }) {
-  const row = useRef<SwipeableMethods>(null);
-  const remove = () => {
-    onRemove();
-    // If the write fails, the row must not be left looking deleted.
-    row.current?.close();
-  };
-  return (
-    <Swipeable ref={row} overshootRight={false} renderRightActions={RemoveHint} onSwipeableOpen={remove}>
-      {children}
-    </Swipeable>
   );
 }
 
@@ -69,27 +77,8 @@ function RemoveHint() {
   );
 }
 
-/** For fingers only: "Edit" gives screen readers and keyboards buttons for the same moves. */
-function DragHandle({ ticker, onDrag }: { ticker: string; onDrag: () => void }) {
-  return (
-    <Pressable
-      testID={`drag-${ticker}`}
-      aria-hidden
-      tabIndex={-1}
-      onPressIn={onDrag}
-      style={[styles.handle, NO_PANNING]}
-    >
-      <Icon name="drag" />
-    </Pressable>
-  );
-}
-
-// A browser would otherwise scroll the page under the finger.
-const NO_PANNING = { touchAction: 'none' } as ViewStyle;
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  handle: { alignItems: 'center', height: size.touch, justifyContent: 'center', width: size.touch },
   remove: {
     alignItems: 'center',
     backgroundColor: tones.negative.fill,
