@@ -9,11 +9,7 @@ import { Loaded, type Loading } from './Loaded';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
 import { usePageStyle } from './usePageStyle';
 
-export function Screen({
-  children,
-  scrollsToTopOn,
-  ...header
-}: PropsWithChildren<HeaderProps & { scrollsToTopOn?: unknown }>) {
+export function Screen({ children, ...header }: PropsWithChildren<HeaderProps>) {
   const scroller = useRef<ScrollView>(null);
   return (
     <FeedbackArea scroller={scroller}>

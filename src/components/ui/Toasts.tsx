@@ -104,10 +104,6 @@ function ToastNote({ message, tone, action }: Note) {
   );
 }
 
-export function Toasts() {
-  return null;
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   toast: { maxWidth: size.content, padding: space.sm, width: '100%' },

@@ -32,6 +32,5 @@ export function useWatchedStocks() {
     remove: (ticker: string) => make({ removed: ticker }),
     /** Takes the shown stocks in their new order. */
     reorder: (stocks: WatchedStock[]) => make({ order: stocks.map(({ item }) => item.ticker) }),
-    pendingOrder: null,
   };
 }
