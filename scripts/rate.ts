@@ -9,6 +9,7 @@ import { lookUpStock } from '@/features/scan/lookUpStock';
 import { MarketDataError } from '@/services/market-data/failures';
 import { FakeMarketDataSource } from '@/services/market-data/FakeMarketDataSource';
 import { ProfileMarketDataSource, readProfile } from '@/services/provider/providerKit';
+import { profileFileText } from '@/services/provider/profileFileText';
 import { readKey } from '@/services/provider/readKey';
 import type { NamedSource } from '@/services/market-data/types';
 import { BUNDLED_PROFILE } from '@/services/provider/bundledProfile';
@@ -29,7 +30,8 @@ function required<T>({ value, problem }: Reading<T>, place: string): T {
 
 async function openProvider(file: string | undefined): Promise<NamedSource | null> {
   // npm runs scripts from the project's root; INIT_CWD is where the command was typed.
-  const readText = (path: string) => readFile(resolve(process.env.INIT_CWD ?? '.', path), 'utf8');
+  const readText = async (path: string) =>
+    profileFileText(await readFile(resolve(process.env.INIT_CWD ?? '.', path)));
   const text = file
     ? await explainFailure(`${file}: the file could not be read.`, () => readText(file))
     : BUNDLED_PROFILE;

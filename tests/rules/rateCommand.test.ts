@@ -1,3 +1,7 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import { KEY } from '../support/loopbackProvider';
 import { withProvider } from '../support/records';
 import { runRate } from '../support/runRate';
@@ -42,6 +46,16 @@ test('with --json it gives one line per ticker, carries on after failures and ex
   expect(code).toBe(1);
   expect(stderr).toContain('Not financial advice');
   expect(stdout + stderr).not.toContain(KEY);
+});
+
+test('a profile saved as UTF-16 is read', async () => {
+  provider.stock('ACME');
+  const folder = mkdtempSync(join(tmpdir(), 'utf16-'));
+  const file = join(folder, 'profile.json');
+  writeFileSync(file, `\uFEFF${JSON.stringify(provider.profile({ name: 'Börse' }))}`, 'utf16le');
+  const { stdout } = await rate(['--profile', file, '--json', 'ACME']);
+  rmSync(folder, { recursive: true });
+  expect(JSON.parse(stdout).source).toBe('Börse');
 });
 
 test('a missing key is noProvider, and an invalid profile stops it with the cause', async () => {

@@ -57,7 +57,7 @@ test.each([
   ],
   [
     { analystTarget: null, peRatio: -2 },
-    'Not Undervalued: neither upside (no usable target) nor P/E (no profit) passes.',
+    'Not Undervalued: upside does not pass (no usable target), nor does P/E (no profit).',
   ],
   [{ analystTarget: 401 }, 'Not Undervalued: upside and P/E pass, but the target is over 4 times the price.'],
   [

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import * as fc from 'fast-check';
 
-import { alertMessage } from '@/features/alerts/priceAlert';
+import { alertMessage } from '@/features/alert-triggers/priceAlert';
 import * as wording from '@/features/disclaimer/wording';
 import { BANDS } from '@/features/rating/bands';
 import { METHOD_TEXT } from '@/features/rating/methodText';

@@ -27,5 +27,5 @@ export const FINDING_BADGES: Record<HalalResult['sectorFinding'], BadgeContent> 
   allowed: { label: 'Allowed', tone: 'positive' },
   excluded: { label: 'Excluded', tone: 'negative' },
   ambiguous: { label: 'Ambiguous', tone: 'caution' },
-  unknown: { label: 'Unknown', tone: 'neutral' },
+  unknown: { label: 'Not checked', tone: 'neutral' },
 };

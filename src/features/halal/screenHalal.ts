@@ -62,7 +62,7 @@ export function screenHalal(company: HalalInput): HalalResult {
   const status = statusOf(activity, ratios);
   const reasons =
     status === 'COMPLIANT'
-      ? ['All three ratios are under their limits, and the industry is not an excluded one.']
+      ? ['All three ratios are under their limits, and the industry is a permitted one.']
       : [
           ...activityReason(activity),
           ...HALAL_RATIOS.flatMap((ratio) => ratioReason(ratio, ratios, company)),

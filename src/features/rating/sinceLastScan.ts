@@ -2,16 +2,14 @@ import { percentChange } from '@/utils/finite';
 import { priceText } from '@/utils/money';
 import { MISSING, percentText, placesClearOf, signedText } from '@/utils/numberText';
 
-import { FACTOR_KEYS, RATINGS, type FactorKey, type Rating } from './bands';
+import { FACTOR_KEYS, RATINGS, type FactorKey } from './bands';
 import { FACTORS, factorValueText, valueOf } from './factors';
 import type { Appraisal } from './rateStock';
-import { scoreText } from './verdictText';
+import { ratingChangeText, scoreText } from './verdictText';
 
 type Priced = Appraisal & { currency: string };
 
-export function ratingChangeText(before: Rating, after: Rating): string {
-  return `${RATINGS[before].label}→${RATINGS[after].label}`;
-}
+export { ratingChangeText };
 
 function ratingLine(before: Appraisal, after: Appraisal): string {
   if (before.insufficientData || after.insufficientData) {

@@ -50,7 +50,7 @@ function reasonFor(stock: Stock & { undervalued: boolean }, oldQuote: string | n
     return `upside (${upside.shown}) is ${upside.needs} and P/E (${pe.shown}) is ${pe.needs}`;
   if (upside.passes && pe.passes) return `upside and P/E pass, but ${doubtAbout(stock, oldQuote)}`;
   if (!upside.passes && !pe.passes)
-    return `neither upside ${shortfall(upside)} nor P/E ${shortfall(pe)} passes`;
+    return `upside does not pass ${shortfall(upside)}, nor does P/E ${shortfall(pe)}`;
   const [met, unmet] = upside.passes ? [upside, pe] : [pe, upside];
   return `${met.name} passes (${met.shown}), ${unmet.name} does not ${shortfall(unmet)}`;
 }

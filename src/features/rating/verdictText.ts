@@ -2,7 +2,7 @@
 import type { BadgeContent } from '@/components/ui/Badge';
 import { numberText } from '@/utils/numberText';
 
-import { RATINGS } from './bands';
+import { RATINGS, type Rating } from './bands';
 import type { Scoring } from './score';
 
 type Verdict = Pick<Scoring, 'rating' | 'score' | 'insufficientData'>;
@@ -17,4 +17,8 @@ export function ratingBadge({ rating, insufficientData }: Verdict): BadgeContent
 
 export function scoreText({ score, insufficientData }: Verdict): string {
   return insufficientData ? '—' : numberText(score);
+}
+
+export function ratingChangeText(before: Rating, after: Rating): string {
+  return `${RATINGS[before].label}→${RATINGS[after].label}`;
 }

@@ -45,8 +45,8 @@ export function summaryOf(appraisal: Appraisal): string {
   const clauses = appraisal.score < 0 ? [...down, ...up] : [...up, ...down];
   if (clauses.length === 0) return 'No factor lifts it or holds it back.';
   const zeros = Object.values(appraisal.factorScores).filter((points) => points === 0).length;
-  // With one side silent, the factors at 0 are what keeps the score from the end of the scale.
-  if (clauses.length === 1 && zeros > 0)
+  // A Hold that is pulled only one way is explained by the factors at 0.
+  if (appraisal.rating === 'HOLD' && clauses.length === 1 && zeros > 0)
     clauses.push(
       zeros === 1 ? 'one other factor is neutral' : `${countWord(zeros)} other factors are neutral`,
     );

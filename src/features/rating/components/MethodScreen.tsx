@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 
 import { Answer } from '@/components/ui/Answer';
 import { Badge } from '@/components/ui/Badge';
@@ -18,7 +18,8 @@ import { METHOD_TEXT } from '../methodText';
 import { BandTable } from './BandTable';
 import { TryFormula } from './TryFormula';
 
-export function MethodScreen() {
+/** `children` are more rules, shown after the rating's own. */
+export function MethodScreen({ children }: PropsWithChildren) {
   // Someone sent here to try the formula finds the form first.
   const formFirst = useLocalSearchParams<{ start?: string }>().start === 'try';
   const [jumps, setJumps] = useState(0);
@@ -58,6 +59,7 @@ export function MethodScreen() {
         <Text>{METHOD_TEXT.cautioned}</Text>
         <Bullets lines={METHOD_TEXT.cautions} />
       </Card>
+      {children}
       {!formFirst && (
         <Answer cue={jumps || null}>
           <TryFormula />

@@ -1,7 +1,7 @@
+import { View } from 'react-native';
+
 import { Bullets } from '@/components/ui/Bullets';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { capitalised } from '@/utils/words';
 
@@ -11,17 +11,19 @@ import { Tile } from './Tile';
 
 const TONES = { up: 'positive', down: 'negative' } as const;
 
+const asBullet = (move: string) => capitalised(move).replace('(now ', '(now\u00A0');
+
 export function StepsCard({ appraisal }: { appraisal: Appraisal }) {
   return (
     <Card title="What would change the rating">
       {stepsAnswers(appraisal).map(({ direction, lead, moves }) =>
         direction && moves.length > 0 ? (
           <Tile key={lead}>
-            <Inline gap="xs">
-              <Icon name={direction} tone={TONES[direction]} />
+            <View>
+              <Text variant="label" tone={TONES[direction]}>{`To move ${direction}`}</Text>
               <Text variant="lead">{lead}</Text>
-            </Inline>
-            <Bullets lines={moves.map(capitalised)} tone={TONES[direction]} />
+            </View>
+            <Bullets lines={moves.map(asBullet)} tone={TONES[direction]} />
           </Tile>
         ) : (
           <Text key={lead}>{lead}</Text>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Wrap } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -12,16 +12,19 @@ import { subScoresText } from '../whyText';
 
 const POINT_HEIGHT = 10;
 const HALF_HEIGHT = 2 * POINT_HEIGHT;
+// On a narrower screen, short names give their room to long ones.
+const EVEN_COLUMNS_FROM = 375;
 
 /** The six sub-scores as bars above and below one line. */
 export function SubScoreChart({ scoring }: { scoring: Scoring }) {
+  const isRoomy = useWindowDimensions().width >= EVEN_COLUMNS_FROM;
   return (
     <Wrap accessible role="img" aria-label={subScoresText(scoring)} style={styles.chart}>
       {FACTOR_KEYS.map((factor) => {
         const points = scoring.factorScores[factor];
         const tone = toneOfSign(points);
         return (
-          <View key={factor} style={styles.column}>
+          <View key={factor} style={[styles.column, isRoomy && styles.even]}>
             <View style={styles.plot}>
               <View style={styles.zero} />
               {points !== null && (
@@ -50,6 +53,7 @@ function extentOf(points: number) {
 const styles = StyleSheet.create({
   chart: { columnGap: 0 },
   column: { alignItems: 'center', flexGrow: 1, minWidth: space.xxl },
+  even: { minWidth: 48 },
   plot: { alignItems: 'center', alignSelf: 'stretch', height: 2 * HALF_HEIGHT, marginBottom: space.xxs },
   zero: {
     backgroundColor: palette.border,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
-import { Column, Inline, Wrap } from '@/components/ui/Layout';
+import { Column, Wrap } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { ShortNotice, TopicNotice } from '@/features/disclaimer/components/ShortNotice';
 import { MISSING, toneOfSign } from '@/utils/numberText';
@@ -39,7 +39,7 @@ export function VerdictCard({ appraisal, showPrice, oldQuote = null, badges, ori
       <ShortNotice />
       <Text variant="lead">{summaryOf(appraisal)}</Text>
       <SubScoreChart scoring={appraisal} />
-      <Wrap spread gap="md" style={styles.figures}>
+      <Wrap spread style={styles.figures}>
         <View>
           <Figure label="Price" value={showPrice(price)} />
           {oldQuote && (
@@ -61,7 +61,7 @@ export function VerdictCard({ appraisal, showPrice, oldQuote = null, badges, ori
       </Tile>
       {badges}
       <View>
-        {analystTarget !== null && <TopicNotice topic="undervalued" />}
+        <TopicNotice topic="undervalued" />
         {origin !== undefined && (
           <Text variant="small" muted>
             {origin}
@@ -80,12 +80,12 @@ function RatingHead({ appraisal }: { appraisal: Appraisal }) {
       <Wrap spread gap="xs">
         <Badge large label={label} tone={ratingBadge(appraisal).tone} />
         <View style={styles.score}>
-          <Inline gap="xs">
+          <Wrap spread gap="xs">
             <Text variant="label">Score</Text>
             <Text tabular variant="verdict">
               {scoreText(appraisal)}
             </Text>
-          </Inline>
+          </Wrap>
           <Text variant="small" tone={appraisal.insufficientData ? 'caution' : undefined} muted>
             {appraisal.insufficientData ? 'insufficient data' : `counts as ${word}`}
           </Text>
@@ -98,5 +98,5 @@ function RatingHead({ appraisal }: { appraisal: Appraisal }) {
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-start' },
-  score: { alignItems: 'flex-end', maxWidth: '100%' },
+  score: { maxWidth: '100%' },
 });
