@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { MIDDLING, SPARSE, STRONG } from '../tests/support/loopbackProvider';
 import { expect, test } from './support/app';

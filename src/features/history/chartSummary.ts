@@ -1,6 +1,8 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
 import type { ScorePoint } from '@/features/saved-scans/scanHistory';
 import { countText, numberText } from '@/utils/numberText';
-import { dayText, localDay, momentText } from '@/utils/time';
+import { dayText, localDay } from '@/utils/time';
 
 const dayOf = (moment: string) => dayText(localDay(new Date(moment)));
 const pointText = ({ score, scannedAt }: ScorePoint) => `${numberText(score)} on ${dayOf(scannedAt)}`;
@@ -9,7 +11,7 @@ const pointText = ({ score, scannedAt }: ScorePoint) => `${numberText(score)} on
 export function chartEnds(points: ScorePoint[]): string[] {
   const ends = [...points.slice(0, 1), ...points.slice(-1)].map(({ scannedAt }) => scannedAt);
   const days = ends.map(dayOf);
-  return days[0] === days[1] ? [...new Set(ends.map(momentText))] : days;
+  return days[0] === days[1] ? [...new Set(ends.map((moment) => lightFormat(moment, 'HH:mm')))] : days;
 }
 
 /** The chart in words. */

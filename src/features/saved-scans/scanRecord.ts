@@ -17,7 +17,7 @@ export type Scan = ScanOrigin &
     quotedAt: string | null;
     advanced: AdvancedMetrics;
     halal: HalalResult;
-    /** True only on a saved scan that is shown in place of a fresh one. */
+    /** False in every record. Result learns from its link that a saved scan stands in for a fresh one. */
     stale: boolean;
   };
 

@@ -12,6 +12,7 @@ import { useStored } from '@/services/queries/useStored';
 import { chartEnds, chartSummary } from '../chartSummary';
 
 const HEIGHT = 200;
+const AXIS_WIDTH = 88;
 
 const loadChart = () => import('./ScoreChart');
 
@@ -33,13 +34,15 @@ export function ScoreCard({ ticker }: { ticker: string }) {
                     style={{ height: HEIGHT }}
                     onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
                   >
-                    {width > 0 && <ScoreChart points={points} width={width} height={HEIGHT} />}
+                    {width > 0 && (
+                      <ScoreChart points={points} width={width} height={HEIGHT} axisWidth={AXIS_WIDTH} />
+                    )}
                   </View>
                 )}
               </Loaded>
             )}
             {count > 1 && (
-              <Wrap spread aria-hidden>
+              <Wrap spread aria-hidden style={{ marginLeft: AXIS_WIDTH }}>
                 {chartEnds(points).map((end) => (
                   <Text key={end} variant="small" muted>
                     {end}

@@ -2,7 +2,8 @@
 import { LineChart } from 'react-native-chart-kit/v2';
 
 import { palette, tones, typeface } from '@/constants/theme';
-import { MAX_SCORE, RATING_BANDS, topScoreOf } from '@/features/rating/bands';
+import { MAX_SCORE, RATING_BANDS, RATINGS, topScoreOf } from '@/features/rating/bands';
+import { ratingOf } from '@/features/rating/score';
 import type { ScorePoint } from '@/features/saved-scans/scanHistory';
 import { signedText } from '@/utils/numberText';
 
@@ -22,22 +23,23 @@ const THEME = {
 const BANDS = RATING_BANDS.map((band) => ({
   y1: band.floor,
   y2: topScoreOf(band),
-  label: band.label,
-  labelColor: palette.muted,
-  labelFontSize: THEME.typography.axisLabelSize,
-  labelPosition: 'center' as const,
   color: tones[band.tone].line,
   opacity: band.rating.startsWith('STRONG') ? 0.2 : 0.1,
 }));
+
+// One tick falls in each band, so the axis names the bands where the line cannot cross the words.
+const tickText = (score: number) => `${RATINGS[ratingOf(score)].label} ${signedText(score)}`;
 
 export function ScoreChart({
   points,
   width,
   height,
+  axisWidth,
 }: {
   points: ScorePoint[];
   width: number;
   height: number;
+  axisWidth: number;
 }) {
   return (
     <LineChart
@@ -54,7 +56,8 @@ export function ScoreChart({
       showHorizontalGridLines={false}
       // The library lets dates run into each other, so the card writes the first and the last itself.
       labelStrategy="hide"
-      formatYLabel={signedText}
+      formatYLabel={tickText}
+      yAxisLabelWidth={axisWidth}
     />
   );
 }
