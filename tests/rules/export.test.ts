@@ -108,7 +108,7 @@ describe.each(['csv', 'md'])('%s', (format) => {
 
 test('JSON mirrors the entities under the data set’s name', async () => {
   const json = async (dataSet) => JSON.parse(await exported(dataSet, 'json'))[dataSet];
-  expect(await json('history')).toEqual(scans);
+  expect(await json('history')).toEqual(scans.map(({ sentences, ...entity }) => entity));
   expect(await json('portfolio')).toEqual([
     { ...holdings[0], sample: 'Sample data' },
     { ...holdings[1], sample: null },

@@ -1,5 +1,6 @@
 import { readHoldings } from '@/features/portfolio/holdingStore';
 import { valueHolding } from '@/features/portfolio/valuation';
+import { scanEntity } from '@/features/saved-scans/scanCodec';
 import { countScans } from '@/features/saved-scans/scanHistory';
 import { readScansAfter } from '@/features/saved-scans/wholeScans';
 import { readWatchlist } from '@/features/watchlist/watchStore';
@@ -48,7 +49,7 @@ export const SOURCES: Record<DataSet, Source> = {
       let rows = await readScansAfter(0, BATCH_SIZE);
       for (let last = rows.at(-1); last; last = rows.at(-1)) {
         await take(
-          rows.map(({ scan }) => scan && entryOf(HISTORY_COLUMNS, { scan }, scan)),
+          rows.map(({ scan }) => scan && entryOf(HISTORY_COLUMNS, { scan }, scanEntity(scan))),
           total,
         );
         rows = await readScansAfter(last.seq, BATCH_SIZE);
