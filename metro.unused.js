@@ -1,0 +1,80 @@
+const path = require('node:path');
+
+const ROUTER = 'expo-router/build/';
+const NAVIGATION = `${ROUTER}react-navigation/`;
+const WEB = 'react-native-web/dist/';
+
+const under = (folder, names) => names.split(/\s+/).map((name) => folder + name);
+
+/**
+ * Parts that a library imports in every build, but that a release of this app never calls. Each is left out only
+ * where `by` imports it. To start using one, take it off this list: it would work in development, and not in a release.
+ */
+const UNUSED = [
+  { by: 'expo-sqlite/', parts: ['expo/devtools', 'expo-sqlite/build/hooks'] },
+  {
+    by: 'react-native-reanimated/',
+    parts: ['react-native-reanimated/scripts/validate-worklets-version'],
+  },
+  {
+    // Ready-made entering and exiting animations, and screen transitions.
+    by: 'react-native-reanimated/src/',
+    parts: under(
+      'react-native-reanimated/src/',
+      'layoutReanimation/defaultAnimations/index screenTransition/index',
+    ),
+  },
+  {
+    // The kit's one entry brings every kind of chart.
+    by: 'react-native-chart-kit/',
+    parts: under('react-native-chart-kit/dist/v2/react-native/charts/', 'bar contribution pie progress'),
+  },
+  {
+    // The app has its own error and not-found screens, no site map, and only the usual stack and tabs.
+    by: `${ROUTER}exports.js`,
+    parts: under(ROUTER, 'layouts/experimental-stack standard-navigation views/ErrorBoundary'),
+  },
+  {
+    // The router has its own container and link parser. The app draws its own headers and tab bar.
+    by: ROUTER,
+    platform: 'web',
+    parts: [
+      ...under(ROUTER, 'views/Sitemap views/EmptyRoute'),
+      ...under(`${NAVIGATION}core/`, 'StaticNavigation getPathFromState getStateFromPath'),
+      ...under(`${NAVIGATION}native/`, 'NavigationContainer createStaticNavigation'),
+      ...under(`${NAVIGATION}elements/`, 'Badge Button Header/Header Header/HeaderBackButton'),
+      `${NAVIGATION}bottom-tabs/views/BottomTabItem`,
+    ],
+  },
+  {
+    // Only the router goes through this index. Other code imports each component from its own file.
+    by: `${WEB}index.js`,
+    parts: under(
+      `${WEB}exports/`,
+      `Button CheckBox Clipboard ImageBackground LayoutAnimation Modal Picker ProgressBar SectionList Share Switch
+       Touchable TouchableHighlight TouchableNativeFeedback TouchableWithoutFeedback Vibration YellowBox`,
+    ),
+  },
+  {
+    by: WEB,
+    parts: under(
+      WEB,
+      'exports/StyleSheet/validate vendor/react-native/Animated/components/AnimatedSectionList',
+    ),
+  },
+];
+
+const inPackages = (file) => file.split(path.sep).join('/').split('/node_modules/').at(-1);
+
+/** Whether `importer` can do without `file`, which is a listed part or lies inside one. */
+function isUnused(importer, file, platform) {
+  const [from, target] = [inPackages(importer), inPackages(file)];
+  return UNUSED.some(
+    (rule) =>
+      from.startsWith(rule.by) &&
+      (rule.platform ?? platform) === platform &&
+      rule.parts.some((part) => target.startsWith(`${part}.`) || target.startsWith(`${part}/`)),
+  );
+}
+
+module.exports = { isUnused, UNUSED };
