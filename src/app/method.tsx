@@ -1,3 +1,3 @@
 import { lateScreen } from '@/components/ui/lateScreen';
 
-export default lateScreen('MethodScreen', () => import('@/features/rating/components/MethodScreen'));
+export default lateScreen('MethodScreen', () => import('@/features/result/components/MethodScreen'));
