@@ -1,3 +1,6 @@
+// Far from UTC, so that a UTC day cannot pass for a local one.
+process.env.TZ = 'Pacific/Auckland';
+
 const standIn = (name) => `<rootDir>/tests/support/standIns/${name}`;
 
 const shared = {

@@ -1,5 +1,4 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
 
 const CHANNEL = 'price-alerts';
 
@@ -19,7 +18,7 @@ Notifications.setNotificationHandler({
 
 /** Creates Android's channel if need be, and says whether the user has left it on. iOS has no channels. */
 async function openChannel(): Promise<boolean> {
-  if (Platform.OS !== 'android') return true;
+  if (process.env.EXPO_OS !== 'android') return true;
   const { HIGH, NONE } = Notifications.AndroidImportance;
   const channel = await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: 'Price alerts',

@@ -1,5 +1,3 @@
-import { Platform } from 'react-native';
-
 import { device, failIfBroken } from '../device';
 
 export const AndroidImportance = { NONE: 2, HIGH: 6 };
@@ -14,7 +12,7 @@ export const clearLastNotificationResponse = () => void (device.lastTap = null);
 
 /** Android keeps the importance that the user chose, and answers with the channel as it now stands. */
 export async function setNotificationChannelAsync(id, channel) {
-  if (Platform.OS !== 'android') return null;
+  if (process.env.EXPO_OS !== 'android') return null;
   if (!device.channels.has(id)) device.channels.set(id, channel);
   return device.channels.get(id);
 }
@@ -33,7 +31,7 @@ export async function requestPermissionsAsync() {
 
 export async function scheduleNotificationAsync({ content, trigger }) {
   failIfBroken('notifications');
-  const isAndroid = Platform.OS === 'android';
+  const isAndroid = process.env.EXPO_OS === 'android';
   // No error tells the app that a channel is off.
   if (isAndroid && device.channels.get(trigger.channelId)?.importance === AndroidImportance.NONE) return;
   const { shouldShowBanner, shouldPlaySound } = await handler.handleNotification();
