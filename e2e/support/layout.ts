@@ -23,7 +23,9 @@ export function cutOffTexts(page) {
       const text = range.getBoundingClientRect();
       let scrolls = false;
       for (let box = element; box; box = box.parentElement) {
-        const { overflowX, overflowY } = getComputedStyle(box);
+        const { overflowX, overflowY, textOverflow } = getComputedStyle(box);
+        // A name shortened on purpose says so, and a line of controls can be scrolled to.
+        if (textOverflow === 'ellipsis' || overflowX === 'auto') return false;
         const { left, right, bottom } = box.getBoundingClientRect();
         scrolls ||= overflowY === 'auto' || overflowY === 'scroll';
         if (overflowX !== 'visible' && (text.left < left - 1 || text.right > right + 1)) return true;

@@ -1,12 +1,16 @@
 import { deleteAlert, readAlerts, readBannerAlerts, setAlertActive } from '@/features/alerts/alertStore';
 import { checkAlerts } from '@/features/alerts/checkAlerts';
+import { createAlert } from '@/features/alerts/createAlert';
+import { readPriceFailures } from '@/features/prices/priceChecks';
+import { runScan } from '@/features/scan/runScan';
 import { deleteAllData } from '@/features/settings/deleteAllData';
-import { DAY_MS } from '@/utils/time';
+import { DAY_MS, MINUTE_MS } from '@/utils/time';
 
 import { clock } from '../support/clock';
 import { device } from '../support/device';
-import { deferred, STRONG } from '../support/loopbackProvider';
+import { deferred, STRONG, tickersOf } from '../support/loopbackProvider';
 import { givenAlert, givenPremium, givenScan, rowCount, withProvider } from '../support/records';
+import { aMoment, until, withTimePassing } from '../support/waiting';
 
 const provider = withProvider();
 const states = async () => (await readAlerts()).map(({ state }) => state).reverse();
@@ -34,6 +38,7 @@ test('overlapping and later checks notify once, until the alert is re-armed', as
   await checkAlerts();
   expect(device.notified).toHaveLength(1);
   await setAlertActive((await readAlerts())[0].id, true);
+  expect(await readAlerts()).toMatchObject([{ state: 'ACTIVE', triggeredAt: null, triggeredPrice: null }]);
   await checkAlerts();
   expect(device.notified).toHaveLength(2);
 });
@@ -41,7 +46,8 @@ test('overlapping and later checks notify once, until the alert is re-armed', as
 test('a saved price never fires an alert', async () => {
   await givenScan('ACME', { price: 999 });
   provider.drop('ACME');
-  expect(await checkAlerts()).toEqual({ ACME: 'No connection to the data provider' });
+  await checkAlerts();
+  expect(await readPriceFailures()).toEqual({ ACME: 'No connection to the data provider' });
   expect(await states()).toEqual(['ACTIVE']);
 });
 
@@ -76,4 +82,53 @@ test.each([
   await arrange();
   await checkAlerts();
   expect([provider.requests, await rowCount('alerts')]).toEqual([[], 1]);
+});
+
+test('an alert fires on its own ticker’s price only', async () => {
+  await givenAlert({ ticker: 'OTHER' });
+  provider.stock('OTHER', { price: 149 });
+  await checkAlerts();
+  expect(await states()).toEqual(['TRIGGERED', 'ACTIVE']);
+});
+
+test('a scan’s quote fires an alert once, but not after a lapse', async () => {
+  await Promise.all([runScan('ACME', true), runScan('ACME', true)]);
+  await until(() => device.notified.length > 0);
+  await givenAlert({ target: '140' });
+  clock.pass(8 * DAY_MS);
+  await runScan('ACME', false);
+  await aMoment();
+  expect([await states(), device.notified.length]).toEqual([['TRIGGERED', 'ACTIVE'], 1]);
+});
+
+test.each([
+  ['stated in the profile', { perMinute: 5 }, 1],
+  ['not stated', undefined, 2],
+])(
+  'on five requests a minute %s, five met alerts all fire beside a mistyped one',
+  async (_how, limits, checks) => {
+    await provider.connect({ limits });
+    provider.limit(5, MINUTE_MS, clock.now);
+    await givenAlert({ ticker: 'AAATYPO' });
+    for (const ticker of tickersOf(4)) {
+      await givenAlert({ ticker });
+      provider.stock(ticker, { price: 151 });
+    }
+    for (let i = 0; i < checks; i += 1) {
+      await withTimePassing(checkAlerts(), MINUTE_MS);
+      clock.pass(MINUTE_MS);
+    }
+    expect(device.notified).toHaveLength(5);
+  },
+);
+
+test('an identical alert is not made twice, and one that can never match is refused', async () => {
+  const terms = { ticker: 'ACME', direction: 'ABOVE', target: '150', currency: 'USD' };
+  await expect(createAlert(terms)).rejects.toThrow('You already have an alert for ACME at or above $150.00.');
+  await checkAlerts();
+  await createAlert(terms);
+  await expect(createAlert({ ...terms, currency: 'EUR' })).rejects.toThrow(
+    'ACME is priced in USD, so an alert in EUR',
+  );
+  expect(await states()).toEqual(['ACTIVE']);
 });

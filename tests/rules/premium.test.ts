@@ -10,7 +10,7 @@ import { device } from '../support/device';
 import { rowCount } from '../support/records';
 
 const state = async () => (await loadPlan()).state;
-const scanAsFree = (ticker = 'ALDER.DEMO') => runScan(ticker, false, () => false);
+const scanAsFree = (ticker = 'ALDER.DEMO') => runScan(ticker, false);
 
 async function goOfflineAfter(purchases, days = 0) {
   for (let i = 0; i < purchases; i += 1) await services.billing.purchase();
@@ -81,14 +81,14 @@ describe('five scans a day', () => {
 
   test('failed and abandoned scans use none, and deleting a scan gives none back', async () => {
     await expect(scanAsFree('NONE.DEMO')).rejects.toThrow('Symbol not found');
-    await runScan('ALDER.DEMO', false, () => true);
+    await runScan('ALDER.DEMO', false, { signal: AbortSignal.abort() });
     expect(await freeScansLeft('2027-03-10')).toBe(5);
     await deleteScan((await scanAsFree()).id);
     expect(await freeScansLeft('2027-03-10')).toBe(4);
   });
 
-  test('Premium has no limit', async () => {
-    for (let i = 0; i < 7; i += 1) await runScan('ALDER.DEMO', true, () => false);
-    expect(await rowCount('scans')).toBe(7);
+  test('Premium has no limit, and its scans use none of the five', async () => {
+    for (let i = 0; i < 7; i += 1) await runScan('ALDER.DEMO', true);
+    expect([await rowCount('scans'), await freeScansLeft('2027-03-10')]).toEqual([7, 5]);
   });
 });

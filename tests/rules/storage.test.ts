@@ -14,7 +14,7 @@ import { rowCount } from '../support/records';
 
 const FILE = 'stock-rating.db';
 const fixture = (name) => new Uint8Array(readFileSync(`tests/fixtures/${name}`));
-const scan = () => runScan('ALDER.DEMO', false, () => false);
+const scan = () => runScan('ALDER.DEMO', false);
 
 test('there is a fixture for every database version', () => {
   expect(readdirSync('tests/fixtures').filter((name) => name.endsWith('.db'))).toEqual(

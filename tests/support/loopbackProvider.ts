@@ -43,6 +43,18 @@ export const MIDDLING = {
 
 export const SPARSE = { analystTarget: null, profitMarginPct: null, roePct: null, momentum6mPct: null };
 
+/** A profile's overrides for three requests a scan, of which a quote needs one. */
+export const THREE_REQUESTS = {
+  requests: {
+    stock: { path: '/stock/{symbol}' },
+    stats: { path: '/stats/{symbol}', optional: true },
+    series: { path: '/series/{symbol}', optional: true },
+  },
+  quoteRequests: ['stock'],
+};
+
+export const tickersOf = (count) => Array.from({ length: count }, (_, i) => `T${String(i).padStart(2, '0')}`);
+
 export function profileFor(baseUrl, overrides = {}) {
   return {
     name: 'Loopback Data',
@@ -59,6 +71,7 @@ export function profileFor(baseUrl, overrides = {}) {
 export async function startProvider() {
   const routes = new Map();
   const requests = [];
+  let isOverLimit = () => false;
   const server = await serveOnLoopback((request, response) => {
     const url = new URL(request.url, 'http://127.0.0.1');
     response.setHeader('access-control-allow-origin', '*');
@@ -69,6 +82,7 @@ export async function startProvider() {
     const key = url.searchParams.get('apikey') ?? request.headers['x-key']?.replace('Bearer ', '');
     const route = routes.get(url.pathname);
     if (key !== KEY) return response.writeHead(401).end(`{"message":"raw refusal of ${key}"}`);
+    if (isOverLimit()) return response.writeHead(429).end('{}');
     if (route === undefined) return response.writeHead(404).end('{}');
     return typeof route === 'function' ? route(response, url) : response.end(JSON.stringify(route));
   });
@@ -78,6 +92,14 @@ export async function startProvider() {
     requests,
     profile: (overrides) => profileFor(server.url, overrides),
     asked: (path) => requests.filter((request) => request.path === path).length,
+    /** Refuses what goes past `most` requests in any `spanMs`, as a small plan does. */
+    limit(most, spanMs, now = Date.now) {
+      const arrivals = [];
+      isOverLimit = () => {
+        arrivals.push(Number(now()));
+        return arrivals.filter((at) => at > arrivals.at(-1) - spanMs).length > most;
+      };
+    },
     route: (path, reply) => routes.set(path, reply),
     stock: (ticker, figures = {}) => routes.set(`/stock/${ticker}`, { ...STRONG, ...figures }),
     fail: (ticker, status) =>
@@ -88,6 +110,11 @@ export async function startProvider() {
         const drip = setInterval(() => response.write(' '), 500);
         response.on('close', () => clearInterval(drip));
       }),
+    slow(ticker, ms, figures = {}) {
+      routes.set(`/stock/${ticker}`, (response) =>
+        setTimeout(() => response.end(JSON.stringify({ ...STRONG, ...figures })), ms),
+      );
+    },
     /** Keeps replies back until the returned function is called. */
     hold(ticker, figures = {}) {
       const { promise, resolve } = deferred();

@@ -54,10 +54,10 @@ export const rowCount = async (table) => (await selectFirst(`SELECT COUNT(*) AS 
 
 /** Starts a loopback provider for each test in the file, and connects the app to it unless told not to. */
 export function withProvider({ connected = true } = {}) {
-  const provider = {};
+  const provider = { connect: (overrides) => saveSetup(JSON.stringify(provider.profile(overrides)), KEY) };
   beforeEach(async () => {
     Object.assign(provider, await startProvider());
-    if (connected) await saveSetup(JSON.stringify(provider.profile()), KEY);
+    if (connected) await provider.connect();
   });
   afterEach(async () => {
     await cutLine(async () => line.queues.clear());

@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: space.sm,
   },
-  fills: { flexGrow: 1 },
+  fills: { flexGrow: 1, paddingHorizontal: space.xs },
   checked: { backgroundColor: tones.action.fill, borderColor: tones.action.line },
 });

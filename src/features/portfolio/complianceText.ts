@@ -5,5 +5,5 @@ export function complianceText(scans: (ScanSummary | undefined)[]): string {
   const count = (status: ScanSummary['halalStatus']) =>
     scans.filter((scan) => scan?.halalStatus === status).length;
   const [compliant, nonCompliant] = [count('COMPLIANT'), count('NON_COMPLIANT')];
-  return `${compliant} compliant, ${nonCompliant} non-compliant, ${scans.length - compliant - nonCompliant} not settled`;
+  return `${compliant} compliant, ${nonCompliant} non-compliant, ${scans.length - compliant - nonCompliant} doubtful, unknown or not scanned`;
 }

@@ -26,3 +26,8 @@ export const PLAIN_VIEW: ListView = { ...NO_FILTER, sort: 'own', seesHalal: fals
 export function isPlain({ sort, ratings, changedOnly, undervaluedOnly, halalOnly }: ListView): boolean {
   return sort === 'own' && ratings.length === 0 && !changedOnly && !undervaluedOnly && !halalOnly;
 }
+
+/** For the end of a list's subtitle. */
+export function sortText({ sort }: ListView): string {
+  return { own: '', upside: ', by upside', score: ', by score', name: ', A–Z' }[sort];
+}

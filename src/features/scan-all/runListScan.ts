@@ -51,8 +51,13 @@ export async function runListScan(
   function finish(ticker: string, changes: Partial<ListScan>): void {
     const left = without(ticker);
     finished += 1;
+    // The plan is no longer unused, so the scan just made is counted again.
     const atThisPace = ((services.now().getTime() - startedAt) / finished) * left.length;
-    update({ ...changes, left, msLeft: Math.max(atThisPace, leastMsFor(left.length)) });
+    update({
+      ...changes,
+      left,
+      msLeft: Math.max(atThisPace, left.length > 0 ? leastMsFor(left.length + 1) : 0),
+    });
   }
 
   async function save(scan: Scan): Promise<void> {

@@ -3,63 +3,75 @@ import { tidyTyping, type Reading } from '@/utils/reading';
 import { readTicker } from '@/utils/ticker';
 
 const MAX_LENGTH = 50_000;
+// A title may stand above a table's headings.
+const HEADING_WITHIN_LINES = 3;
 
+const SEPARATORS = '\t;,،؛';
 const TICKER_HEADING = /\b(?:tickers?|symbols?)\b/i;
 const OTHER_HEADING =
-  /^(?:my )?(?:stocks?|(?:stock |security )?codes?|holdings|watchlist|instruments?|securities|company|companies):?$/i;
-// A cell runs to the next separator that is not inside quotes.
-const CELL = /("[^"]*"|[^\t,;،؛]*)\s*?(?:[\t,;،؛]|$)/g;
+  /^(?:my )?(?:stocks?|(?:stock |security )?codes?|holdings|watchlist|instruments?|compan(?:y|ies)):?$/i;
+const LEADING_LABEL = /^\s*(?:tickers?|symbols?)\b:?/i;
 
 export type TickerList = { tickers: string[]; invalid: string[]; heading?: string };
 
-const unquoted = (cell: string) =>
-  tidyTyping(cell)
-    .replace(/^["'“‘]+|["'”’]+$/g, '')
-    .trim();
-const cellsOf = (line: string) => [...line.matchAll(CELL)].map((match) => unquoted(match[1] ?? ''));
-const isCapitalised = (text: string) => /\p{Lu}\p{Ll}/u.test(text);
+type Column = { cells: string[]; heading?: string };
 
-/** Where a heading names the tickers' column, only that column is read. */
-function underHeading([first = [], ...rest]: string[][]): { cells: string[]; heading?: string } {
-  const filled = first.filter(Boolean);
-  const isHeading = (cell: string) => OTHER_HEADING.test(cell) || TICKER_HEADING.test(cell);
-  const named = first.findIndex((cell) => TICKER_HEADING.test(cell));
-  const column = named >= 0 ? named : first.findIndex(isHeading);
-  if (rest.length > 0 && column >= 0) {
-    const isTable = filled.length > 1;
-    return { cells: isTable ? rest.map((row) => row[column] ?? '') : rest.flat(), heading: first[column] };
+const unquoted = (text: string) => text.replace(/^[\s"'“‘]+|[\s"'”’]+$/g, '');
+const isCapitalised = (word: string) => /^[A-ZÀ-Þ][a-zß-ÿ]/.test(word);
+
+/** A cell runs to the next separator that is not inside quotes. */
+function cellsOf(line: string, separators = SEPARATORS): string[] {
+  const cell = new RegExp(`( *"[^"]*" *|[^${separators}]*)(?:[${separators}]|$)`, 'g');
+  return [...line.matchAll(cell)].map((match) => unquoted(tidyTyping(match[1] ?? '')));
+}
+
+/** The column under `lines[0]`, if that is a heading. */
+function columnUnder([first = '', ...rest]: string[]): Column | null {
+  if (rest.length === 0) return null;
+  // One separator only, since a table with semicolons has commas in its numbers.
+  const separator = [...SEPARATORS].find((mark) => first.includes(mark));
+  const headings = cellsOf(first, separator);
+  const column = [TICKER_HEADING, OTHER_HEADING]
+    .map((words) => headings.findIndex((cell) => words.test(cell) && !/:\s*\S/.test(cell)))
+    .find((index) => index >= 0);
+  if (column === undefined) return null;
+  const cells = rest.flatMap((line) =>
+    separator ? (cellsOf(line, separator)[column] ?? '') : cellsOf(line),
+  );
+  return { cells, heading: headings[column] };
+}
+
+function columnOf(lines: string[]): Reading<Column> {
+  for (let start = HEADING_WITHIN_LINES - 1; start >= 0; start -= 1) {
+    const isUnderTitle = start === 0 || TICKER_HEADING.test(lines[start] ?? '');
+    const column = isUnderTitle && columnUnder(lines.slice(start));
+    if (column) return { value: column };
   }
+  if (lines.filter((line) => /\S\t+\S/.test(line)).length > 1)
+    return {
+      problem:
+        'This has several columns, and none is headed Ticker or Symbol. Paste only the tickers’ column.',
+    };
+  const [first = '', ...rest] = lines.map(tidyTyping);
   // A word above a column of capitals is its heading, in any language.
-  const below = rest.flat();
-  if (filled.length === 1 && isCapitalised(filled[0]!) && rest.length > 1 && !/\p{Ll}/u.test(below.join()))
-    return { cells: below, heading: filled[0] };
-  return { cells: [first, ...rest].flat() };
+  const isHeaded =
+    rest.length > 1 && /^[^,;]+$/.test(first) && isCapitalised(first) && !/[a-z]/.test(rest.join());
+  const listed = isHeaded ? rest : [first.replace(LEADING_LABEL, ''), ...rest];
+  return { value: { cells: listed.flatMap((line) => cellsOf(line)), heading: isHeaded ? first : undefined } };
 }
 
 /** Tickers as people paste them: between commas, semicolons, spaces or lines, or in a spreadsheet's column. */
 export function readTickerList(typed: string): Reading<TickerList> {
   if (typed.length > MAX_LENGTH)
     return { problem: `A list can have at most ${numberText(MAX_LENGTH)} characters.` };
-  const rows = typed
-    .split(/[\r\n]+/)
-    .map(cellsOf)
-    .filter((row) => row.some(Boolean));
-  // A title may stand above a table's headings.
-  const start = Math.max(
-    0,
-    rows.slice(0, 3).findLastIndex((row) => row.some((cell) => TICKER_HEADING.test(cell))),
-  );
-  const { cells, heading } = underHeading(rows.slice(start));
+  const column = columnOf(typed.split(/[\r\n]+/).filter((line) => tidyTyping(line) !== ''));
+  if (!column.value) return column;
 
-  const list: TickerList = { tickers: [], invalid: rows.slice(0, start).flat().filter(Boolean), heading };
-  for (const cell of cells.filter(Boolean)) {
-    const words = cell
-      .trim()
-      .replace(/^(?:tickers?|symbols?):?\s+/i, '')
-      .split(/\s+/);
-    // "Acme Widgets" is a name, and must not become the stocks ACME and WIDGETS.
-    const pieces = words.length > 1 && words.some(isCapitalised) ? [cell.trim()] : words.map(unquoted);
-    for (const piece of pieces.filter(Boolean)) {
+  const list: TickerList = { tickers: [], invalid: [], heading: column.value.heading };
+  for (const cell of column.value.cells) {
+    const words = cell.split(/\s+/).map(unquoted);
+    // "Acme Widgets" is a name, and must not become the stocks ACME and WIDGETS. A keyboard capitalises only the first.
+    for (const piece of (words.slice(1).some(isCapitalised) ? [cell] : words).filter(Boolean)) {
       const { value } = readTicker(piece.replace(/^\$(?=[a-z])/i, ''));
       if (value) list.tickers.push(value);
       else list.invalid.push(piece);

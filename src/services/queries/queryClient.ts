@@ -19,11 +19,13 @@ export function refreshStoredSoon(): void {
   if (gathering) gathering.isOwed = true;
   if (gathering || !current) return;
   const gathered = (gathering = { isOwed: false });
-  void refreshStored(current);
-  setTimeout(() => {
-    gathering = null;
-    if (gathered.isOwed) refreshStoredSoon();
-  }, GATHER_MS);
+  // The next starts only once this one is shown: a newer re-read would cancel it, and nothing would ever land.
+  void refreshStored(current).then(() =>
+    setTimeout(() => {
+      if (gathering === gathered) gathering = null;
+      if (gathered.isOwed) refreshStoredSoon();
+    }, GATHER_MS),
+  );
 }
 
 /** A failed write goes to `report`, unless its screen shows the error itself and says so in `meta.shownInline`. */
@@ -44,5 +46,6 @@ export function createQueryClient(report: (error: unknown) => void): QueryClient
     }),
   });
   current = client;
+  gathering = null;
   return client;
 }

@@ -4,17 +4,19 @@ import { router } from 'expo-router';
 import { GlyphButton } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { ListScreen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { ListActions } from '@/features/saved-scans/components/ListActions';
 import { ListFilters, NoMatch } from '@/features/saved-scans/components/ListFilters';
 import { ListNotices } from '@/features/saved-scans/components/ListNotices';
 import { NothingScanned } from '@/features/saved-scans/components/NothingScanned';
 import { ScanRow } from '@/features/saved-scans/components/ScanRow';
+import { sortText } from '@/features/saved-scans/listView';
 import { clearHistory, countScans } from '@/features/saved-scans/scanHistory';
 import { readNewestScans } from '@/features/saved-scans/stockLists';
 import { useListView } from '@/features/saved-scans/useListView';
 import { useStored, useStoredPages } from '@/services/queries/useStored';
-import { countText } from '@/utils/numberText';
+import { countText, numberText } from '@/utils/numberText';
 
 export function HistoryScreen() {
   const controls = useListView('historySort');
@@ -40,7 +42,7 @@ export function HistoryScreen() {
     <ListScreen
       tab
       title="History"
-      subtitle="Each stock’s newest scan."
+      subtitle={`Each stock’s newest scan${sortText(view)}.`}
       control={
         total > 0 && <GlyphButton label="Clear history" icon="delete" tone="negative" onPress={askToClear} />
       }
@@ -65,7 +67,11 @@ export function HistoryScreen() {
       <ListNotices scans={query.data} />
       {total > 0 && (
         <Column gap="xs">
-          <ListActions controls={controls} ownOrder="Newest" />
+          <ListActions controls={controls} ownOrder="Newest">
+            <Column grow>
+              <Text muted>{`${numberText(total)} saved in all`}</Text>
+            </Column>
+          </ListActions>
           <ListFilters controls={controls} />
         </Column>
       )}

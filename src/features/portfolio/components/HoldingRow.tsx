@@ -47,16 +47,10 @@ export function HoldingRow({ holding, scan, failure, onScan }: Props) {
       <TitleLine ticker={ticker} name={scan?.companyName}>
         <ValueText valuation={valuation} currency={currency} />
       </TitleLine>
-      <VerdictLine scan={scan}>
-        {scan && (
-          <Text variant="small" muted>
-            {ageText(scan.scannedAt, now)}
-          </Text>
-        )}
-      </VerdictLine>
+      <VerdictLine scan={scan} />
       <Wrap spread gap="xs">
         <Text variant="small" muted>
-          {`${numberText(shares)} at ${cost}, ${dayText(boughtOn)}`}
+          {`${numberText(shares)} ${shares === '1' ? 'share' : 'shares'} at ${cost}`}
         </Text>
         <GainText valuation={valuation} currency={currency} />
       </Wrap>
@@ -70,11 +64,11 @@ export function HoldingRow({ holding, scan, failure, onScan }: Props) {
           {`The price is in ${lastPrice.currency} and this holding is in ${currency}, so it has no value or gain.`}
         </Text>
       )}
-      {note && (
-        <Text variant="small" muted>
-          {note}
-        </Text>
-      )}
+      <Text variant="small" muted>
+        {[scan && `Scanned ${ageText(scan.scannedAt, now)}`, `Bought ${dayText(boughtOn)}`, note]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
     </Row>
   );
 }

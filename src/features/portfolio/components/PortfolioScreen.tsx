@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { ControlLine } from '@/components/ui/ControlLine';
 import { EmptyCard } from '@/components/ui/EmptyCard';
-import { Column, Inline, Wrap } from '@/components/ui/Layout';
+import { Column, Inline } from '@/components/ui/Layout';
 import { ListScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { ShortNotice } from '@/features/disclaimer/components/ShortNotice';
@@ -86,7 +87,7 @@ function HoldingList() {
         ))}
         {hasHoldings && (
           <>
-            <Wrap gap="xs">
+            <ControlLine>
               <ScanAllButton tickers={tickers} />
               <Button {...ADD} />
               <Button
@@ -94,7 +95,7 @@ function HoldingList() {
                 disabled={prices.isRefreshing}
                 onPress={prices.refresh}
               />
-            </Wrap>
+            </ControlLine>
             <Inline>
               <HalalOnlyChip controls={controls} />
               <Text variant="small" muted>

@@ -1,15 +1,15 @@
 import { useState, type PropsWithChildren } from 'react';
 
 import { Chip, Choices } from '@/components/ui/Choices';
-import { Wrap } from '@/components/ui/Layout';
+import { ControlLine } from '@/components/ui/ControlLine';
 
 import { SORTS, type Sort } from '../listView';
 import type { ListControls } from '../useListView';
 
-type Props = PropsWithChildren<{ controls: ListControls; ownOrder?: string }>;
+type Props = PropsWithChildren<{ controls: ListControls; ownOrder?: string; fillsLine?: boolean }>;
 
 /** A list's own buttons, and then Sort, whose choices unfold under them. */
-export function ListActions({ controls, ownOrder = SORTS.own, children }: Props) {
+export function ListActions({ controls, ownOrder = SORTS.own, fillsLine, children }: Props) {
   const [isOpen, setIsOpen] = useState(false);
   const options = { ...SORTS, own: ownOrder };
   const { sort } = controls.view;
@@ -19,19 +19,18 @@ export function ListActions({ controls, ownOrder = SORTS.own, children }: Props)
   };
   return (
     <>
-      <Wrap gap="xs">
+      <ControlLine>
         {children}
         <Chip
-          fills
+          fills={fillsLine}
           role="button"
           icon="sort"
-          label={`Sort: ${options[sort]}`}
-          spokenLabel="Sort"
+          label="Sort"
           checked={false}
           expanded={isOpen}
           onPress={() => setIsOpen(!isOpen)}
         />
-      </Wrap>
+      </ControlLine>
       {isOpen && <Choices label="Sort by" options={options} value={sort} onChange={choose} />}
     </>
   );

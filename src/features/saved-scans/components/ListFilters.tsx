@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Chip } from '@/components/ui/Choices';
+import { ControlLine } from '@/components/ui/ControlLine';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { Column, Wrap } from '@/components/ui/Layout';
 import { RATING_BANDS, type Rating } from '@/features/rating/bands';
@@ -20,7 +21,7 @@ export function ListFilters({ controls, tickers }: { controls: ListControls; tic
     });
   return (
     <Column gap="xs">
-      <Wrap role="group" aria-label="Filters" gap="xs">
+      <ControlLine>
         <Chip
           fills
           role="button"
@@ -42,7 +43,7 @@ export function ListFilters({ controls, tickers }: { controls: ListControls; tic
           onPress={() => setFilter({ undervaluedOnly: !undervaluedOnly })}
         />
         <HalalOnlyChip controls={controls} fills />
-      </Wrap>
+      </ControlLine>
       {showsRatings && (
         <Wrap role="group" aria-label="Filter by rating" gap="xs">
           {RATING_BANDS.map(({ rating, label }) => (

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { LastPrice } from '@/features/prices/lastPrices';
@@ -46,7 +45,11 @@ export function ScanRow({ scan, title, aside, lastPrice, control, onPress }: Pro
       onPress={onPress ?? (() => router.navigate(`/result/${scan.id}`))}
     >
       <TitleLine ticker={scan.ticker} title={title} name={title ? '' : scan.companyName}>
-        {undervalued && <Badge {...undervalued} />}
+        {undervalued && (
+          <Text variant="badge" tone={undervalued.tone}>
+            {undervalued.label}
+          </Text>
+        )}
         <Text tabular variant="lead">
           {priceText(quote.price, quote.currency)}
         </Text>

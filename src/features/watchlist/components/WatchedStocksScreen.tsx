@@ -8,6 +8,7 @@ import { ListActions } from '@/features/saved-scans/components/ListActions';
 import { ListFilters, NoMatch } from '@/features/saved-scans/components/ListFilters';
 import { ListNotices } from '@/features/saved-scans/components/ListNotices';
 import { NothingScanned } from '@/features/saved-scans/components/NothingScanned';
+import { sortText } from '@/features/saved-scans/listView';
 import { useListView, useShownRows } from '@/features/saved-scans/useListView';
 import { ScanStatus } from '@/features/scan/components/ScanStatus';
 import { useScanner } from '@/features/scan/useScanner';
@@ -61,7 +62,7 @@ export function WatchedStocksScreen() {
   const page = {
     tab: true,
     title: 'Watchlist',
-    subtitle: `${stocks.length} of ${WATCHLIST_LIMIT} stocks`,
+    subtitle: `${stocks.length} of ${WATCHLIST_LIMIT} stocks${sortText(controls.view)}`,
     control: hasStocks && (
       <Chip role="switch" label="Edit" checked={editing} onPress={() => setEditing(!editing)} />
     ),
@@ -69,22 +70,23 @@ export function WatchedStocksScreen() {
     empty: hasStocks ? (
       <NoMatch controls={controls} />
     ) : (
-      <NothingScanned icon="star" message="Scan a stock and tap + to add it." />
+      <Column gap="md">
+        <NothingScanned icon="star" message="Scan a stock and tap + to add it." />
+        {addButton}
+      </Column>
     ),
     children: (
       <>
         <Column gap="xs">
           <ListNotices scans={stocks.map(({ scan }) => scan)} />
-          {hasStocks ? (
+          {hasStocks && (
             <>
-              <ListActions controls={controls}>
+              <ListActions controls={controls} fillsLine>
                 <ScanAllButton tickers={stocks.map(tickerOf)} />
                 {addButton}
               </ListActions>
               <ListFilters controls={controls} tickers={tickers} />
             </>
-          ) : (
-            query.data && addButton
           )}
         </Column>
         <AddStocksCard {...addForm} />

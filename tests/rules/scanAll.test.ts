@@ -1,0 +1,130 @@
+import { freeScansLeft } from '@/features/premium/freeTier';
+import { readSummaries } from '@/features/saved-scans/scanStore';
+import { NEW_LIST_SCAN } from '@/features/scan-all/listScan';
+import { failureLines, outcomeText, progressText } from '@/features/scan-all/listScanText';
+import { runListScan } from '@/features/scan-all/runListScan';
+import { deleteAllData } from '@/features/settings/deleteAllData';
+import { DAY_MS, MINUTE_MS } from '@/utils/time';
+
+import { clock } from '../support/clock';
+import { device } from '../support/device';
+import { MIDDLING, THREE_REQUESTS, tickersOf } from '../support/loopbackProvider';
+import { givenScan, rowCount, withProvider } from '../support/records';
+import { until, withTimePassing } from '../support/waiting';
+
+const provider = withProvider();
+const TICKERS = tickersOf(12);
+
+const run = (round, options) =>
+  runListScan(round, {
+    isPremium: true,
+    stop: new AbortController().signal,
+    onProgress: () => undefined,
+    ...options,
+  });
+const scanAll = (left = TICKERS, options) => run({ ...NEW_LIST_SCAN, left }, options);
+const outcomeOf = async (round, seesHalal = true) =>
+  outcomeText(round, await readSummaries(round.savedIds), seesHalal);
+
+beforeEach(() => TICKERS.forEach((ticker) => provider.stock(ticker)));
+
+test('it sends exactly the scans’ requests, and a second round at once sends none', async () => {
+  await provider.connect(THREE_REQUESTS);
+  expect(await outcomeOf(await scanAll())).toBe('12 scanned.');
+  expect(await outcomeOf(await scanAll())).toBe(
+    'Nothing to scan: every stock was scanned in the last 15 minutes.',
+  );
+  expect([provider.requests.length, await rowCount('scans')]).toEqual([36, 12]);
+});
+
+test('the never scanned go first, then the oldest, and those of the last 15 minutes are skipped', async () => {
+  await provider.connect({ limits: { perSecond: 1 } });
+  for (const ticker of ['T02', 'T00', 'T01']) {
+    await givenScan(ticker);
+    clock.pass(MINUTE_MS);
+  }
+  clock.pass(13 * MINUTE_MS);
+  const round = await withTimePassing(scanAll(TICKERS.slice(0, 4)), 1000);
+  expect(provider.requests.map(({ path }) => path.slice(-3))).toEqual(['T03', 'T02', 'T00']);
+  expect(await outcomeOf(round)).toBe(
+    '3 scanned: no rating changed, 1 skipped as scanned in the last 15 minutes.',
+  );
+});
+
+test('it ends with what changed, and tells a free user nothing about compliance', async () => {
+  for (const [ticker, figures] of Object.entries({ T00: MIDDLING, T01: {}, T02: {}, T03: {} }))
+    await givenScan(ticker, figures);
+  clock.pass(7 * DAY_MS);
+  provider.stock('T01', MIDDLING);
+  provider.stock('T02', { debt: 900 });
+  provider.fail('T04', 404);
+  provider.fail('T05', 404);
+  const round = await scanAll(TICKERS.slice(0, 7));
+  const changes = '5 scanned: 2 ratings changed, 1 newly Undervalued, 1 no longer Undervalued,';
+  expect(await outcomeOf(round)).toBe(`${changes} 1 no longer compliant, 2 failed.`);
+  expect(await outcomeOf(round, false)).toBe(`${changes} 2 failed.`);
+  expect(failureLines(round)).toEqual([expect.stringMatching(/^T0[45], T0[45]: Symbol not found$/)]);
+});
+
+test('a free user gets the day’s remainder, with no request past it, and a bad ticker passes its place on', async () => {
+  await Promise.all([givenScan('A'), givenScan('B')]);
+  provider.fail('T01', 404);
+  const round = await scanAll(TICKERS, { isPremium: false });
+  expect([round.state, round.savedIds.length, provider.requests.length]).toEqual(['limit', 3, 4]);
+  expect(await freeScansLeft('2027-03-10')).toBe(0);
+});
+
+test.each([
+  ['a rate limit', () => provider.fail('T00', 429), 'rateLimit'],
+  ['a refused key', () => provider.fail('T00', 401), 'badKey'],
+  ['no connection', () => provider.drop('T00'), 'unreachable'],
+])('%s stops it, and Continue scans only the rest, with that ticker last', async (_what, arrange, kind) => {
+  TICKERS.forEach((ticker) => provider.slow(ticker, 300));
+  arrange();
+  const stopped = await scanAll();
+  expect([stopped.state, stopped.error.kind, provider.requests.length]).toEqual(['failed', kind, 4]);
+  expect(stopped.left.at(-1)).toBe('T00');
+  provider.stock('T00');
+  expect(await outcomeOf(await run(stopped))).toBe('12 scanned.');
+  expect(provider.requests).toHaveLength(13);
+});
+
+test('a full disk stops it, and no more is asked for than was already on its way', async () => {
+  await rowCount('scans');
+  TICKERS.forEach((ticker) => provider.slow(ticker, 200));
+  device.broken.sql = [/INTO scans/, 'database or disk is full'];
+  const { state, error, left } = await scanAll();
+  expect([state, left.length, error.message]).toEqual([
+    'failed',
+    12,
+    expect.stringContaining('storage is full'),
+  ]);
+  expect(provider.requests.length).toBeLessThanOrEqual(8);
+});
+
+test.each([
+  ['Stop keeps what was saved', (stopping) => stopping.abort(), 'stopped', 2],
+  ['Delete all data leaves nothing', deleteAllData, 'failed', 0],
+])('%s, and sends no more', async (_what, act, state, kept) => {
+  TICKERS.slice(2).forEach((ticker) => provider.hold(ticker));
+  const stopping = new AbortController();
+  const running = scanAll(TICKERS, { stop: stopping.signal });
+  await until(async () => provider.requests.length === 6 && (await rowCount('scans')) === 2);
+  await act(stopping);
+  expect([(await running).state, await rowCount('scans'), provider.requests.length]).toEqual([
+    state,
+    kept,
+    6,
+  ]);
+});
+
+test('the time left is never less than the plan’s limits force', async () => {
+  await provider.connect({ ...THREE_REQUESTS, limits: { perMinute: 6 } });
+  const stopping = new AbortController();
+  let latest;
+  const running = scanAll(TICKERS, { stop: stopping.signal, onProgress: (round) => (latest = round) });
+  await until(() => latest?.savedIds.length === 2 && latest.waitSeconds > 0);
+  expect(progressText(latest)).toBe('Scanning: 2 of 12 done, about 5 min left');
+  stopping.abort();
+  await running;
+});
