@@ -1,10 +1,11 @@
+import { FlatList } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { readWatchlist, watch } from '@/features/watchlist/watchStore';
 
 import { eventually, fireEvent, gone, open, press, screen, sees } from '../support/app';
 import { device } from '../support/device';
-import { MIDDLING } from '../support/loopbackProvider';
+import { MIDDLING, tickersOf } from '../support/loopbackProvider';
 import { givenScan, rowCount } from '../support/records';
 
 const shownOrder = () =>
@@ -51,6 +52,7 @@ describe('Watchlist', () => {
 
   test('buttons reorder under a filter without moving hidden rows, and remove', async () => {
     await openWatchlist();
+    await press('Rating');
     await press('Strong Buy', 'checkbox');
     await gone('BBB');
     await press('Edit', 'switch');
@@ -115,6 +117,15 @@ describe('History', () => {
     await press('Clear all');
     await sees('Your scans will be kept here.');
     expect(await rowCount('scans')).toBe(0);
+  });
+
+  test('scrolling to the end reads the next page, not the first again', async () => {
+    for (const ticker of tickersOf(35)) await givenScan(ticker);
+    await open('/history');
+    await sees('T34');
+    const list = () => screen.UNSAFE_getByType(FlatList);
+    fireEvent(list(), 'endReached');
+    await eventually(() => expect(list().props.data.map(({ ticker }) => ticker)).toEqual(tickersOf(35).reverse()));
   });
 
   test('a damaged database is named, and is not shown as an empty list', async () => {

@@ -1,0 +1,101 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
+import { removeProvider } from '@/services/provider/providerSetup';
+
+import { eventually, everythingShown, fireEvent, gone, open, press, scan, screen, sees, submit, type } from '../support/app';
+import { deferred } from '../support/loopbackProvider';
+import { givenScan, rowCount, withProvider } from '../support/records';
+
+const provider = withProvider();
+const searches = () => provider.requests.filter(({ path }) => path === '/search').map(({ query }) => query.get('q'));
+
+beforeEach(() => {
+  provider.route('/search', [{ code: 'KITE', title: 'Falcon Kite Makers' }]);
+  provider.stock('KITE');
+});
+
+test('saved stocks show at once, the provider is asked after a pause, and a match scans', async () => {
+  await givenScan('KIWI', { companyName: 'Kiwi Exports' });
+  await open();
+  const field = await screen.findByLabelText('Ticker');
+  for (const text of ['k', 'ki']) fireEvent.changeText(field, text);
+  await sees('Matching symbols');
+  await press(/^KITE/);
+  await sees('The six factors');
+  expect(searches()).toEqual(['ki']);
+});
+
+test('an 18-letter name typed at 400 ms a key is searched for at most twice', async () => {
+  const name = 'Falcon Kite Makers';
+  await open();
+  const field = await screen.findByLabelText('Ticker');
+  for (let length = 1; length <= name.length; length += 1) {
+    fireEvent.changeText(field, name.slice(0, length));
+    await pause(400);
+  }
+  await eventually(() => expect(searches().at(-1)).toBe(name));
+  expect(searches().length).toBeLessThanOrEqual(2);
+});
+
+test.each([
+  ['that cannot be a ticker', 'Falcon Kite', 0],
+  ['that looks like a ticker', 'Falcon', 1],
+])('a name %s, submitted at once, offers its matches and scans none', async (_what, name, tries) => {
+  await open();
+  await submit(name);
+  await sees(`Choose the stock that you mean by “${name}”.`);
+  await sees('Falcon Kite Makers');
+  expect(everythingShown()).not.toMatch(/Symbol not found|A ticker is/);
+  expect([searches(), provider.requests.length, await rowCount('scans')]).toEqual([[name], 1 + tries, 0]);
+});
+
+test('a name whose matches are showing costs no request, and can still be tried as a ticker', async () => {
+  provider.stock('FALCON');
+  await open();
+  await type('Ticker', 'falcon');
+  await sees('Falcon Kite Makers');
+  await press('Scan');
+  await sees(/^Choose the stock/);
+  expect(provider.requests).toHaveLength(1);
+  await press('Try FALCON as a ticker');
+  expect(await sees('The six factors')).toBeTruthy();
+});
+
+test.each([
+  [() => provider.route('/search', []), 'The search found nothing for “Falcon Kite”.'],
+  [() => provider.route('/search', [{ code: '^KITE' }]), 'The search found only 1 symbol that the ticker rule refuses.'],
+  [() => provider.route('/search', (response) => response.destroy()), /^The search by name failed\. No connection/],
+  [() => provider.connect({ search: undefined }), /^Your provider profile has no search by name/],
+  [removeProvider, 'Searching by company name needs a data provider.'],
+])('a search with no match says why: %#', async (arrange, message) => {
+  await arrange();
+  await open();
+  await submit('Falcon Kite');
+  expect(await sees(message)).toBeTruthy();
+});
+
+test('a former provider’s matches go with it', async () => {
+  await open();
+  await type('Ticker', 'falcon');
+  await sees('Falcon Kite Makers');
+  provider.route('/search', [{ code: 'HAWK', title: 'Falcon Trainers' }]);
+  await provider.connect({ name: 'Other Data' });
+  await gone('Falcon Kite Makers');
+  expect(await sees('Falcon Trainers')).toBeTruthy();
+});
+
+test('a late reply is dropped, and a failed search does not block a scan', async () => {
+  const slow = deferred();
+  provider.route('/search', (response, url) =>
+    url.searchParams.get('q') === 'old' ? slow.resolve(response) : response.writeHead(500).end(),
+  );
+  provider.stock('NEW');
+  await open();
+  await type('Ticker', 'old');
+  const response = await slow.promise;
+  await type('Ticker', 'new');
+  response.end('[{"code":"OLD","title":"Late Reply"}]');
+  await sees(/^The search by name failed/);
+  expect(everythingShown()).not.toMatch(/Late Reply/);
+  await scan('new');
+});

@@ -1,0 +1,128 @@
+import { readFileSync } from 'node:fs';
+
+import { watchAll } from '@/features/watchlist/watchStore';
+import { eraseDatabase } from '@/services/database/database';
+import { DAY_MS } from '@/utils/time';
+
+import { eventually, everythingShown, gone, open, press, screen, sees, type } from '../support/app';
+import { clock } from '../support/clock';
+import { device } from '../support/device';
+import { MIDDLING, tickersOf } from '../support/loopbackProvider';
+import { givenHolding, givenPremium, givenScan, rowCount, withProvider } from '../support/records';
+
+const provider = withProvider();
+const TICKERS = tickersOf(7);
+const showsOrder = (order) =>
+  eventually(() => expect(screen.getAllByText(/^T\d\d$/).map((node) => node.props.children).join(' ')).toBe(order));
+
+beforeEach(() => TICKERS.forEach((ticker, i) => provider.stock(ticker, { analystTarget: 130 + i })));
+
+test('pasted tickers are scanned in one tap and ranked by upside, which is remembered', async () => {
+  await givenPremium();
+  await open('/watchlist');
+  await press('Add stocks');
+  await type('Tickers', 'Ticker\nT01\nt02\nT00\nT01\nB@D');
+  await press('Add');
+  await sees('3 stocks added from under “Ticker”.');
+  await sees('Duplicates: T01.');
+  expect([screen.getByLabelText('Tickers').props.value, provider.requests]).toEqual(['B@D', []]);
+  await press('Close');
+  await showsOrder('T01 T02 T00');
+
+  await press('Scan all');
+  await sees('3 scanned.');
+  await press('Sort');
+  await press('Upside', 'radio');
+  await showsOrder('T02 T01 T00');
+  await sees('Score 100 · Upside +32.0% · Scanned just now');
+  expect(screen.queryByTestId('drag-T00', { includeHiddenElements: true })).toBeNull();
+
+  screen.unmount();
+  await open('/watchlist');
+  await sees('3 of 100 stocks, by upside');
+  await showsOrder('T02 T01 T00');
+});
+
+test('a round updates rows as they land, carries on across tabs, and can be stopped and continued', async () => {
+  await givenPremium();
+  await watchAll(TICKERS.slice(0, 3));
+  const release = provider.hold('T01');
+  provider.hold('T02');
+  await open('/watchlist');
+  await press('Scan all');
+  await sees(/^Scanning: 1 of 3 done, about/);
+  await sees(/^Score 100/);
+  await press('History', 'tab');
+  release();
+  await showsOrder('T01 T00');
+  await press('Watchlist', 'tab');
+  await press('Stop');
+  await sees('2 scanned: 1 not reached.');
+  provider.stock('T02');
+  await press('Continue');
+  expect(await sees('3 scanned.')).toBeTruthy();
+});
+
+test('a free user gets the day’s remainder and the offer, and learns nothing of a Halal change', async () => {
+  await Promise.all([givenScan('T00'), givenScan('T01')]);
+  clock.pass(7 * DAY_MS);
+  await watchAll(TICKERS.slice(0, 2));
+  provider.stock('T00', { debt: 900 });
+  provider.stock('T01', MIDDLING);
+  await open('/watchlist');
+  await press('Scan all');
+  await sees('2 scanned: 1 rating changed, 1 no longer Undervalued.');
+  await press('Changed', 'checkbox');
+  await showsOrder('T01');
+  await sees('Strong Buy→Hold');
+  expect(everythingShown()).not.toMatch(/compliant|Halal: /i);
+
+  await press('Add stocks');
+  await type('Tickers', TICKERS.slice(2).join());
+  await press('Add');
+  await sees('7 of 100 stocks');
+  await press('Scan all');
+  await sees(/^You have used today’s 5 free scans/);
+  expect(provider.requests).toHaveLength(5);
+  await press('See Premium');
+  await press('Start free trial');
+  await sees('Halal: now non-compliant');
+  await gone(/^You have used today’s/);
+  await press('Continue');
+  await eventually(async () => expect(await rowCount('scans')).toBe(9));
+});
+
+test('holdings show their verdicts, are counted and filtered, and open their result', async () => {
+  await givenPremium();
+  for (const ticker of TICKERS.slice(0, 3)) await givenHolding({ ticker });
+  await Promise.all([givenScan('T00'), givenScan('T01', { debt: 900 })]);
+  await open('/portfolio');
+  await sees('1 compliant, 1 non-compliant, 1 doubtful, unknown or not scanned');
+  await sees('Not scanned');
+  await press('Halal only', 'checkbox');
+  await sees('Halal only hides 2 stocks not found compliant.');
+  await showsOrder('T00');
+  await press('Scan all');
+  await showsOrder('T00 T02');
+  await press(/^T02/);
+  expect(await sees('The six factors')).toBeTruthy();
+});
+
+test('a watched row shows a newer price, with the upside tied to its scan’s, and an old quote’s age', async () => {
+  await givenPremium();
+  await Promise.all([givenScan('T00', { price: 80 }), givenScan('T01', { quotedAt: '2025-10-01T15:00:00.000Z' })]);
+  await Promise.all([watchAll(['T00', 'T01']), givenHolding({ ticker: 'T00' })]);
+  clock.pass(2 * DAY_MS);
+  await open('/portfolio');
+  await sees('$1,000.00');
+  await press('Watchlist', 'tab');
+  await sees(/Upside \+62\.5% at \$80\.00, 2 days ago$/);
+  expect(await sees('Price 17 months old')).toBeTruthy();
+});
+
+test('the first release’s database shows its upside on the rows', async () => {
+  await eraseDatabase();
+  device.databases.set('stock-rating.db', new Uint8Array(readFileSync('tests/fixtures/database-v1.db')));
+  await open('/watchlist');
+  expect(await sees(/Upside \+48\.4%/)).toBeTruthy();
+});
