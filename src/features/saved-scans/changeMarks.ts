@@ -1,7 +1,7 @@
 import type { BadgeContent } from '@/components/ui/Badge';
 import { HALAL_BADGES } from '@/features/halal/halalText';
-import { ratingChangeText } from '@/features/rating/sinceLastScan';
-import { ratingBadge, UNDERVALUED_BADGE } from '@/features/rating/verdictText';
+
+import { ratingBadge, ratingChangeText, UNDERVALUED_BADGE } from '@/features/rating/verdictText';
 
 import type { ScanSummary } from './scanSummary';
 
