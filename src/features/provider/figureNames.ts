@@ -23,7 +23,7 @@ export const FIGURES: Record<FieldName, FigureFacts> = {
     cost: `${unscored('6-month momentum')} It needs prices that go back seven months.`,
   },
   targetCurrency: { name: 'Currency of the target' },
-  equity: { name: 'Shareholders’ equity' },
+  equity: { name: 'Equity (for its sign)' },
   sector: { name: 'Sector' },
   industry: { name: 'Industry' },
   marketCap: { name: 'Market value' },

@@ -1,8 +1,7 @@
-import type { ProviderProfile } from '@/services/provider/profileSchema';
+import type { Limits } from '@/services/provider/allowance';
 import { countText } from '@/utils/numberText';
 import { tidyTyping, type Reading, type Readings } from '@/utils/reading';
 
-export type Limits = NonNullable<ProviderProfile['limits']>;
 type EachLimit = Record<keyof Limits, number | undefined>;
 
 export const LIMIT_LABELS: Record<keyof Limits, string> = {

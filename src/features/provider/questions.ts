@@ -3,12 +3,7 @@ import { choicesLeft, openFields, type Answers } from '@/services/provider/draft
 
 import { FIGURE_ORDER } from './figureNames';
 
-export type FigureQuestion = {
-  field: FieldName;
-  choices: FieldChoice[];
-  /** Open fields that wait for this answer, since it settles their unit. */
-  alsoSettles: FieldName[];
-};
+export type FigureQuestion = { field: FieldName; choices: FieldChoice[] };
 
 const groupsOf = (choices: FieldChoice[]) => choices.flatMap(({ unit }) => unit?.group ?? []);
 
@@ -20,13 +15,13 @@ export function questionsOf(findings: Findings, answers: Answers): FigureQuestio
     const isOpen = open.includes(field);
     if (!isOpen && (answers[field] === undefined || findings[field]?.sure !== false)) continue;
     const choices = choicesLeft(findings, answers, field);
-    const settling = questions.find(
+    // An earlier answer may settle this one's unit.
+    const waits = questions.some(
       (asked) =>
         open.includes(asked.field) &&
         groupsOf(asked.choices).some((group) => groupsOf(choices).includes(group)),
     );
-    if (isOpen && settling) settling.alsoSettles.push(field);
-    else questions.push({ field, choices, alsoSettles: [] });
+    if (!isOpen || !waits) questions.push({ field, choices });
   }
   return questions;
 }

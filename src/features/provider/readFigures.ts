@@ -1,3 +1,4 @@
+import { withoutContradictions } from '@/features/rating/contradictions';
 import { buildScan, type Scan } from '@/features/saved-scans/scanRecord';
 import { failureKindOf } from '@/services/market-data/failures';
 import type { Quote } from '@/services/market-data/types';
@@ -11,6 +12,8 @@ export type Figures = {
   values: Partial<Record<FieldName, number | string | null>>;
   /** Null without a price and its currency. It is never saved. */
   preview: Scan | null;
+  /** Why a scan would not use figures that are there. It often points to a wrong unit. */
+  setAside: string[];
 };
 
 type Fields = ProviderProfile['fields'];
@@ -33,6 +36,9 @@ export function readFigures(given: Partial<Fields>, replies: Replies, ticker: st
     const data = { ...quote, ...fundamentals };
     return {
       values: data,
+      setAside: [...new Set(Object.values(withoutContradictions(data).setAside))].map(
+        (reason) => `${reason}.`,
+      ),
       preview: buildScan({ id: '', ticker, scannedAt: now.toISOString(), source: '' }, data),
     };
   }
@@ -43,5 +49,6 @@ export function readFigures(given: Partial<Fields>, replies: Replies, ticker: st
   return {
     values: { ...fundamentals, price: price && price > 0 ? price : null, currency: rest?.currency, quotedAt },
     preview: null,
+    setAside: [],
   };
 }

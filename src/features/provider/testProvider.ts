@@ -1,6 +1,5 @@
 import { tryProfile } from '@/services/provider/draft/tryProfile';
 import type { Errand } from '@/services/provider/errand';
-import { readSetup } from '@/services/provider/providerSetup';
 import { readKey } from '@/services/provider/readKey';
 import { readProfile } from '@/services/provider/readProfile';
 import { services } from '@/services/wiring';
@@ -10,20 +9,13 @@ import { isSampleTicker, readTicker } from '@/utils/ticker';
 
 import { FIGURE_ORDER } from './figureNames';
 import { readFigures } from './readFigures';
+import { savedKeyFor } from './savedKeyFor';
 
 export type TestInput = { profileText: string; typedKey: string; symbol: string };
 
 function valueOf<T>({ value, problem }: Reading<T>): T {
   if (problem !== undefined) throw new ExplainedError(problem);
   return value;
-}
-
-/** The saved key goes only to the host that it was saved for. */
-async function savedKeyFor(baseUrl: string): Promise<string> {
-  const saved = await readSetup();
-  const { origin, host } = new URL(baseUrl);
-  if (saved?.key && new URL(saved.profile.baseUrl).origin === origin) return saved.key;
-  throw new ExplainedError(`Enter your key for ${host} first.`);
 }
 
 /** Tries the profile and the key as they stand in the form, saved or not. */
@@ -40,11 +32,18 @@ export async function testProvider({ profileText, typedKey, symbol }: TestInput,
 
   const now = services.now();
   const { replies, faults, failsScan, search } = await tryProfile({ profile, key, ticker, now, errand });
-  const { values, preview } = readFigures(profile.fields, replies, ticker, now);
-  const empty = FIGURE_ORDER.filter((field) => profile.fields[field] && (values[field] ?? null) === null);
+  const figures = readFigures(profile.fields, replies, ticker, now);
+  const empty = FIGURE_ORDER.filter(
+    (field) => profile.fields[field] && (figures.values[field] ?? null) === null,
+  );
   // Behind a failed request, empty fields are no news.
   const emptyFaults = failsScan
     ? []
     : empty.map((field) => `fields.${field}: ${profile.fields[field]} reads nothing usable.`);
-  return { values, preview: failsScan ? null : preview, empty, faults: [...faults, ...emptyFaults], search };
+  return {
+    figures: failsScan ? { ...figures, preview: null } : figures,
+    empty,
+    faults: [...faults, ...emptyFaults],
+    search,
+  };
 }

@@ -8,6 +8,7 @@ import { readExamples, type TypedExamples } from '@/services/provider/draft/read
 import type { Errand } from '@/services/provider/errand';
 import { services } from '@/services/wiring';
 
+import { savedKeyFor } from './savedKeyFor';
 import { useProviderCall } from './useProviderCall';
 
 export type GuidedSetup = ReturnType<typeof useGuidedSetup>;
@@ -22,7 +23,7 @@ export function useGuidedSetup() {
   const [progress, setProgress] = useState('');
   const [attempts] = useState(noAttempts);
 
-  const find = (asked: TypedExamples, errand: Errand) => {
+  const find = async (asked: TypedExamples, errand: Errand) => {
     const { examples, problem } = readExamples(asked);
     if (!examples) throw problem;
     Keyboard.dismiss();
@@ -31,7 +32,8 @@ export function useGuidedSetup() {
       setProgress(
         answered < total ? `Asking ${host}: ${answered + 1} of ${total}…` : 'Looking for the figures…',
       );
-    return draftProvider(examples, { now: services.now(), attempts, errand, onProgress });
+    const key = examples.key || (examples.keyPlace ? await savedKeyFor(examples.origin) : '');
+    return draftProvider({ ...examples, key }, { now: services.now(), attempts, errand, onProgress });
   };
   const finding = useProviderCall(find, (found, asked) => {
     // After one more address, answers stand, but a figure that was left out gets another chance.

@@ -17,8 +17,7 @@ export function useProviderSetup(): { status: SetupStatus | undefined; summary: 
   const { data: status, error } = useStored(['providerStatus'], async () => statusOf(await readSetup()));
   if (error) return { status: undefined, summary: causeOf(error) };
   if (status === undefined) return { status, summary: 'Checking' };
-  return {
-    status,
-    summary: status ? `${status.name} (${status.host}). ${KEY_TEXT[status.key]}.` : 'No provider. No key.',
-  };
+  if (status === null) return { status, summary: 'No provider. No key.' };
+  const { name, host, key } = status;
+  return { status, summary: `${name === host ? name : `${name} (${host})`}. ${KEY_TEXT[key]}.` };
 }

@@ -13,7 +13,7 @@ import { ShareProfileButton } from './ShareProfileButton';
 
 export function ConnectedStep({ ticker }: { ticker: string }) {
   const { status, summary } = useProviderSetup();
-  const scanner = useScanner('push');
+  const scanner = useScanner('replace');
   return (
     <Screen title="Provider saved">
       <Answer spoken="Provider saved">

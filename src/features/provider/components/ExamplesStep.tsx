@@ -32,7 +32,9 @@ export function ExamplesStep({ setup }: { setup: GuidedSetup }) {
   const [submits, setSubmits] = useState(0);
   const { examples, problem } = readExamples(typed);
   const host = examples && new URL(examples.origin).host;
-  const lacksKey = examples?.keyPlace && !examples.key;
+  const hasSavedKey = status?.key === 'present' && status.host === host;
+  const lacksKey = examples?.keyPlace && !examples.key && !hasSavedKey;
+  const keyAtHand = examples?.key ? 'the key in your addresses' : hasSavedKey && 'your saved key';
   const problems = {
     key: lacksKey ? 'Enter the key from your account with the provider.' : undefined,
     ...(problem && { [problem.field]: problem.message }),
@@ -88,9 +90,7 @@ export function ExamplesStep({ setup }: { setup: GuidedSetup }) {
         <KeyField
           {...field('key')}
           host={host}
-          note={
-            examples?.key && typed.key === '' ? 'Leave it empty to use the key in your addresses.' : undefined
-          }
+          note={keyAtHand && typed.key === '' ? `Leave it empty to use ${keyAtHand}.` : undefined}
           onSubmitEditing={find}
         />
         {examples && (

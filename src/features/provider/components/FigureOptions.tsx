@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
@@ -6,6 +6,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { palette, radius, space, tones } from '@/constants/theme';
 import type { FieldChoice, FieldName } from '@/services/provider/discovery/types';
+import { numberText } from '@/utils/numberText';
 
 import { FIGURES, REQUIRED_FIGURES } from '../figureNames';
 import { figureText } from '../figureText';
@@ -34,7 +35,9 @@ function Option({ label, detail, checked, onPress }: OptionProps) {
           </Text>
         )}
       </Column>
-      {checked && <Icon name="check" tone="action" />}
+      <View style={!checked && styles.unseen}>
+        <Icon name="check" tone="action" />
+      </View>
     </Tappable>
   );
 }
@@ -44,18 +47,24 @@ type Props = {
   choices: FieldChoice[];
   /** Null when the figure is left out, and undefined while it is a question. */
   chosen: FieldChoice | null | undefined;
+  /** Those among the choices whose unit is not known yet, which show as the reply has them. */
+  unitless?: FieldChoice[];
   leaveOutLabel: string;
   onChoose: (choice: FieldChoice | null) => void;
 };
 
 /** A figure's possible values, each with where it comes from. */
-export function FigureOptions({ field, choices, chosen, leaveOutLabel, onChoose }: Props) {
+export function FigureOptions({ field, choices, chosen, unitless, leaveOutLabel, onChoose }: Props) {
   return (
     <Column role="radiogroup" aria-label={FIGURES[field].name} gap="xs">
       {choices.map((choice) => (
         <Option
           key={choice.expression}
-          label={figureText(field, choice.value)}
+          label={
+            typeof choice.value === 'number' && unitless?.includes(choice)
+              ? numberText(choice.value)
+              : figureText(field, choice.value)
+          }
           detail={choice.origin}
           checked={choice.expression === chosen?.expression}
           onPress={() => onChoose(choice)}
@@ -77,7 +86,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: space.sm,
     paddingHorizontal: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
+  // It keeps its room, so that choosing moves nothing.
+  unseen: { opacity: 0 },
   checked: { backgroundColor: tones.action.fill, borderColor: tones.action.line },
 });

@@ -82,6 +82,7 @@ export function FigurePicker({ draft, field, chosen, onChoose }: Props) {
         field={field}
         choices={choices.slice(0, MOST_SHOWN)}
         chosen={chosen}
+        unitless={others}
         leaveOutLabel="Leave it out"
         onChoose={pick}
       />

@@ -18,11 +18,11 @@ type Props = PropsWithChildren<Figures & FigureListProps> & {
 };
 
 /** The rating that a provider's replies give, each figure behind it, and what is missing. `children` follow that. */
-export function FiguresReview({ preview, open = [], leftOut = [], children, ...list }: Props) {
+export function FiguresReview({ preview, setAside, open = [], leftOut = [], children, ...list }: Props) {
   const missing = FIGURE_ORDER.filter(
     (field) => (list.values[field] ?? null) === null && !open.includes(field),
   );
-  const gaps = [...costsOf(missing), ...leftOut];
+  const gaps = [...costsOf(missing), ...setAside, ...leftOut];
   return (
     <>
       {preview && open.length === 0 && <RatingPreview scan={preview} />}

@@ -47,9 +47,9 @@ export function ProviderTest({ profileText, typedKey }: Omit<TestInput, 'symbol'
         <CallStatus call={trial} progress="Asking the provider…" />
         {result && (
           <Callout
-            tone={!result.preview ? 'negative' : faults.length > 0 ? 'caution' : 'positive'}
+            tone={!result.figures.preview ? 'negative' : faults.length > 0 ? 'caution' : 'positive'}
             message={
-              !result.preview
+              !result.figures.preview
                 ? 'A scan would fail'
                 : faults.length > 0
                   ? 'A scan would work, with gaps'
@@ -63,8 +63,7 @@ export function ProviderTest({ profileText, typedKey }: Omit<TestInput, 'symbol'
       </Card>
       {result && (
         <FiguresReview
-          values={result.values}
-          preview={result.preview}
+          {...result.figures}
           doubtOf={(field) => (result.empty.includes(field) ? 'Came back empty' : null)}
         />
       )}

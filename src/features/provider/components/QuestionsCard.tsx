@@ -18,8 +18,11 @@ export function QuestionsCard({ findings, answers, answer, ticker, isDone }: Pro
   const questions = questionsOf(findings, answers);
   if (questions.length === 0) return null;
   return (
-    <Card title="Only you can tell" stripe={isDone ? 'positive' : 'caution'}>
-      <Text muted>The replies leave these open. Any finance site shows the right figure for {ticker}.</Text>
+    <Card title="Questions" stripe={isDone ? 'positive' : 'caution'}>
+      <Text muted>
+        The replies leave these open. Compare with {ticker} on any finance site. If no answer fits, change the
+        figure in the list below.
+      </Text>
       {questions.map(({ field, choices }) => (
         <Column key={field}>
           <Heading level={3}>{questionText(field, choices)}</Heading>

@@ -25,7 +25,7 @@ export function ReviewStep({ setup, draft, onSaved }: Props) {
   return (
     <Screen
       title="Check the figures"
-      subtitle={`What ${new URL(examples.origin).host} says about ${ticker}. Nothing is saved yet.`}
+      subtitle={`What ${new URL(examples.origin).host} says about ${ticker}. Look it over, then save at the end.`}
     >
       <QuestionsCard
         findings={findings}

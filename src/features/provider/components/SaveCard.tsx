@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { useDraft } from '@/components/ui/useDraft';
+import type { Limits } from '@/services/provider/allowance';
 import type { FieldName } from '@/services/provider/discovery/types';
 import type { ChosenFields } from '@/services/provider/draft/answers';
 import { assembleProfile, requestsUsed } from '@/services/provider/draft/assembleProfile';
@@ -15,7 +16,7 @@ import { useAction } from '@/services/queries/useAction';
 import { causeOf, ExplainedError } from '@/utils/explainedError';
 
 import { nameInSentence, REQUIRED_FIGURES } from '../figureNames';
-import { allowanceText, LIMIT_LABELS, readLimits, type Limits } from '../planLimits';
+import { allowanceText, LIMIT_LABELS, readLimits } from '../planLimits';
 import { useProviderSetup } from '../useProviderSetup';
 
 type Props = {

@@ -6,7 +6,7 @@ import { failureKindOf, MarketDataError, type FailureKind } from '../../market-d
 const SET_UP_CAUSES: Partial<Record<FailureKind, string>> = {
   notFound: 'The provider has nothing there. Check the path and the ticker',
   badReply: 'The reply is not JSON, or the provider turned the request down. Check it against the reference',
-  rateLimit: 'The provider’s rate limit was reached. Wait a minute, then try again',
+  rateLimit: 'The provider’s rate limit was reached. Try again in a minute, or tomorrow if it is a daily one',
 };
 
 /** Names the request that failed and why, with none of the reply's own text. */
