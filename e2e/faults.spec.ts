@@ -19,7 +19,7 @@ test('each refusal names its cause, and saves and counts nothing', async ({ app,
     401: 'The data provider refused your key',
     402: 'Your plan with the data provider does not include this data',
     200: 'The data provider’s reply could not be read',
-    503: 'No connection, and no saved result for ACME',
+    503: 'The data provider is not answering, and there is no saved result for ACME',
   };
   for (const [status, message] of Object.entries(messages)) {
     provider.fail('ACME', Number(status));
@@ -122,7 +122,7 @@ test('a full disk is named, and earlier scans stay', async ({ app, context, page
 
   await cdp.send('Storage.overrideQuotaForOrigin', { origin: site.url });
   await page.goto('/history');
-  await app.sees(new RegExp(`· ${saved} scans? ·`));
+  await app.sees(new RegExp(`^${saved} scans?$`));
 });
 
 test('a screen whose code cannot be fetched says so, and loads on Retry', async ({ app, context }) => {

@@ -23,3 +23,13 @@ test('symbols match by name, and a late reply is dropped', async ({ app, provide
   await app.press(/^ACME/);
   await app.sees('The six factors');
 });
+
+test('a submitted name offers its matches, and the samples are folded away', async ({ app, provider }) => {
+  provider.route('/search', [{ code: 'ACME', title: 'Falcon Widgets' }]);
+  await expect(app.button('Show sample companies')).toBeVisible();
+  await app.submit('Falcon');
+  await app.sees('Choose the stock that you mean by “Falcon”.');
+  await expect(app.text('Symbol not found')).toHaveCount(0);
+  await app.press(/^ACME/);
+  await app.sees('The six factors');
+});

@@ -13,7 +13,19 @@ import { givenHolding, givenPremium, givenScan, rowCount, withProvider } from '.
 const provider = withProvider();
 const TICKERS = tickersOf(7);
 const showsOrder = (order) =>
-  eventually(() => expect(screen.getAllByText(/^T\d\d$/).map((node) => node.props.children).join(' ')).toBe(order));
+  eventually(() =>
+    expect(
+      screen
+        .getAllByText(/^T\d\d$/)
+        .map((node) => node.props.children)
+        .join(' '),
+    ).toBe(order),
+  );
+
+async function openWatchlist() {
+  await open('/watchlist');
+  await screen.findByTestId('drag-T00', { includeHiddenElements: true });
+}
 
 beforeEach(() => TICKERS.forEach((ticker, i) => provider.stock(ticker, { analystTarget: 130 + i })));
 
@@ -48,7 +60,7 @@ test('a round updates rows as they land, carries on across tabs, and can be stop
   await watchAll(TICKERS.slice(0, 3));
   const release = provider.hold('T01');
   provider.hold('T02');
-  await open('/watchlist');
+  await openWatchlist();
   await press('Scan all');
   await sees(/^Scanning: 1 of 3 done, about/);
   await sees(/^Score 100/);
@@ -69,7 +81,7 @@ test('a free user gets the day’s remainder and the offer, and learns nothing o
   await watchAll(TICKERS.slice(0, 2));
   provider.stock('T00', { debt: 900 });
   provider.stock('T01', MIDDLING);
-  await open('/watchlist');
+  await openWatchlist();
   await press('Scan all');
   await sees('2 scanned: 1 rating changed, 1 no longer Undervalued.');
   await press('Changed', 'checkbox');
@@ -110,7 +122,10 @@ test('holdings show their verdicts, are counted and filtered, and open their res
 
 test('a watched row shows a newer price, with the upside tied to its scan’s, and an old quote’s age', async () => {
   await givenPremium();
-  await Promise.all([givenScan('T00', { price: 80 }), givenScan('T01', { quotedAt: '2025-10-01T15:00:00.000Z' })]);
+  await Promise.all([
+    givenScan('T00', { price: 80 }),
+    givenScan('T01', { quotedAt: '2025-10-01T15:00:00.000Z' }),
+  ]);
   await Promise.all([watchAll(['T00', 'T01']), givenHolding({ ticker: 'T00' })]);
   clock.pass(2 * DAY_MS);
   await open('/portfolio');

@@ -1,12 +1,15 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
+import { openDatabaseAsync } from 'expo-sqlite';
+
 import { readAlerts } from '@/features/alerts/alertStore';
 import { readScansAfter } from '@/features/saved-scans/wholeScans';
 import { readHoldings } from '@/features/portfolio/holdingStore';
 import { freeScansLeft } from '@/features/premium/freeTier';
+import { readPriceFailures } from '@/features/prices/priceChecks';
 import { runScan } from '@/features/scan/runScan';
 import { readWatchlist } from '@/features/watchlist/watchStore';
-import { eraseDatabase, selectFirst } from '@/services/database/database';
+import { eraseDatabase, selectAll, selectFirst } from '@/services/database/database';
 import { MIGRATIONS } from '@/services/database/migrations';
 
 import { device } from '../support/device';
@@ -22,16 +25,35 @@ test('there is a fixture for every database version', () => {
   );
 });
 
-test('a version 1 database opens whole, and takes new scans', async () => {
-  device.databases.set(FILE, fixture('database-v1.db'));
-  expect({
-    scans: (await readScansAfter(0, 100)).map((row) => row.scan),
-    watchlist: (await readWatchlist()).map(({ item }) => item),
-    holdings: await readHoldings(),
-    alerts: await readAlerts(),
-  }).toMatchObject(JSON.parse(readFileSync('tests/fixtures/database-v1.json', 'utf8')));
-  expect((await scan()).kind).toBe('saved');
-});
+test.each(MIGRATIONS.map((_, i) => i + 1))(
+  'a version %i database opens whole, and takes new scans',
+  async (version) => {
+    device.databases.set(FILE, fixture(`database-v${version}.db`));
+    const saved = JSON.parse(readFileSync(`tests/fixtures/database-v${version}.json`, 'utf8'));
+    expect({
+      scans: (await readScansAfter(0, 100)).map((row) => row.scan),
+      watchlist: (await readWatchlist()).map(({ item }) => item),
+      holdings: await readHoldings(),
+      alerts: await readAlerts(),
+      priceFailures: await readPriceFailures(),
+    }).toMatchObject(saved);
+    expect(await selectAll('SELECT id, analystTarget, upsidePct FROM scans ORDER BY seq')).toEqual(
+      saved.scans.map(({ id, analystTarget, upsidePct }) => ({ id, analystTarget, upsidePct })),
+    );
+    expect((await scan()).kind).toBe('saved');
+  },
+);
+
+test.each(['{"ticker":', '{"upsidePct":"high"}'])(
+  'a record damaged to %s does not stop the migration',
+  async (record) => {
+    device.databases.set(FILE, fixture('database-v1.db'));
+    const file = await openDatabaseAsync(FILE);
+    await file.runAsync('UPDATE scanRecords SET record = ? WHERE seq = 1', [record]);
+    const [first, ...rest] = await selectAll('SELECT upsidePct FROM scans ORDER BY seq');
+    expect([first.upsidePct, rest.some(({ upsidePct }) => upsidePct !== null)]).toEqual([null, true]);
+  },
+);
 
 test('a database from a newer version is refused and left as it is', async () => {
   const bytes = fixture('database-v1.db');

@@ -71,12 +71,15 @@ export function profileFor(baseUrl, overrides = {}) {
 export async function startProvider() {
   const routes = new Map();
   const requests = [];
+  let open = 0;
   let isOverLimit = () => false;
   const server = await serveOnLoopback((request, response) => {
     const url = new URL(request.url, 'http://127.0.0.1');
     response.setHeader('access-control-allow-origin', '*');
     response.setHeader('access-control-allow-headers', '*');
     if (request.method === 'OPTIONS') return response.end();
+    open += 1;
+    response.on('close', () => (open -= 1));
     requests.push({ path: url.pathname, query: url.searchParams, headers: request.headers });
 
     const key = url.searchParams.get('apikey') ?? request.headers['x-key']?.replace('Bearer ', '');
@@ -91,6 +94,7 @@ export async function startProvider() {
     ...server,
     requests,
     profile: (overrides) => profileFor(server.url, overrides),
+    open: () => open,
     asked: (path) => requests.filter((request) => request.path === path).length,
     /** Refuses what goes past `most` requests in any `spanMs`, as a small plan does. */
     limit(most, spanMs, now = Date.now) {
