@@ -28,6 +28,7 @@ const STALE_MS = 500 * DAY_MS;
 function isOfKind(value: unknown, { kind }: Concept): boolean {
   if (kind === 'time') return momentOf(value) !== null;
   if (kind === 'text') return plainText(value) !== null && numberIn(value) === null;
+  if (kind !== 'ratio' && String(value).endsWith('%')) return false;
   return (
     numberIn(value) !== null || value === null || (typeof value === 'string' && plainText(value) === null)
   );
@@ -83,7 +84,7 @@ export function figuresOfReply(places: Place[], path: string, now: Date): [Conce
             naming,
             number,
             doubtful,
-            blank: !about.kind && number === null,
+            blank: about.kind !== 'text' && about.kind !== 'time' && number === null,
             period,
             scope,
           },

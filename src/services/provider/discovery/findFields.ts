@@ -1,4 +1,4 @@
-import { evaluate } from '../expressions';
+import { abridgedReader } from './abridge';
 import { findingOf, scanValue, type Basis } from './choices';
 import { cashProposals, debtProposals, equityProposals, statementCurrencyProposals } from './fields/balances';
 import { companyNameProposals, industryProposals } from './fields/company';
@@ -11,8 +11,7 @@ import { dividendYieldProposals, growthProposals, marginProposals, roeProposals 
 import { epsProposals, marketCapProposals, peProposals } from './fields/valuation';
 import { figuresIn, figuresOfReply } from './figures';
 import { asStated, type Proposal } from './proposals';
-import { survey } from './shapes/survey';
-import { literal } from './shapes/syntax';
+import { isSingleValue, survey } from './shapes/survey';
 import type { Example, FieldName, Findings, Replies } from './types';
 import { marketOf } from './units/market';
 
@@ -33,12 +32,19 @@ export async function findFields(replies: Replies, example: Example): Promise<Fi
   const pause = pacer();
   const found = [];
   for (const [request, reply] of Object.entries(replies)) {
-    const places = survey(request, reply, example);
-    await pause();
+    const places = [];
+    for (const place of survey(request, reply, example.ticker)) {
+      if (isSingleValue(place)) places.push(place);
+      else await pause();
+    }
     found.push(figuresOfReply(places, example.paths[request] ?? '', example.now));
     await pause();
   }
   const figures = figuresIn(found.flat());
+  const read = abridgedReader(
+    replies,
+    found.flat().flatMap(([, { table }]) => table ?? []),
+  );
   const prices = pricesIn(figures);
   const [code] = currenciesNear(figures, prices[0]);
   const market = marketOf(figures, prices[0], code && String(code.value));
@@ -61,7 +67,7 @@ export async function findFields(replies: Replies, example: Example): Promise<Fi
     peRatio: () => peProposals(market),
     roePct: () => roeProposals(market),
     equity: () => equityProposals(market),
-    momentum6mPct: () => momentumProposals(market, replies),
+    momentum6mPct: () => momentumProposals(market, replies, read),
     marketCap: () => marketCapProposals(market),
     debt: () => debtProposals(market),
     cashAndSecurities: () => cashProposals(market),
@@ -80,12 +86,12 @@ export async function findFields(replies: Replies, example: Example): Promise<Fi
   for (const field of Object.keys(finders) as FieldName[]) {
     const finding = await findingOf(field, finders[field](), async (expression) => {
       await pause();
-      return scanValue(field, expression, replies, basis);
+      return scanValue(field, read(expression), basis);
     });
     if (!finding) continue;
     findings[field] = finding;
     if (field === 'currency' || field === 'targetCurrency' || field === 'cashAndSecurities')
-      basis[field] = literal(evaluate(finding.choices[0]?.expression, replies));
+      basis[field] = read(finding.choices[0]?.expression ?? '');
   }
   return findings;
 }

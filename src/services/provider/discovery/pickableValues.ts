@@ -1,6 +1,7 @@
 import { isCurrencyCode } from '@/utils/money';
 
 import { TEXT_FUNDAMENTALS } from '../../market-data/types';
+import { evaluate } from '../expressions';
 import { plainText } from '../replyValues';
 import { readingsOf, scanValue } from './choices';
 import { FIXED_CURRENCIES, fixedCurrency } from './fields/currency';
@@ -8,7 +9,6 @@ import { asStated, type Proposal } from './proposals';
 import { timeOf } from './shapes/dates';
 import { numberIn } from './shapes/numberForms';
 import { survey } from './shapes/survey';
-import { literal } from './shapes/syntax';
 import type { Example, FieldChoice, FieldName, Replies } from './types';
 import { AMOUNT_FACTORS } from './units/amounts';
 import { PERCENT_FACTORS } from './units/percents';
@@ -27,26 +27,31 @@ function ofKind(field: FieldName, value: unknown): string | number | null {
 function choicesOf(field: FieldName, proposal: Proposal, replies: Replies): FieldChoice[] {
   return readingsOf(field, proposal).map((reading) => ({
     ...reading,
-    value: scanValue(field, reading.expression, replies, {}),
+    value: scanValue(field, evaluate(reading.expression, replies)),
   }));
 }
 
-/** The replies' values of the right kind for a field, for picking one by hand. Each reply gets its share of the list. */
+/**
+ * The replies' values of the right kind for a field, for picking one by hand. Each reply gets its share of the list.
+ * `currency` is that field's expression, by which prices in pence are read.
+ */
 export function pickableValues(
   replies: Replies,
   field: FieldName,
-  example: Pick<Example, 'ticker'> = { ticker: '' },
+  example: Pick<Example, 'ticker'>,
+  currency?: string,
 ): FieldChoice[] {
   const perReply = Object.entries(replies).map(([request, reply]) =>
-    survey(request, reply, example).filter(({ value }) => ofKind(field, value) !== null),
+    [...survey(request, reply, example.ticker)].filter(({ value }) => ofKind(field, value) !== null),
   );
+  const basis = currency === undefined ? {} : { currency: evaluate(currency, replies) };
   let share = MOST_VALUES;
   while (perReply.reduce((sum, places) => sum + Math.min(places.length, share), 0) > MOST_VALUES) share -= 1;
   const stated = perReply
     .flatMap((places) => places.slice(0, share))
     .flatMap((place) => {
       // The value is at hand, which spares sorting its table once for each of its columns.
-      const value = scanValue(field, literal(ofKind(field, place.value)), {}, {});
+      const value = scanValue(field, ofKind(field, place.value), basis);
       return value === null
         ? []
         : readingsOf(field, asStated(place)).map((reading) => ({ ...reading, value }));

@@ -102,11 +102,13 @@ export function statementCurrencyProposals(market: Market, priceCurrency?: Propo
   const [balance] = (['debt', 'cashAndSecurities', 'longDebt', 'cash'] as const).flatMap((concept) =>
     balances(market, concept),
   );
-  if (!balance) return [];
   const named = figures
     .all('statementCurrency')
     .filter(({ value }) => isCurrencyCode(String(value)))
-    .sort(byKeys((code) => [code.doubtful, code.scope !== balance.scope, code.request !== balance.request]));
+    .sort(
+      byKeys((code) => [code.doubtful, code.scope !== balance?.scope, code.request !== balance?.request]),
+    );
+  if (!balance) return named.map((code) => asStated(code));
   const isInStatement = ({ table, naming }: Figure) =>
     (table && table.period !== 'day') || naming.parent.includes('statement');
   const near = currenciesNear(figures, balance).sort(byKeys((code) => [!isInStatement(code)]));

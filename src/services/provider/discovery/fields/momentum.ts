@@ -1,10 +1,9 @@
-import { evaluate } from '../../expressions';
 import { byKeys } from '../compare';
 import type { Figure } from '../figures';
-import { wordsOf } from '../meaning/words';
+import { spokenName } from '../meaning/words';
 import { asStated, cellOf, derived, nameText, type Proposal } from '../proposals';
 import { undressed } from '../shapes/numberForms';
-import { fromHere } from '../shapes/syntax';
+import { fromHere, isRecord } from '../shapes/syntax';
 import type { Replies } from '../types';
 import type { Market } from '../units/market';
 import { percentScale } from '../units/percents';
@@ -16,8 +15,8 @@ const RANGE_SLACK = 1.2;
 /** Closes that are not adjusted read a split as a crash, and the example may not have had one to show it. */
 function isAdjusted({ naming, request }: Figure, replies: Replies): boolean {
   const words = [...naming.own, ...naming.around, ...naming.hints];
-  const flags = Object.entries(replies[request] ?? {}).slice(0, 30);
-  const isFlagged = flags.some(([key, value]) => value === true && wordsOf(key).join() === 'adjusted');
+  const reply = replies[request];
+  const isFlagged = isRecord(reply) && reply.adjusted === true;
   return !words.includes('unadjusted') && (words.includes('adjusted') || isFlagged);
 }
 
@@ -27,7 +26,10 @@ function fromSeries(close: Figure, replies: Replies): Proposal {
   const adjusted = isAdjusted(close, replies);
   const proposal = derived(expression, '', [close], adjusted && !isUnprovenLetter(close));
   const caveat = adjusted ? '' : ', which is right only if those prices are adjusted for splits';
-  return { ...proposal, origin: `Six months of ${nameText(close)} in the ${close.request} reply${caveat}` };
+  return {
+    ...proposal,
+    origin: `Six months of ${nameText(close)} in the ${spokenName(close.request)} reply${caveat}`,
+  };
 }
 
 /** The readings of a change whose starting price lies in the 52-week range. */
@@ -39,7 +41,11 @@ function changesInRange({ number }: Figure, { figures, quotedPrice }: Market): n
   });
 }
 
-export function momentumProposals(market: Market, replies: Replies): Proposal[] {
+export function momentumProposals(
+  market: Market,
+  replies: Replies,
+  read: (expression: string) => unknown,
+): Proposal[] {
   const series = market.figures
     .all('close')
     .filter(({ table }) => table?.period === 'day')
@@ -47,8 +53,7 @@ export function momentumProposals(market: Market, replies: Replies): Proposal[] 
     .slice(0, MOST_SERIES)
     .map((close) => fromSeries(close, replies));
   const changes = market.figures.all('momentum').slice(0, 3);
-  const worked =
-    changes.length > 0 && series[0] ? Number(evaluate(series[0].expression, replies) ?? NaN) / 100 : NaN;
+  const worked = changes.length > 0 && series[0] ? Number(read(series[0].expression) ?? NaN) / 100 : NaN;
   const stated = changes.map((change) => {
     const possible = changesInRange(change, market);
     const evidence = [worked, ...(possible.length === 1 ? possible : [])];

@@ -1,4 +1,4 @@
-import { isNear } from '../compare';
+import { byKeys, isNear } from '../compare';
 import type { Figure } from '../figures';
 import { asStated, derived, nameText, type Proposal, type Scale } from '../proposals';
 import type { Market } from '../units/market';
@@ -22,13 +22,20 @@ export function targetCurrencyProposals(market: Market): Proposal[] {
 }
 
 export function targetProposals(market: Market): Proposal[] {
-  return market.figures.all('target').map((target) => {
+  const targets = [...market.figures.all('target')].sort(
+    byKeys((target) => [target.blank, target.doubtful, target.rank, !target.naming.own.includes('analyst')]),
+  );
+  const agreed = targets.every(
+    ({ doubtful, blank, rank, number }) =>
+      doubtful || blank || rank !== targets[0]?.rank || isNear(number, targets[0]?.number, 1.05),
+  );
+  return targets.map((target) => {
     // Each row of a dated list may be one analyst's.
     const isConsensus =
       !target.table || target.naming.own.some((word) => word === 'mean' || word === 'median');
     const isPlausible = target.blank || isNear(target.number, market.quotedPrice, 3);
     const scale = ownCurrencyOf(target, market) ? undefined : levelScale(target, market);
-    return asStated(target, isConsensus && isPlausible, scale);
+    return asStated(target, agreed && isConsensus && isPlausible, scale);
   });
 }
 

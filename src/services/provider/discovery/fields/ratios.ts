@@ -1,4 +1,4 @@
-import { distinctBy, isNear } from '../compare';
+import { byKeys, distinctBy, isNear } from '../compare';
 import type { Figure } from '../figures';
 import type { ConceptName } from '../meaning/concepts';
 import {
@@ -10,6 +10,7 @@ import {
   operandBeside,
   percentOf,
   type Proposal,
+  type Scale,
 } from '../proposals';
 import { isTotal, statementScale } from '../units/amounts';
 import type { Market } from '../units/market';
@@ -17,6 +18,7 @@ import { percentScale, type Ratio } from '../units/percents';
 import { coversYear, fourQuarters, rowsToYearBefore } from './years';
 
 const MOST_OF_A_KIND = 4;
+const USUAL_ROE = 0.15;
 
 function stated(ratio: Ratio, market: Market, isRight: (figure: Figure) => boolean): Proposal[] {
   return market.figures
@@ -74,26 +76,36 @@ export function marginProposals(market: Market): Proposal[] {
   return [...stated('margin', market, (margin) => coversYear(margin) && isBorneOut(margin)), ...worked];
 }
 
+/** Two replies can differ in their units. Where those are open, the two that give the most usual ROE are offered. */
+function roeScale(profit: Figure, equity: Figure, market: Market): Scale {
+  const [tops = [], bottoms = []] = [profit, equity].map((figure) => statementScale(figure, market).factors);
+  const possible =
+    profit.scope === equity.scope ? [1] : tops.flatMap((top) => bottoms.map((bottom) => top / bottom));
+  const fraction = Math.abs((profit.number ?? NaN) / (equity.number ?? NaN));
+  const factors = [...new Set(possible)].sort(
+    byKeys((factor) => [Math.abs(Math.log((fraction * factor) / USUAL_ROE))]),
+  );
+  return { group: `${profit.request} over ${equity.request}`, factors: factors.slice(0, 2) };
+}
+
 /** Always a question when worked out: it can be on closing or average equity, which differ by a lot. */
 function workedRoe(profit: Figure, market: Market): Proposal[] {
   const profits = profit.period === 'quarter' ? fourQuarters(profit) : operand(profit);
-  const factorOf = (figure: Figure) => statementScale(figure, market).factors[0] ?? 1;
   const totals = market.figures.firm('equity').filter(isTotal);
   const equity =
     totals.find(({ scope }) => scope === profit.scope) ??
     totals.find(({ period }) => period === profit.period) ??
     totals[0];
   if (!profits || !equity) return [];
-  const factor = equity.request === profit.request ? 1 : factorOf(profit) / factorOf(equity);
-  const top = factor === 1 ? profits : `(${profits} * \`${factor}\`)`;
+  const scale = roeScale(profit, equity, market);
   const how = `${nameText(profit)} over ${nameText(equity)}`;
-  const closing = derived(percentOf(top, operand(equity)), how, [profit, equity], false);
+  const closing = derived(percentOf(profits, operand(equity)), how, [profit, equity], false, scale);
   const back = rowsToYearBefore(equity);
   if (!back) return [closing];
   const average = `((${operand(equity)} + ${operand(equity, back)}) / \`2\`)`;
   return [
     closing,
-    derived(percentOf(top, average), `${how}, averaged over the year,`, [profit, equity], false),
+    derived(percentOf(profits, average), `${how}, averaged over the year,`, [profit, equity], false, scale),
   ];
 }
 

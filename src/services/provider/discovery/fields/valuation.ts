@@ -1,4 +1,4 @@
-import { byKeys } from '../compare';
+import { byKeys, isNear } from '../compare';
 import type { Figure } from '../figures';
 import type { ConceptName } from '../meaning/concepts';
 import { asStated, derived, nameText, operand, type Proposal } from '../proposals';
@@ -87,7 +87,19 @@ function workedPe(market: Market): Proposal[] {
 }
 
 export function peProposals(market: Market): Proposal[] {
-  const stated = freshest(market, 'pe').map((pe) => asStated(pe, isCurrent(pe) && pe.number !== 0));
+  const figures = freshest(market, 'pe');
+  // One reply's two P/Es that differ are on different earnings, and a name does not always say which.
+  const isDisputed = (pe: Figure) =>
+    figures.some(
+      (other) =>
+        other.scope === pe.scope &&
+        other.extras <= 1 &&
+        !other.doubtful &&
+        isCurrent(other) &&
+        other.number &&
+        !isNear(other.number, pe.number, 1.1),
+    );
+  const stated = figures.map((pe) => asStated(pe, isCurrent(pe) && !isDisputed(pe)));
   // A P/E that is empty or 0 for a loss is still the provider's own, and better than one worked out here.
   const isStated = market.figures.all('pe').some((pe) => !pe.doubtful && isCurrent(pe));
   return isStated ? stated : [...stated.slice(0, 2), ...workedPe(market)];

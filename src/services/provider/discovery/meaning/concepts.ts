@@ -11,7 +11,8 @@ export type Concept = {
   notUnder?: string;
   /** Whether any name around it, or the path, can supply a name's missing words. Otherwise only its parent can. */
   spread?: boolean;
-  kind?: 'text' | 'time';
+  /** A plain number unless it says otherwise. */
+  kind?: 'text' | 'time' | 'ratio';
 };
 
 /** Under any of these, a figure is not this company's own, or not a reported one. */
@@ -28,9 +29,9 @@ const NOT_PRICES = 'target analyst dividend year high low bid change mean eps in
 export const CONCEPTS = {
   price: {
     names:
-      'last price, current price, market price, last trade, price, last, ltp, current, last close, close, c, trade p',
+      'last price, current price, market price, last trade, price, last, ltp, current, trade p, last close, close, c',
     vague: 'p, mid, mark, previous close, adjusted close',
-    may: 'last current regular market trade quote security shares day',
+    may: 'price last current regular market trade quote security shares day',
     notUnder: NOT_PRICES,
   },
   close: {
@@ -65,7 +66,7 @@ export const CONCEPTS = {
     kind: 'text',
     names:
       'industry, sub industry, classification sub industry, classification industry, sic description, sic title',
-    vague: 'industry group, sub sector, classification group, category',
+    vague: 'industry group, sub sector, classification group',
     may: 'name title description company',
   },
   target: {
@@ -93,20 +94,34 @@ export const CONCEPTS = {
   range52: { kind: 'text', names: 'year range, year high low', vague: 'range', may: 'price' },
 
   growth: {
+    kind: 'ratio',
     names: 'revenue growth, revenue yoy',
     vague: 'revenue change',
     may: `${PERCENT} yoy total rate growth change`,
     spread: true,
   },
   margin: {
+    kind: 'ratio',
     names: 'net margin, income margin, net income ratio, aftertax margin',
     vague: 'margin',
     may: `${PERCENT} income`,
     notUnder: 'growth change gross operating pretax',
   },
-  grossMargin: { names: 'gross margin', may: `${PERCENT} income`, notUnder: 'growth change' },
-  roe: { names: 'roe', may: PERCENT, doubts: 'adjusted normalized mean', notUnder: 'growth change' },
+  grossMargin: {
+    kind: 'ratio',
+    names: 'gross margin',
+    may: `${PERCENT} income`,
+    notUnder: 'growth change',
+  },
+  roe: {
+    kind: 'ratio',
+    names: 'roe',
+    may: PERCENT,
+    doubts: 'adjusted normalized mean',
+    notUnder: 'growth change',
+  },
   dividendYield: {
+    kind: 'ratio',
     names: 'dividend yield',
     vague: 'yield',
     may: `${PERCENT} indicated`,
@@ -114,6 +129,7 @@ export const CONCEPTS = {
     notUnder: 'growth change',
   },
   momentum: {
+    kind: 'ratio',
     names: 'halfyear change',
     vague: 'halfyear',
     may: 'price percent fraction day trailing',

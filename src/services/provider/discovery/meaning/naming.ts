@@ -13,7 +13,8 @@ export function namingFor(path: string): (trail: string[]) => Naming {
   const [route = '', query = ''] = path.replace(/\{\w+\}/g, '').split('?');
   const parts = route.split('/').flatMap((part) => (/^v?\d/.test(part) ? [] : [wordsOf(part)]));
   const routeWords = parts.flat().filter((word) => !IDLE_IN_PATH.has(word));
-  const lastPart = parts.filter((words) => words.length > 0).at(-1) ?? [];
+  const lastPart =
+    parts.filter((words) => words.some((word) => word !== 'value' && word !== 'count')).at(-1) ?? [];
   const hints = query
     .split('&')
     .flatMap((setting) => (/=(?:false|0|no|none|raw)$/i.test(setting) ? [] : wordsOf(setting)));

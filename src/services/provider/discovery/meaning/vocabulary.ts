@@ -16,7 +16,7 @@ quote, quotes, snapshot
 regular
 market, mkt
 extended, premarket, postmarket, after hours, aftermarket, overnight
-adjusted, adj, split adjusted
+adjusted, adj, adjustment, split adjusted
 unadjusted, unadj
 change, changes, chg, return, returns, performance, perf, momentum, gain
 target, targets, tgt, pt
@@ -59,7 +59,7 @@ lease, leases
 obligations, obligation
 portion, maturities
 capital, finance
-cash
+cash, cash n
 equivalents, equivalent, equiv, eq, equivs
 investments, investment, invest
 securities, marketable securities, marketable
@@ -92,7 +92,7 @@ description, desc
 sector, sectors
 industry, industries
 sub
-group
+group, category
 classification, gics, gic, icb, trbc, naics
 sic
 currency, currencies, ccy, curr code
@@ -109,14 +109,14 @@ period, periods, timeframe, frequency, freq
 fiscal
 type, form
 day, days, daily, today
-week, weeks, weekly, wk
+week, weeks, weekly, wk, wks
 month, months, monthly, mo, mth, mos
-year, years, yearly, yr, annual, annually, fy, rfy, lfy, mry, last fiscal year
+year, years, yearly, yr, yrs, annual, annually, fy, rfy, lfy, mry, last fiscal year
 quarter, quarters, quarterly, qtr, mrq, fq, most recent quarter
 trailing, ttm, ltm, trailing twelve months, last twelve months
-half year, halfyear, semiannual
-yoy, year over year, year on year
-span, ytd, mtd, qtd, year to date, qoq, cagr, all time, minute, hour, intraday
+half year, half y, semiannual
+yoy, y y, year over year, year on year
+span, ytd, mtd, qtd, year to date, qoq, q q, cagr, all time, minute, hour, intraday
 percent, percentage, pct, perc
 fraction, decimal
 thousands, thousand, 000s

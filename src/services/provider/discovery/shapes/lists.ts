@@ -15,20 +15,25 @@ function byOwnKey(list: Place, rows: Row[]): Place[] {
   for (const key of rows.flatMap(columnsOf)) counts.set(key, (counts.get(key) ?? 0) + 1);
   return rows.flatMap((row) =>
     columnsOf(row)
-      .filter((key) => counts.get(key) === 1 && !/\d{4}/.test(key))
+      .filter((key) => counts.get(key) === 1 && !/\d{4}/.test(key) && !(key in {}))
       .map((key) => stepInto(list, `[*]${keyStep(key)} | [0]`, row[key], key)),
   );
 }
 
 function openRecords(list: Place, rows: Row[], first: Row): Place[] {
   const keys = columnsOf(first);
-  const column = dateColumnOf(first, keys);
-  const only = stepInto(list, '[0]', first);
+  const found = dateColumnOf(first, keys);
+  // Dates of two types cannot be put in order.
+  const isAlike = (date: unknown) => !date || typeof date === typeof found?.read(first);
+  const column = rows.slice(0, MOST_UNLIKE_ROWS).every((row) => isAlike(found?.read(row)))
+    ? found
+    : undefined;
+  const only = stepInto(list, '[0]', (list.value as unknown[])[0]);
   if (!column) {
     if (rows.length === 1) return [only];
     const unlike = byOwnKey(list, rows.slice(0, MOST_UNLIKE_ROWS));
     const labelled = unlike.length * 2 > rows.length && !('value' in first) ? null : byLabel(list, rows);
-    return labelled ?? [...unlike, { ...only, guessed: true }];
+    return labelled ?? [...unlike.slice(0, MOST_UNLIKE_ROWS), { ...only, guessed: true }];
   }
   const periodKeys = list.period ? [] : periodKeysOf(first, keys);
   if (periodKeys.length > 0) return splitByPeriod(list, periodKeys, column);
@@ -40,10 +45,27 @@ function openRecords(list: Place, rows: Row[], first: Row): Place[] {
   return (newest.guessed && byLabel(list, rows)) || [newest];
 }
 
+/** Figures that run beside a list of dates. */
+function alongAxis(list: Place, { path, dates }: NonNullable<Place['axis']>): Place {
+  const items = list.value as unknown[];
+  const pairs = {
+    ...list,
+    axis: undefined,
+    path: `zip(${path}, ${list.path})`,
+    value: dates.map((date, at) => [date, items[at]]),
+  };
+  const row = newestRow(pairs, FIRST_CELL, path);
+  return stepInto(row, '[1]', (row.value as unknown[])[1]);
+}
+
 /** What a list holds: its newest row, its labelled rows, or its only item. */
 export function openList(list: Place): Place[] {
+  const { axis } = list;
   const items = list.value as unknown[];
-  const [first] = items;
+  const first = items.find((item) => item !== null);
+  const hasOwnDates = isRecord(first) ? dateColumnOf(first, columnsOf(first)) : Array.isArray(first);
+  if (axis?.dates.length === items.length && items.length > 1 && axis.dates !== items && !hasOwnDates)
+    return [alongAxis(list, axis)];
   if (isRecord(first)) return openRecords(list, items.filter(isRecord), first);
   if (Array.isArray(first)) {
     if (timeOf(first[0]) === null) return items.length === 1 ? [stepInto(list, '[0]', first)] : [];
@@ -51,16 +73,6 @@ export function openList(list: Place): Place[] {
     const cells = row.value as unknown[];
     if (cells.length === 2) return [stepInto(row, '[1]', cells[1])];
     return [{ ...stepInto(row, `[${CLOSE_CELL}]`, cells[CLOSE_CELL], 'close'), guessed: true }];
-  }
-  const { axis } = list;
-  if (axis?.dates.length === items.length && items.length > 1 && axis.dates !== items) {
-    const pairs = {
-      ...list,
-      path: `zip(${axis.path}, ${list.path})`,
-      value: axis.dates.map((date, at) => [date, items[at]]),
-    };
-    const row = newestRow(pairs, FIRST_CELL, axis.path);
-    return [stepInto(row, '[1]', (row.value as unknown[])[1])];
   }
   return items.length === 1 ? [stepInto(list, '[0]', first)] : [];
 }

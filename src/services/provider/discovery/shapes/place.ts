@@ -12,6 +12,8 @@ export type Table = {
   /** The newest few rows and their dates, newest first. */
   recent: unknown[];
   times: number[];
+  /** Of a long table, the rows of its last eight months. */
+  lately?: unknown[];
   period?: Period;
 };
 

@@ -31,9 +31,11 @@ function withColumnNames(child: Place, siblings: Place[]): Place {
     const names: unknown[] = isNested ? value.map((column) => column?.name) : value;
     if (!names.every((name) => typeof name === 'string')) continue;
     const header = `($ | ${path}${isNested ? '[*].name' : ''})`;
-    const rows = (child.value as unknown[][]).map((cells) =>
-      Object.fromEntries(names.map((name, at) => [name, cells?.[at]])),
-    );
+    const rows = (child.value as (unknown[] | null)[]).map((cells) => {
+      const named: Row = {};
+      names.forEach((name, at) => (named[name] = cells?.[at]));
+      return named;
+    });
     return stepInto(child, ` | map(&from_items(zip(${header}, @)), @)`, rows);
   }
   return child;

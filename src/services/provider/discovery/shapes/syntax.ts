@@ -10,13 +10,11 @@ export const identifier = (key: string) =>
 
 export const keyStep = (key: string) => `.${identifier(key)}`;
 
+/** The pipe ends the filter's projection, so that a next step applies to the list and not to each row. */
 export const filterStep = (condition: string) => `[?${condition}] | @`;
 
 /** Steps as an expression of their own. */
 export const fromHere = (steps: string) => (steps.startsWith('.') ? steps.slice(1) : `@${steps}`);
-
-/** Drops the `@` that only ended a filter. */
-export const tidy = (expression: string) => expression.replaceAll('| @ |', '|').replaceAll('| @[', '| [');
 
 export type Row = Record<string, unknown>;
 

@@ -1,3 +1,5 @@
+import { DAY_MS } from '@/utils/time';
+
 import { byKeys } from '../compare';
 import { sortable, sortableExpression, timeOf, type DateColumn } from './dates';
 import { periodOfLabel, periodOfSteps, type Period } from './periods';
@@ -6,30 +8,48 @@ import { filterStep, identifier, isRecord, literal } from './syntax';
 
 const RECENT_ROWS = 8;
 const SAMPLE_ROWS = 400;
+const LONG_TABLE = 500;
+const REACH_MS = 245 * DAY_MS;
 
 export const FIRST_CELL: DateColumn = { steps: '[0]', read: (row) => (row as unknown[] | null)?.[0] };
 
 /** The newest few rows, in one pass: a price history can have a hundred thousand. */
 function recentRows(rows: unknown[], column: DateColumn): unknown[] {
   const recent: { row: unknown; key: string | number }[] = [];
-  for (const row of rows) {
+  const consider = (row: unknown) => {
     const date = column.read(row);
-    if (!date) continue;
-    const key = sortable(date);
-    const at = recent.findIndex((other) => other.key <= key);
+    const key = date ? sortable(date) : null;
+    const oldest = recent[RECENT_ROWS - 1];
+    if (key === null || (oldest && key <= oldest.key)) return;
+    const at = recent.findIndex((other) => other.key < key);
     recent.splice(at < 0 ? recent.length : at, 0, { row, key });
-    if (recent.length > RECENT_ROWS) recent.pop();
-  }
+    recent.splice(RECENT_ROWS);
+  };
+  // From the end, since of two rows with one date the expression's sort leaves the later last.
+  [...rows].reverse().forEach(consider);
   return recent.map(({ row }) => row);
+}
+
+function lastMonths(rows: unknown[], column: DateColumn, newest: unknown): unknown[] {
+  const date = column.read(newest);
+  const end = timeOf(date) ?? 0;
+  const start = end - REACH_MS;
+  if (Number(date) > 0) return rows.filter((row) => Number(column.read(row)) >= (Number(date) * start) / end);
+  const firstDay = new Date(start).toISOString().slice(0, 10);
+  return rows.filter((row) => column.read(row) && sortable(column.read(row)) >= firstDay);
 }
 
 /** The newest row of a dated list, found by its date and never by where it happens to stand. */
 export function newestRow(list: Place, column: DateColumn, id = list.path): Place {
-  const recent = recentRows(list.value as unknown[], column);
+  const rows = list.value as unknown[];
+  const recent = recentRows(rows, column);
   const times = recent.map((row) => timeOf(column.read(row)) ?? NaN);
   const date = sortableExpression(column.steps, column.read(recent[0]));
   const sorted = `${list.path} | sort_by(@[?${date}], &${date})`;
-  const table = { id, rows: list.path, date, sorted, recent, times, period: periodOfSteps(times) };
+  const period = periodOfSteps(times);
+  const lately =
+    period === 'day' && rows.length > LONG_TABLE ? lastMonths(rows, column, recent[0]) : undefined;
+  const table = { id, rows: list.path, date, sorted, recent, times, period, lately };
   return {
     ...list,
     path: `${sorted}[-1]`,

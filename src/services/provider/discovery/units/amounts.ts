@@ -1,4 +1,4 @@
-import { isNear } from '../compare';
+import { byKeys, isNear } from '../compare';
 import type { Figure } from '../figures';
 import type { ConceptName } from '../meaning/concepts';
 import { wordsOf } from '../meaning/words';
@@ -11,9 +11,12 @@ const NAMED_FACTORS = Object.entries({ thousands: 1e3, millions: 1e6, billions: 
 // Sizes past which a figure cannot be in thousands: a thousand times more is beyond any listed company.
 const MANY_SHARES = 5e7;
 const HUGE_MARKET_CAP = 2e10;
+const LARGE_STATEMENT = 1e8;
 const HUGE_STATEMENT = { dollarSized: 2e9, middling: 5e10, tiny: 1e12 };
 const DOLLAR_SIZED = ['USD', 'EUR', 'GBP', 'CHF', 'CAD', 'AUD'];
 const MIDDLING = 'CNY HKD TWD SEK NOK DKK PLN BRL MXN ZAR SAR AED MYR SGD NZD ILS TRY THB INR'.split(' ');
+const MOST_BILLIONS = 5000;
+const FAR_BEYOND = 1e5;
 const TYPICAL_SHARES = 1e9;
 const TYPICAL_AMOUNT = 3e10;
 
@@ -45,10 +48,13 @@ function statedFactor({ naming, value, record = {} }: Figure): number | undefine
 }
 
 /** The units left open, nearest to a typical size first. Thousands and billions are the rarer ones. */
-function byLikelihood(size: number, typical: number): number[] {
+function byLikelihood(amount: number, typical: number): number[] {
   const distance = (factor: number) =>
-    Math.abs(Math.log10((size * factor) / typical)) + (factor === 1e3 || factor === 1e9 ? 0.7 : 0);
-  return [...AMOUNT_FACTORS].sort((a, b) => distance(a) - distance(b) || 0).slice(0, 3);
+    Math.abs(Math.log10((amount * factor) / typical)) + (factor === 1e3 || factor === 1e9 ? 0.7 : 0);
+  return [...AMOUNT_FACTORS]
+    .filter((factor) => factor < 1e9 || !(amount > MOST_BILLIONS))
+    .sort(byKeys((factor) => [distance(factor) || 0]))
+    .filter((factor, rank) => rank < 2 || !(amount * factor > typical * FAR_BEYOND));
 }
 
 function shareCount({ figures }: Market): number {
@@ -68,8 +74,7 @@ export function marketCapScale(cap: Figure, market: Market): Scale {
     value / price >= MANY_SHARES || (value >= HUGE_MARKET_CAP && DOLLAR_SIZED.includes(currency ?? ''));
   const factor = statedFactor(cap) ?? confirmed ?? (isLarge && !inPence ? 1 : undefined);
   if (factor) return { group, factors: [factor] };
-  const likely =
-    price > 0 ? byLikelihood(value / price, TYPICAL_SHARES) : byLikelihood(value, TYPICAL_AMOUNT);
+  const likely = byLikelihood(value, price > 0 ? price * TYPICAL_SHARES : TYPICAL_AMOUNT);
   return { group, factors: inPence && likely[0] === 1 ? [1, 0.01] : likely };
 }
 
@@ -119,7 +124,8 @@ export function statementScale(figure: Figure, market: Market): Scale {
       ? 'middling'
       : 'tiny';
   const isLarge =
-    (!foreign && size / cap >= 0.05) || Math.max(size, largest(SIZED) / 4) >= HUGE_STATEMENT[kind];
+    (!foreign && size >= LARGE_STATEMENT && size / cap >= 0.05) ||
+    Math.max(size, largest(SIZED) / 4) >= HUGE_STATEMENT[kind];
   const totals = foreign ? [] : expectedTotals(market, cap);
   const confirmed = AMOUNT_FACTORS.filter((factor) =>
     totals.some(([concept, total]) =>

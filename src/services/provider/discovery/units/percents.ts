@@ -21,6 +21,8 @@ const LIKELY_PERCENT: Record<Ratio, number> = {
   momentum: 1.5,
 };
 
+const SURELY_PERCENT = 10;
+
 /** The profit over another total of the same statement. Equity needs a whole year's. */
 function profitOver(concept: 'revenue' | 'equity', { figures }: Market): number[] {
   return figures.firm('netIncome').flatMap((profit) => {
@@ -101,15 +103,16 @@ function ownFactors(ratio: Ratio, figure: Figure, market: Market, more: number[]
   // Some providers call a fraction "percent", so the name counts only where the size agrees.
   const named = naming.own.includes('fraction')
     ? [100]
-    : naming.own.includes('percent') && likely === 1
+    : naming.own.includes('percent') && Math.abs(number) >= SURELY_PERCENT
       ? [1]
       : [];
   return [...new Set([...confirmed, ...named])];
 }
 
-function replyFactors(request: string, market: Market): number[] {
+/** A reply's summary and its history can differ, so each speaks only for itself. */
+function factorsAround({ request, table }: Figure, market: Market): number[] {
   const inReply = (concept: ConceptName) =>
-    market.figures.firm(concept).filter((figure) => figure.request === request);
+    market.figures.firm(concept).filter((figure) => figure.request === request && !figure.table === !table);
   const confirmed = ALIKE.flatMap((ratio) =>
     inReply(ratio)
       .slice(0, 3)
@@ -123,11 +126,11 @@ function replyFactors(request: string, market: Market): number[] {
 /** Whether a ratio is a percentage or a fraction. `more` adds fractions that the caller has worked out. */
 export function percentScale(ratio: Ratio, figure: Figure, market: Market, more?: number[]): Scale {
   const isAlike = ALIKE.includes(ratio);
-  const group = `${figure.request} ${isAlike ? 'ratios' : ratio}`;
+  const group = `${figure.request} ${figure.table ? 'dated ' : ''}${isAlike ? 'ratios' : ratio}`;
   const own = ownFactors(ratio, figure, market, more);
   if (own.length === 1) return { group, factors: own };
   const likely = likelyFactor(ratio, figure);
-  const others = isAlike && own.length === 0 ? replyFactors(figure.request, market) : [];
+  const others = isAlike && own.length === 0 ? factorsAround(figure, market) : [];
   const shared = others.length === 1 ? others[0] : undefined;
   if (shared && (shared === likely || !figure.number)) return { group, factors: [shared] };
   return { group, factors: (shared ?? likely) === 1 ? [1, 100] : PERCENT_FACTORS };
