@@ -10,6 +10,7 @@ import { isPlain, NO_FILTER, SORTS, type ListFilter, type ListView, type Sort } 
 import { pickTickers } from './stockLists';
 
 type SortName = 'watchlistSort' | 'historySort';
+type Unfolding = 'sorts' | 'ratings';
 
 export type ListControls = ReturnType<typeof useListView>;
 
@@ -23,6 +24,8 @@ export function useListView(sortName?: SortName) {
   const seesHalal = useIsPremium();
   const [filter, setFilter] = useState(NO_FILTER);
   const [chosenSort, setChosenSort] = useState<Sort>();
+  // Here and not in the controls, which are mounted again when the watchlist gains its gestures.
+  const [unfolded, setUnfolded] = useState<Unfolding | null>(null);
   const savedSort = useStored(['sort', sortName], () => readSort(sortName));
   const remembering = useMutation({
     mutationFn: async (sort: Sort) => sortName && writePreference(sortName, sort),
@@ -34,10 +37,13 @@ export function useListView(sortName?: SortName) {
     view,
     /** False until the remembered sort is known, so that rows do not show in one order and then another. */
     isReady: !savedSort.isPending,
+    unfolded,
+    toggleUnfolded: (part: Unfolding) => setUnfolded(part === unfolded ? null : part),
     isTouched: chosenSort !== undefined || filter !== NO_FILTER,
     setFilter: (changes: Partial<ListFilter>) => setFilter({ ...filter, ...changes }),
     setSort: (chosen: Sort) => {
       setChosenSort(chosen);
+      setUnfolded(null);
       remembering.mutate(chosen);
     },
   };

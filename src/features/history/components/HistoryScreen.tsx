@@ -64,7 +64,7 @@ export function HistoryScreen() {
         />
       )}
     >
-      <ListNotices scans={query.data} />
+      <ListNotices hasRows={total > 0} />
       {total > 0 && (
         <Column gap="xs">
           <ListActions controls={controls} ownOrder="Newest">

@@ -42,7 +42,7 @@ export function TickerHistoryScreen() {
       onEndReached={readMore}
       renderItem={({ item }) => <EntryRow entry={item} onDelete={() => askToDelete(item)} />}
     >
-      <ListNotices scans={query.data} />
+      <ListNotices hasRows={newest !== undefined} />
       {newest && <ScoreCard ticker={ticker} />}
       {dialog}
     </ListScreen>

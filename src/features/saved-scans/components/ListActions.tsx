@@ -1,22 +1,18 @@
-import { useState, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 
 import { Chip, Choices } from '@/components/ui/Choices';
 import { ControlLine } from '@/components/ui/ControlLine';
 
-import { SORTS, type Sort } from '../listView';
+import { SORTS } from '../listView';
 import type { ListControls } from '../useListView';
 
 type Props = PropsWithChildren<{ controls: ListControls; ownOrder?: string; fillsLine?: boolean }>;
 
 /** A list's own buttons, and then Sort, whose choices unfold under them. */
 export function ListActions({ controls, ownOrder = SORTS.own, fillsLine, children }: Props) {
-  const [isOpen, setIsOpen] = useState(false);
+  const isOpen = controls.unfolded === 'sorts';
   const options = { ...SORTS, own: ownOrder };
   const { sort } = controls.view;
-  const choose = (chosen: Sort) => {
-    controls.setSort(chosen);
-    setIsOpen(false);
-  };
   return (
     <>
       <ControlLine>
@@ -28,10 +24,10 @@ export function ListActions({ controls, ownOrder = SORTS.own, fillsLine, childre
           label="Sort"
           checked={false}
           expanded={isOpen}
-          onPress={() => setIsOpen(!isOpen)}
+          onPress={() => controls.toggleUnfolded('sorts')}
         />
       </ControlLine>
-      {isOpen && <Choices label="Sort by" options={options} value={sort} onChange={choose} />}
+      {isOpen && <Choices label="Sort by" options={options} value={sort} onChange={controls.setSort} />}
     </>
   );
 }

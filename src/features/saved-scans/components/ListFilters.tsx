@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { Chip } from '@/components/ui/Choices';
 import { ControlLine } from '@/components/ui/ControlLine';
 import { EmptyCard } from '@/components/ui/EmptyCard';
@@ -12,7 +10,7 @@ import { HalalOnlyChip, HalalOnlyNote } from './HalalOnly';
 
 /** One line of filters. The five ratings unfold under it. Without `tickers`, the list is every scanned stock. */
 export function ListFilters({ controls, tickers }: { controls: ListControls; tickers?: string[] }) {
-  const [showsRatings, setShowsRatings] = useState(false);
+  const showsRatings = controls.unfolded === 'ratings';
   const { view, setFilter } = controls;
   const { ratings, changedOnly, undervaluedOnly } = view;
   const toggle = (rating: Rating) =>
@@ -28,7 +26,7 @@ export function ListFilters({ controls, tickers }: { controls: ListControls; tic
           label="Rating"
           checked={ratings.length > 0}
           expanded={showsRatings}
-          onPress={() => setShowsRatings(!showsRatings)}
+          onPress={() => controls.toggleUnfolded('ratings')}
         />
         <Chip
           fills

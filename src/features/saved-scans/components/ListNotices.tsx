@@ -1,14 +1,12 @@
 import { Column } from '@/components/ui/Layout';
 import { ShortNotice, TopicNotice } from '@/features/disclaimer/components/ShortNotice';
 
-import type { ScanSummary } from '../scanSummary';
-
-/** The notices that the figures in a list of scans call for. */
-export function ListNotices({ scans = [] }: { scans?: (ScanSummary | null)[] }) {
+/** The notices that a list's ratings and upside call for. */
+export function ListNotices({ hasRows }: { hasRows: boolean }) {
   return (
     <Column gap="xs">
       <ShortNotice />
-      {scans.some((scan) => scan && scan.upsidePct !== null) && <TopicNotice topic="undervalued" />}
+      {hasRows && <TopicNotice topic="undervalued" />}
     </Column>
   );
 }

@@ -15,7 +15,7 @@ export function RecentScans() {
   return (
     <Column>
       <Heading>Recent scans</Heading>
-      <ListNotices scans={recent.data} />
+      <ListNotices hasRows={Boolean(recent.data?.length)} />
       <Loaded query={recent} height={20}>
         {(scans) =>
           scans.length > 0 ? (

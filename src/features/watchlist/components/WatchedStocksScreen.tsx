@@ -37,7 +37,9 @@ export function WatchedStocksScreen() {
   const stocks = query.data ?? [];
   const hasStocks = stocks.length > 0;
   const isOwnOrder = controls.view.sort === 'own';
-  const GestureList = useLateCode('gestures', loadGestures, hasStocks).data?.GestureList;
+  // Fetched while the first tickers are typed, but not used before then, which would close the keyboard.
+  const gestures = useLateCode('gestures', loadGestures, hasStocks || addForm.isOpen);
+  const GestureList = hasStocks && gestures.data?.GestureList;
 
   const renderRow = (stock: WatchedStock, handle?: ReactNode) => (
     <WatchRow
@@ -78,7 +80,7 @@ export function WatchedStocksScreen() {
     children: (
       <>
         <Column gap="xs">
-          <ListNotices scans={stocks.map(({ scan }) => scan)} />
+          <ListNotices hasRows={hasStocks} />
           {hasStocks && (
             <>
               <ListActions controls={controls} fillsLine>
