@@ -37,6 +37,7 @@ test.each([
   ['under headings', `Quote endpoint:\nGET ${QUOTE}\n\nKey figures: see below\n2. ${STATS}.`],
   ['as code', `url = '${QUOTE}'\nfetch(\`${STATS}\`);`],
   ['as Markdown and HTML', `[${QUOTE}](${QUOTE.replace('&', '&amp;')})\n<${STATS}>`],
+  ['spread over lines', `${HOST}/v1/quote\n  ? symbol = ACME\n  & apikey = <your key>\n${STATS}`],
   ['on one line', `${QUOTE}${STATS}`],
   ['with no scheme', `${QUOTE}\n${STATS}`.replaceAll('https://', '')],
   ['with unseen marks', `\uFEFF\u200E${QUOTE}\u00A0\n\u200B${STATS}#reply`],
@@ -58,6 +59,7 @@ test.each([
   ['ACME', '/q?s=XCHG%3AACME', '/q?s=XCHG:{symbol}'],
   ['A', '/a/income?symbol=A&period=A', '/a/income?symbol={symbol}&period=A'],
   ['A', '/a/income/A?period=A', '/a/income/{symbol}?period=A'],
+  ['ACME', '/live/ACME?s=BOLT,FERN.L', '/live/{symbol}'],
   ['ACME.L', '/q/ACME.L', '/q/{symbol}'],
   ['', '/q/ACME.US', '/q/{symbol}.US'],
   ['', '/q?function=OVERVIEW&symbol=acme', '/q?function=OVERVIEW&symbol={symbol}'],
@@ -79,6 +81,8 @@ test.each([
   ['/bars/ACME/1/day/{from}/{to}', '/bars/ACME/1/day/2026-08-10/2027-03-10'],
   ['/candle/ACME?from=1600000000&to=1610000000000', '/candle/ACME?from=1786320000&to=1804723199000'],
   ['/daily/ACME?start=20210104&end=20210201', '/daily/ACME?start=20210104'],
+  ['/daily/ACME?startDate=2012-1-1&endDate=2016-1-1', '/daily/ACME?startDate=2026-08-10&endDate=2027-03-10'],
+  ['/daily?from=2021-01-04 09:30&limit=120&s=ACME', '/daily?from=2026-08-10%2009:30&limit=200&s=ACME'],
   ['/details/ACME?date=2021-01-04', '/details/ACME'],
   ['/income/ACME?from=2019-01-01&to=2021-01-01&year=2020', '/income/ACME?from=2019-01-01&to=2027-03-10'],
 ])('the dates of %s follow the calendar', (path, sent) => {
@@ -90,6 +94,7 @@ test.each([
   [`curl -H "Authorization: Bearer <TOKEN>" ${HOST}/q/ACME`, { name: 'Authorization', prefix: 'Bearer ' }],
   [`curl ${HOST}/q/ACME \\\n —header “X-Api-Key: $KEY”`, { name: 'X-Api-Key', prefix: '' }],
   [`curl "${HOST}/q/ACME" ^\n -H "X-Data-Token: YOUR API KEY"`, { name: 'X-Data-Token', prefix: '' }],
+  [`curl ${HOST}/q/ACME -H 'X-Hub-Key: Sign up for a key'`, { name: 'X-Hub-Key', prefix: '' }],
   [`GET ${HOST}/q/ACME\nAuthorization: Token demo`, { name: 'Authorization', prefix: 'Token ' }],
 ])('a key in a header is found in %s', (pasted, place) => {
   expect(read(pasted).examples.keyPlace).toEqual({ in: 'header', ...place });

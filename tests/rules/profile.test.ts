@@ -63,6 +63,11 @@ test('a curly quote stays in a name, and is straightened in an expression', () =
   expect(readProfile(JSON.stringify(typed)).value.fields.currency).toBe("'USD'");
 });
 
+test('an accent that was stored apart from its letter reads the same', () => {
+  const text = JSON.stringify({ ...profile, ...field('stock."dernière"') });
+  expect(readProfile(text.normalize('NFD'))).toEqual(readProfile(text));
+});
+
 test('property: a file reads the same in UTF-8 and in UTF-16 of either byte order', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'grapheme' }), (text) => {

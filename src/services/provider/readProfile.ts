@@ -44,7 +44,8 @@ function checkedProfile(text: string): Reading<ProviderProfile> {
 }
 
 export function readProfile(pasted: string): Reading<ProviderProfile> {
-  const text = pasted.replace(UTF16_REMAINS, '');
+  // Composed, so that an accented name in an expression matches the reply's however the editor stored it.
+  const text = pasted.replace(UTF16_REMAINS, '').normalize();
   if (text.length > MAX_PROFILE_BYTES || new TextEncoder().encode(text).length > MAX_PROFILE_BYTES) {
     return { problem: TOO_LARGE };
   }

@@ -1,4 +1,4 @@
-import { bareName, blankName, topicsOf, type Address } from './address';
+import { bareName, blankName, pathOf, topicsOf, type Address } from './address';
 import type { Pair } from './splitExamples';
 
 type End = 'from' | 'to';
@@ -7,9 +7,12 @@ const START_NAME = /from|start|since|begin|after|gte?$|^period1$/;
 const END_NAME = /^to|to$|end|until|till|before|lte?$|^period2$/;
 const FIXED_PERIOD_NAME = /^(?:date|asof|asofdate|(?:fiscal|calendar)?year)$/;
 const STATEMENTS = /statement|income|balance|financial|fundamental|ratio|metric|earning/i;
-const DAY = /^\d{4}-\d\d-\d\d|^\{?yyyy-mm-dd\}?/i;
+const DAY = /^\d{4}-\d\d?-\d\d?|^\{?yyyy-mm-dd\}?/i;
 const UNIX_TIME = /^1\d{9}(\d{3})?$/;
-const OTHER_DATE = /^(?:19|20)\d{6}$|^\d\d?(?:\/|%2F|-)\d\d?(?:\/|%2F|-)\d{4}$/i;
+const HOLDS_YEAR = /(?:19|20)\d\d/;
+const ROW_LIMIT_NAME = /^(?:limit|count|outputsize|pagesize|perpage)$/;
+// Enough for seven months of trading days. With fewer, a series that runs oldest first would end in the past.
+const SERIES_ROWS = 200;
 
 function endNamed(name: string): End | null {
   return START_NAME.test(name) ? 'from' : END_NAME.test(name) ? 'to' : null;
@@ -27,10 +30,20 @@ function movingParam([name, value]: Pair, keepsStart: boolean): Pair[] {
   if (FIXED_PERIOD_NAME.test(bareName(name))) return [];
   const end = endNamed(bareName(name));
   const moving = end && movingDate(value, end);
-  if (!moving) return end === 'to' && OTHER_DATE.test(value) ? [] : [[name, value]];
+  if (!moving) return end === 'to' && HOLDS_YEAR.test(value) ? [] : [[name, value]];
   // Seven months hold no pair of yearly statements, so those keep the example's start.
   if (end === 'from' && keepsStart) return /^\d/.test(value) ? [[name, value]] : [];
   return [[name, moving]];
+}
+
+function withRoomForSeries(address: Address): Address {
+  if (!pathOf(address).includes('{from')) return address;
+  const isTooFew = ([name, value]: Pair) =>
+    ROW_LIMIT_NAME.test(bareName(name)) && Number(value) < SERIES_ROWS;
+  return {
+    ...address,
+    params: address.params.map((param) => (isTooFew(param) ? [param[0], `${SERIES_ROWS}`] : param)),
+  };
 }
 
 /** The address with dates that follow the calendar, or null if it can only ask for one fixed day. */
@@ -40,10 +53,10 @@ export function placeDates(address: Address): Address | null {
   if (dated.length === 1 && !START_NAME.test(address.segments.slice(first - 1, first + 1).join()))
     return null;
   const keepsStart = topicsOf(address).some((topic) => STATEMENTS.test(topic));
-  return {
+  return withRoomForSeries({
     segments: address.segments.map(
       (part, index) => movingDate(part, index === first ? 'from' : 'to') ?? part,
     ),
     params: address.params.flatMap((param) => movingParam(param, keepsStart)),
-  };
+  });
 }

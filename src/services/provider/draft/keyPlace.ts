@@ -10,10 +10,10 @@ type KeyPlace = { place: NonNullable<ProviderProfile['key']>; shown: string };
 const KEY_NAME =
   /^(?:.*(?:api|access|auth|app|client|subscription|user)(?:key|token|secret)(?:id)?|key|token|auth|appid|secret)$/;
 const KEY_HEADER = /^authorization$|(?:key|token|secret)(?:id)?$/;
-const KEY_WITH_PREFIX = /^((?!your |my |api )[a-z-]{1,12} )?(.+)$/i;
+const KEY_WITH_PREFIX = /^((?:bearer|token|basic|(?:api-?)?key|client-id) +)?(.+)$/i;
 const KEY_BLANK = /^(?:your|my|insert)[a-z]*(?:key|token)|api(?:key|token)/;
 const STAND_IN =
-  /^$|demo|your|example|sample|insert|replace|xxxx|[*{<[$…]|\.\.\.|^(?:test|(?:my)?[_-]?(?:api|access)?[_-]?(?:key|token))$/i;
+  /^$|\s|demo|your|example|sample|insert|replace|xxxx|[*{<[$…]|\.\.\.|^(?:test|(?:my)?[_-]?(?:api|access)?[_-]?(?:key|token))$/i;
 // Long, unbroken, and both letters and digits: no word of a path looks like this.
 const KEY_LIKE = /^(?=.*\d)(?=.*[a-z])[a-z\d]{20,}$/i;
 

@@ -14,6 +14,10 @@ const WITH_SCHEME = /https?:\/\/[^\s"'`<>\\]+/gi;
 const WITHOUT_SCHEME = /(?<=^|[\s"'`])(?:[a-z\d-]+\.)+[a-z]{2,}(?::\d+)?\/[^\s"'`<>\\]*/gi;
 const BRACKETED_BLANK = /(?<=[=/])(?:<([\w -]+)>|\$?\{\{?([\w -]+)\}\}?|\[([\w -]+)\])/g;
 const LINE_CONTINUATION = /[ \t][\\^`][ \t]*\n|\n(?=[ \t]*-{1,2}[A-Za-z])/g;
+// Some references print each parameter on its own line, with spaces around its marks.
+const SPREAD_PARAMETER = /\n[ \t]*([?&])[ \t]*([\w.-]+)[ \t]*=[ \t]*/g;
+// As in a company's name or a time of day, when more of the query follows.
+const SPACE_IN_ADDRESS = /(?<=[\w,]) (?=[\w:]+[?&][\w.-]+=)/g;
 const HEADER = /^([\w-]+):[ \t]*(.+)$/;
 
 function tidyPaste(pasted: string): string {
@@ -21,13 +25,14 @@ function tidyPaste(pasted: string): string {
     .replace(/\r\n?/g, '\n')
     .replaceAll('&amp;', '&')
     .replace(/\\([?&=])/g, '$1')
+    .replace(SPREAD_PARAMETER, '$1$2=')
     .replace(BRACKETED_BLANK, (_, ...names) => `{${names.find(Boolean).trim().replaceAll(' ', '_')}}`)
     .replace(LINE_CONTINUATION, ' ');
 }
 
 function urlsIn(line: string): string[] {
   // A link in Markdown holds its address twice.
-  const text = line.replace(/\[[^\]]*\]\((?=https?:)/gi, ' ');
+  const text = line.replace(/\[[^\]]*\]\((?=https?:)/gi, ' ').replace(SPACE_IN_ADDRESS, '%20');
   const urls = text.match(WITH_SCHEME) ?? text.match(WITHOUT_SCHEME)?.map((url) => `https://${url}`) ?? [];
   // A one-line box drops the breaks between pasted lines.
   return urls.flatMap((url) => url.split(/(?=https?:\/\/)/i)).map((url) => url.replace(/[.,;)]+$/, ''));

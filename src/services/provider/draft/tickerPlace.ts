@@ -1,6 +1,7 @@
 import { readTicker, respellShareClass } from '@/utils/ticker';
 
 import { bareName, blankName, type Address } from './address';
+import type { Pair } from './splitExamples';
 
 const TICKER_NAME = /^(?:s|code|stock|identifier|instruments?|.*(?:symbol|ticker)s?)$/;
 const CLASS_SEPARATORS = ['.', '-', '_', '/', ''];
@@ -50,7 +51,11 @@ export function placeTicker(address: Address, spelling: string): Address | null 
   });
   const best = Math.max(...candidates.map(({ rank }) => rank));
   const values = candidates.map(({ part, rank, value }) => (rank === best ? value : part.value));
-  return best === 0 ? null : withValues(address, values);
+  if (best === 0) return null;
+  const { segments, params } = withValues(address, values);
+  const listsOthers = ([name, value]: Pair) =>
+    isNamedTicker({ name, value }) && /^[A-Z][A-Z.-]*,[A-Z.,-]+$/.test(value);
+  return { segments, params: params.filter((param) => !listsOthers(param)) };
 }
 
 /** The ticker that an address plainly holds: under a name that says so, or alone in capitals in its path. */
