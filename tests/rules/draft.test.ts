@@ -11,7 +11,7 @@ import { fetchStock } from '@/services/market-data/fetchStock';
 import { chosenFields, openFields, withAnswer } from '@/services/provider/draft/answers';
 import { assembleProfile } from '@/services/provider/draft/assembleProfile';
 import { draftProvider, noAttempts } from '@/services/provider/draft/draftProvider';
-import { withoutKey } from '@/services/provider/draft/keyEchoes';
+import { eraseKey } from '@/services/provider/draft/keyEchoes';
 import { readExamples } from '@/services/provider/draft/readExamples';
 import { ProfileMarketDataSource } from '@/services/provider/ProfileMarketDataSource';
 import { readProfile } from '@/services/provider/readProfile';
@@ -143,12 +143,12 @@ describe('sending the examples', () => {
       fc.property(fc.jsonValue(), fc.string(), (rest, around) => {
         const clean = JSON.parse(JSON.stringify({ rest }));
         const echoing = {
-          ...clean,
+          ...JSON.parse(JSON.stringify(clean)),
           url: around + KEY.toUpperCase(),
           [KEY + around]: 1,
           list: [{ name: KEY }],
         };
-        expect(withoutKey(echoing, KEY)).toEqual({ ...clean, list: [{}] });
+        expect(eraseKey(echoing, KEY)).toEqual({ ...clean, list: [{}] });
       }),
     );
   });

@@ -1,5 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { literal } from '@/services/provider/discovery/shapes/syntax';
 import { chosenFields, openFields } from '@/services/provider/draft/answers';
 import { expressionsOf } from '@/services/provider/draft/assembleProfile';
 import type { ProviderDraft } from '@/services/provider/draft/draftProvider';
@@ -20,7 +21,9 @@ export function ReviewStep({ setup, draft, onSaved }: Props) {
   const { ticker } = examples;
   const open = openFields(findings, answers);
   const chosen = chosenFields(findings, answers);
-  const figures = readFigures(expressionsOf(chosen), replies, ticker, askedAt);
+  // Momentum is known already, and reading a long price series again would slow every answer.
+  const known = { momentum6mPct: literal(chosen.momentum6mPct?.value ?? null) };
+  const figures = readFigures({ ...expressionsOf(chosen), ...known }, replies, ticker, askedAt);
 
   return (
     <Screen

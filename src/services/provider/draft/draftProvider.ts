@@ -8,7 +8,7 @@ import type { ProviderProfile } from '../profileSchema';
 import { requestJson } from '../providerRequest';
 import { filledPath } from '../requestPath';
 import { NAMED_ERRORS, OTHER_ERROR } from './errorRules';
-import { withoutKey } from './keyEchoes';
+import { eraseKey } from './keyEchoes';
 import type { Examples } from './readExamples';
 import { requestFault } from './requestFault';
 
@@ -51,7 +51,7 @@ async function exampleReply(
   );
   if (holds(OTHER_ERROR.when, { status: 200, body }))
     throw new MarketDataError('badReply', 'The data provider answered with an error in place of figures');
-  return withoutKey(body, key);
+  return eraseKey(body, key);
 }
 
 /**

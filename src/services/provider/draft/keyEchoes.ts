@@ -2,18 +2,26 @@
 const DISTINCTIVE_LENGTH = 8;
 
 export function holdsKey(text: string, key: string): boolean {
-  if (key.length < DISTINCTIVE_LENGTH) return key !== '' && text === key;
+  if (key === '' || text.length < key.length) return false;
+  if (key.length < DISTINCTIVE_LENGTH) return text === key;
   const lower = text.toLowerCase();
-  return [key, encodeURIComponent(key)].some((spelling) => lower.includes(spelling.toLowerCase()));
+  return lower.includes(key.toLowerCase()) || lower.includes(encodeURIComponent(key).toLowerCase());
 }
 
-/** A reply without the names and values that repeat the key, so that nothing read from it can show the key. */
-export function withoutKey(reply: unknown, key: string): unknown {
-  const text = JSON.stringify(reply);
-  const quoted = JSON.stringify(key);
-  if (key === '' || !(text.includes(quoted) || holdsKey(text, quoted.slice(1, -1)) || holdsKey(text, key)))
-    return reply;
-  return JSON.parse(text, (name, value) =>
-    holdsKey(name, key) || (typeof value !== 'object' && holdsKey(String(value), key)) ? undefined : value,
-  );
+/**
+ * Deletes the names and values that repeat the key, so that nothing read from the reply can show it. It works in
+ * place, since copying a reply of 10 MB would hold the screen up.
+ */
+export function eraseKey(reply: unknown, key: string): unknown {
+  const root: Record<string, unknown> = { reply };
+  const pending = [root];
+  for (let node = pending.pop(); node; node = pending.pop()) {
+    for (const name of Object.keys(node)) {
+      const value = node[name];
+      const isNested = typeof value === 'object' && value !== null;
+      if (holdsKey(name, key) || (!isNested && holdsKey(String(value), key))) delete node[name];
+      else if (isNested) pending.push(value as Record<string, unknown>);
+    }
+  }
+  return root.reply ?? null;
 }

@@ -7,7 +7,7 @@ import type { ProviderProfile } from '../profileSchema';
 import { requestJson } from '../providerRequest';
 import { filledPath } from '../requestPath';
 import { searchProvider } from '../searchProvider';
-import { holdsKey, withoutKey } from './keyEchoes';
+import { holdsKey, eraseKey } from './keyEchoes';
 import { requestFault } from './requestFault';
 
 export type ProfileTrial = {
@@ -49,7 +49,7 @@ export async function tryProfile(trying: Trying): Promise<ProfileTrial> {
         filledPath(path, ticker, profile.classSeparator, now),
         errand,
       );
-      trial.replies[name] = withoutKey(reply, key);
+      trial.replies[name] = eraseKey(reply, key);
     } catch (error) {
       const kind = failureKindOf(error);
       if (kind === null) throw error;
