@@ -7,6 +7,7 @@ import { nameInSentence } from './figureNames';
 
 const SIGNIFICANT_DIGITS = 6;
 const AMOUNTS: FieldName[] = ['marketCap', 'debt', 'cashAndSecurities', 'revenue', 'impureIncome', 'equity'];
+const PER_SHARE: FieldName[] = ['price', 'analystTarget', 'eps', 'low52', 'high52'];
 const SCALES: [size: number, word: string][] = [
   [1e12, 'trillion'],
   [1e9, 'billion'],
@@ -26,6 +27,7 @@ export function figureText(field: FieldName, value: FieldChoice['value']): strin
   if (field === 'quotedAt') return momentText(String(value));
   if (typeof value === 'string') return value;
   if (AMOUNTS.includes(field)) return amountInWords(value);
+  if (PER_SHARE.includes(field) && Math.abs(value) >= 1) return numberText(value, { places: 2 });
   const rounded =
     Math.abs(value) >= 1 ? Decimal(value).round(2) : Decimal(value).prec(SIGNIFICANT_DIGITS).round(8);
   return field.endsWith('Pct') ? percentText(rounded) : numberText(rounded);
