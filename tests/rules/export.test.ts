@@ -54,7 +54,7 @@ beforeEach(async () => {
     await givenHolding({ ticker: 'KILN.DEMO', avgCost: '3.502', note: NOTE }),
     await givenHolding({ ticker: 'MUV2.DE', avgCost: '12050' }),
   ];
-  await refreshPrices(['KILN.DEMO']);
+  await refreshPrices(['KILN.DEMO'], Infinity, {});
   for (const ticker of ['MUV2.DE', 'KILN.DEMO']) await watch(ticker);
 });
 
