@@ -93,6 +93,16 @@ describe('the price and its currency', () => {
     expect(await shown('price', { quote: { c: 40, n: 3 } })).toEqual([40]);
   });
 
+  test('a time is not a price', async () => {
+    const findings = await find({ quote: { last_quote_at: 1_905_000_000, close: 40 } });
+    expect([findings.price, findings.quotedAt].map(valuesOf)).toEqual([[40], ['2030-05-14T14:40:00.000Z']]);
+  });
+
+  test('a listing date does not make a profile a statement, which a company without one would lack', async () => {
+    const { price } = await find({ quote: [{ ipoDate: '1999-03-04', ...QUOTE }] });
+    expect(evaluate(price.choices[0].expression, { quote: [{ ipoDate: null, price: 7 }] })).toBe(7);
+  });
+
   test('prices that disagree are a question', async () => {
     expect(await shown('price', { about: { lastPrice: 4000 } }, { quote: '/quote' })).toEqual([40, 4000]);
   });
@@ -223,6 +233,11 @@ describe('figures from their parts', () => {
     expect(await shown('revenue', { report: { periodEnd: '2029-12-31', revenue: 9 * B } }, paths)).toBe(
       9 * B,
     );
+  });
+
+  test('trailing statements are a year’s, though each bears a quarter’s label', async () => {
+    const rows = quarters.map((row) => ({ ...row, period: 'Q1' }));
+    expect(await shown('revenue', { rows }, { rows: '/income-ttm' })).toBe(12 * B);
   });
 
   test('a last quarter from an annual filing is not taken for the year', async () => {

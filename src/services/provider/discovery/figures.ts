@@ -6,7 +6,7 @@ import { CONCEPTS, type Concept, type ConceptName } from './meaning/concepts';
 import { matchName, type Fit } from './meaning/matchName';
 import { namingFor, type Naming } from './meaning/naming';
 import { numberIn } from './shapes/numberForms';
-import { periodAskedFor, periodIn, type Period } from './shapes/periods';
+import { periodAskedFor, periodIn } from './shapes/periods';
 import type { Place } from './shapes/place';
 
 /** A value whose name fits a concept. */
@@ -61,12 +61,19 @@ export function figuresOfReply(places: Place[], path: string, now: Date): [Conce
   const asked = periodAskedFor(path);
   // A table that runs into the future holds forecasts.
   const reported = places.filter(({ table }) => (table?.times[0] ?? 0) <= now.getTime() + FUTURE_MS);
-  const newest = reported.reduce((time, { table }) => Math.max(time, table?.times[0] ?? 0), 0);
+  const newest = reported.reduce(
+    (time, { table }) =>
+      table?.period === 'year' || table?.period === 'quarter' ? Math.max(time, table.times[0] ?? 0) : time,
+    0,
+  );
 
   return reported.flatMap((place) => {
     const { table, value } = place;
     const naming = namingOf(place.trail);
-    const said: Period | undefined = place.period ?? periodIn(naming.around) ?? asked;
+    // Trailing figures carry the label of the quarter with which they end.
+    const said = [periodIn(naming.around), asked].includes('trailing')
+      ? 'trailing'
+      : (place.period ?? periodIn(naming.around) ?? asked);
     const period = periodIn(naming.own) ?? (said === 'trailing' ? said : (table?.period ?? said));
     const isStale = newest - (table?.times[0] ?? newest) > STALE_MS;
     return matchName(naming).flatMap(([concept, fit]): [ConceptName, Figure][] => {

@@ -44,7 +44,7 @@ export const CONCEPTS = {
     kind: 'time',
     names:
       'last trade time, quote time, market time, price time, last updated, last time, time, t, updated, last trade day, date',
-    may: 'last regular market trade quote price time date',
+    may: 'last regular market trade quote price time date updated',
     doubts: 'close',
   },
   currency: {

@@ -12,7 +12,7 @@ open, opening
 high, highest, hi, max, maximum
 low, lowest, lo, min, minimum
 trade, trades, trading, traded, sale
-quote, quotes, snapshot
+quote, quotes, quoted, snapshot
 regular
 market, mkt
 extended, premarket, postmarket, after hours, aftermarket, overnight
@@ -104,7 +104,7 @@ time, timestamp, datetime, ts, epoch, unix, utc
 date, dates, dated, as of, asof
 updated, update, refreshed
 end, ending, ended
-start, begin, beginning
+start, starts, begin, begins, beginning
 period, periods, timeframe, frequency, freq
 fiscal
 type, form

@@ -72,7 +72,10 @@ function withSpans(words: string[]): string[] {
 
 /** A name as its meanings: `52WeekHigh`, `fifty_two_week_high` and `yearHigh` all give year, high. */
 export function wordsOf(name: string): string[] {
-  return withSpans(meaningsOf(piecesOf(name)));
+  const pieces = piecesOf(name);
+  // As in "quoted at".
+  if (pieces.length > 1 && pieces.at(-1) === 'at') pieces.splice(-1, 1, 'time');
+  return withSpans(meaningsOf(pieces));
 }
 
 /** The meanings of a list of words, each read by itself. */

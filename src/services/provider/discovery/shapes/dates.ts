@@ -7,7 +7,7 @@ const YEAR_FIRST = /^(?:FY ?)?((?:19|20)\d\d)(?:[-/ ]?Q([1-4])|[-/]?(0[1-9]|1[0-
 const EARLIEST_UNIX_SECOND = 3e8;
 
 const DATE_WORDS = wordSet('date time t end period year day month quarter');
-const LESSER_DATE_WORDS = wordSet('start updated filing accepted acceptance published created');
+const PERIOD_NAME_WORDS = new Set([...DATE_WORDS, ...wordSet('reporting fiscal calendar trade')]);
 
 /** Milliseconds, for any way of writing a date that can be put in order. A year or a quarter gives its start. */
 export function timeOf(value: unknown): number | null {
@@ -27,13 +27,17 @@ export function sortableExpression(steps: string, sample: unknown): string {
   return MONTH_FIRST.test(String(sample)) ? `join('-', [${date}[6:10], ${date}[0:2], ${date}[3:5]])` : date;
 }
 
-export type DateColumn = { steps: string; read: (row: unknown) => unknown };
+export type DateColumn = { steps: string; read: (row: unknown) => unknown; incidental?: boolean };
 
-function dateRank(key: string, value: unknown): number {
+const INCIDENTAL = 3;
+
+/** Lower is better. A filing's or a listing's date orders rows too, but does not say what they cover. */
+function dateRank(key: string, value: unknown): number | null {
   const words = wordsOf(key);
-  const isLesser = words.some((word) => LESSER_DATE_WORDS.has(word)) && !/report|end/i.test(key);
-  if (!words.some((word) => DATE_WORDS.has(word))) return /^\d{4}-\d\d-\d\d/.test(String(value)) ? 3 : -1;
-  if (isLesser) return 4;
+  const isDate = words.some((word) => DATE_WORDS.has(word));
+  if (!isDate && !/^\d{4}-\d\d-\d\d/.test(String(value))) return null;
+  if (!isDate || /fil(?:ing|ed)/i.test(key) || !words.every((word) => PERIOD_NAME_WORDS.has(word)))
+    return INCIDENTAL;
   return String(value).length <= 6 ? 2 : words.includes('end') ? 0 : 1;
 }
 
@@ -48,10 +52,17 @@ export function dateColumnOf(row: Row, keys: string[]): DateColumn | undefined {
       const value = (other as Row | null)?.[key];
       return inner === undefined ? value : (value as Row | null)?.[inner];
     };
-    const rank = timeOf(read(row)) === null ? -1 : dateRank(key, read(row));
-    return rank < 0
+    const rank = timeOf(read(row)) === null ? null : dateRank(key, read(row));
+    return rank === null
       ? []
-      : [{ rank, read, steps: keyStep(key) + (inner === undefined ? '' : keyStep(inner)) }];
+      : [
+          {
+            rank,
+            read,
+            incidental: rank === INCIDENTAL,
+            steps: keyStep(key) + (inner === undefined ? '' : keyStep(inner)),
+          },
+        ];
   });
   return columns.sort((a, b) => a.rank - b.rank)[0];
 }

@@ -40,7 +40,7 @@ function openRecords(list: Place, rows: Row[], first: Row): Place[] {
   // A quote comes as a list of one, with the moment at which it was made.
   const date = column.read(first);
   const isMoment = String(date).length > 10 ? !/00:00:00/.test(String(date)) : Number(date) > 1e8;
-  if (rows.length === 1 && (list.table || (isMoment && !list.period))) return [only];
+  if (rows.length === 1 && (list.table || column.incidental || (isMoment && !list.period))) return [only];
   const newest = newestRow(list, column);
   return (newest.guessed && byLabel(list, rows)) || [newest];
 }

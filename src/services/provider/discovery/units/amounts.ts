@@ -135,5 +135,9 @@ export function statementScale(figure: Figure, market: Market): Scale {
   const settled = [...new Set([...confirmed, ...(isLarge ? [1] : [])])];
   if (settled.length === 1) return { group, factors: settled };
   const whole = Math.max(largest(SIZED), Math.abs(figure.number ?? 0));
-  return { group, factors: byLikelihood(whole, cap > 0 ? cap / 2 : TYPICAL_AMOUNT) };
+  const [stating] = figures.firm('marketCap');
+  const likelyCap = stating
+    ? (stating.number ?? NaN) * (marketCapScale(stating, market).factors[0] ?? NaN)
+    : cap;
+  return { group, factors: byLikelihood(whole, likelyCap > 0 ? likelyCap / 2 : TYPICAL_AMOUNT) };
 }
