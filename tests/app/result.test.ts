@@ -104,6 +104,8 @@ describe('the method page', () => {
     await sees(/rates most large profitable companies Buy, and very few Strong Sell/);
     expect(screen.getByText('−59 to −20, counts as sell')).toBeTruthy();
     expect(screen.getByText('above 25 to 40')).toBeTruthy();
+    await sees('A positive P/E beside negative earnings per share.');
+    await sees(/^The line of business passes only when/);
   });
 
   test('typed figures are rated, an ambiguous one is asked about, and nothing is saved', async () => {

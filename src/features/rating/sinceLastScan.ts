@@ -9,8 +9,6 @@ import { ratingChangeText, scoreText } from './verdictText';
 
 type Priced = Appraisal & { currency: string };
 
-export { ratingChangeText };
-
 function ratingLine(before: Appraisal, after: Appraisal): string {
   if (before.insufficientData || after.insufficientData) {
     return `The ratings are not compared, because ${after.insufficientData ? 'this' : 'that'} scan had too few factors.`;

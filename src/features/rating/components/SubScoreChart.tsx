@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Wrap } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -9,15 +9,14 @@ import { FACTOR_KEYS } from '../bands';
 import { FACTORS } from '../factors';
 import type { Scoring } from '../score';
 import { subScoresText } from '../whyText';
+import { useIsRoomy } from './useIsRoomy';
 
 const POINT_HEIGHT = 10;
 const HALF_HEIGHT = 2 * POINT_HEIGHT;
-// On a narrower screen, short names give their room to long ones.
-const EVEN_COLUMNS_FROM = 375;
 
 /** The six sub-scores as bars above and below one line. */
 export function SubScoreChart({ scoring }: { scoring: Scoring }) {
-  const isRoomy = useWindowDimensions().width >= EVEN_COLUMNS_FROM;
+  const isRoomy = useIsRoomy();
   return (
     <Wrap accessible role="img" aria-label={subScoresText(scoring)} style={styles.chart}>
       {FACTOR_KEYS.map((factor) => {

@@ -18,6 +18,7 @@ import { spokenVerdict, summaryOf } from '../whyText';
 import { ScoreScale } from './ScoreScale';
 import { SubScoreChart } from './SubScoreChart';
 import { Tile } from './Tile';
+import { useIsRoomy } from './useIsRoomy';
 
 type Props = PropsWithChildren<{
   appraisal: Appraisal;
@@ -32,6 +33,7 @@ type Props = PropsWithChildren<{
 /** The rating, why, and whether the stock is cheap. `children` are its actions. */
 export function VerdictCard({ appraisal, showPrice, oldQuote = null, badges, origin, children }: Props) {
   const { price, analystTarget, upsidePct, undervalued } = appraisal;
+  const targetLabel = useIsRoomy() ? 'Analyst target' : 'Target';
   const cheapness = undervaluedText(appraisal, oldQuote);
   return (
     <Card stripe={ratingBadge(appraisal).tone}>
@@ -48,7 +50,7 @@ export function VerdictCard({ appraisal, showPrice, oldQuote = null, badges, ori
             </Text>
           )}
         </View>
-        <Figure label="Analyst target" value={analystTarget === null ? MISSING : showPrice(analystTarget)} />
+        <Figure label={targetLabel} value={analystTarget === null ? MISSING : showPrice(analystTarget)} />
         <Figure label="Upside" value={factorValueText('upside', upsidePct)} tone={toneOfSign(upsidePct)} />
       </Wrap>
       <Tile tone={undervalued ? 'action' : 'neutral'}>

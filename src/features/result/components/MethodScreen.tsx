@@ -1,10 +1,10 @@
 import { HalalMethodCard } from '@/features/halal/components/HalalMethodCard';
-import { MethodScreen as RatingMethod } from '@/features/rating/components/MethodScreen';
+import { MethodPage } from '@/features/rating/components/MethodPage';
 
 export function MethodScreen() {
   return (
-    <RatingMethod>
+    <MethodPage>
       <HalalMethodCard />
-    </RatingMethod>
+    </MethodPage>
   );
 }

@@ -19,7 +19,7 @@ import { BandTable } from './BandTable';
 import { TryFormula } from './TryFormula';
 
 /** `children` are more rules, shown after the rating's own. */
-export function MethodScreen({ children }: PropsWithChildren) {
+export function MethodPage({ children }: PropsWithChildren) {
   // Someone sent here to try the formula finds the form first.
   const formFirst = useLocalSearchParams<{ start?: string }>().start === 'try';
   const [jumps, setJumps] = useState(0);
