@@ -8,9 +8,6 @@ import { encodeScan } from './scanCodec';
 import type { Scan } from './scanRecord';
 import { SUMMARY_FIELDS, withFlags, type ScanSummary } from './scanSummary';
 
-type OwnSummary = Omit<ScanSummary, 'previousRating' | 'wasUndervalued' | 'previousHalalStatus'>;
-export type { OwnSummary as ScanSummary };
-
 /** Saves, and on the free plan counts, in one transaction. False, with nothing saved, at that plan's limit. */
 export function saveScan(scan: Scan, isPremium: boolean): Promise<boolean> {
   return transaction(async (sql) => {

@@ -51,10 +51,12 @@ export function TickerHistoryScreen() {
 
 function EntryRow({ entry, onDelete }: { entry: ScanSummary; onDelete: () => void }) {
   const { scannedAt } = entry;
+  const [day, time] = momentText(scannedAt).split(', ');
   return (
     <ScanRow
       scan={entry}
-      title={momentText(scannedAt)}
+      title={day}
+      aside={time}
       control={
         <GlyphButton
           label={`Delete scan of ${momentText(scannedAt)}`}

@@ -44,7 +44,7 @@ export function HoldingRow({ holding, scan, failure, onScan }: Props) {
         />
       }
     >
-      <TitleLine ticker={ticker} name={scan?.companyName}>
+      <TitleLine title={ticker} name={scan?.companyName}>
         <ValueText valuation={valuation} currency={currency} />
       </TitleLine>
       <VerdictLine scan={scan} />

@@ -44,7 +44,7 @@ export function ScanRow({ scan, title, aside, lastPrice, control, onPress }: Pro
       control={control}
       onPress={onPress ?? (() => router.navigate(`/result/${scan.id}`))}
     >
-      <TitleLine ticker={scan.ticker} title={title} name={title ? '' : scan.companyName}>
+      <TitleLine title={title ?? scan.ticker} name={title ? '' : scan.companyName}>
         {undervalued && (
           <Text variant="badge" tone={undervalued.tone}>
             {undervalued.label}

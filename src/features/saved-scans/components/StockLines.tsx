@@ -10,14 +10,14 @@ import { isSampleTicker, SAMPLE_LABEL } from '@/utils/ticker';
 import { halalMark, ratingMark } from '../changeMarks';
 import type { ScanSummary } from '../scanSummary';
 
-type TitleProps = PropsWithChildren<{ ticker: string; title?: string; name?: string }>;
+type TitleProps = PropsWithChildren<{ title: string; name?: string }>;
 
 /** A row's first line. The name gives way to the figures, and is whole on Result and to a screen reader. */
-export function TitleLine({ ticker, title = ticker, name, children }: TitleProps) {
+export function TitleLine({ title, name, children }: TitleProps) {
   return (
     <Wrap>
       <Text variant="lead">{title}</Text>
-      {isSampleTicker(ticker) && (
+      {isSampleTicker(title) && (
         <Text variant="badge" tone="caution">
           {SAMPLE_LABEL}
         </Text>
@@ -25,7 +25,7 @@ export function TitleLine({ ticker, title = ticker, name, children }: TitleProps
       <Text variant="small" muted numberOfLines={1} style={styles.name}>
         {name}
       </Text>
-      {children}
+      <Wrap style={styles.figures}>{children}</Wrap>
     </Wrap>
   );
 }
@@ -52,4 +52,7 @@ export function VerdictLine({ scan, children }: PropsWithChildren<{ scan?: ScanS
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1, minWidth: 0 } });
+const styles = StyleSheet.create({
+  name: { flex: 1, minWidth: 0 },
+  figures: { justifyContent: 'flex-end', marginLeft: 'auto' },
+});

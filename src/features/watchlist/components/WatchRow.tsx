@@ -13,7 +13,7 @@ export function WatchRow({ stock: { item, scan, lastPrice }, control, onScan }: 
   if (scan) return <ScanRow scan={scan} lastPrice={lastPrice} control={control} />;
   return (
     <Row dense control={control} onPress={() => onScan(item.ticker)}>
-      <TitleLine ticker={item.ticker} />
+      <TitleLine title={item.ticker} />
       <VerdictLine />
       {lastPrice && <LastPriceNote lastPrice={lastPrice} />}
     </Row>
