@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { movedTo } from '../src/features/watchlist/watchFilter';
+import { MIDDLING } from '../tests/support/loopbackProvider';
 import { expect, HOLD_MS, test } from './support/app';
 import { centreOf, fingerOn } from './support/finger';
 
@@ -29,7 +29,9 @@ async function openWatchlist({ app, page }, count) {
   let passing = null;
   const shown = () => order.filter((ticker) => passing?.includes(ticker) ?? true);
   const expectMove = (ticker, to) => {
-    const moved = movedTo(shown(), shown().indexOf(ticker), to);
+    const moved = shown()
+      .filter((other) => other !== ticker)
+      .toSpliced(to, 0, ticker);
     order = order.map((other) => (shown().includes(other) ? moved.shift() : other));
   };
 
@@ -89,7 +91,7 @@ async function openWatchlist({ app, page }, count) {
     },
     async checkStored() {
       // Result's read waits behind the last write, so the reload cannot beat it.
-      await app.press(new RegExp(`^${(await list.inReach())[0].ticker} `));
+      await app.press(new RegExp(`^${(await list.inReach())[0].ticker}\\b`));
       await app.sees('The six factors');
       await page.setViewportSize({ width: 390, height: 4000 });
       await page.goto('/watchlist');
@@ -178,4 +180,25 @@ test('after each of 50 mixed drags, swipes, scrolls and filters, every row is wh
     await list.check(`step ${step}: ${kind} of ${row.ticker} (${other.ticker})`);
   }
   await list.checkStored();
+});
+
+test('a row lands where it is dropped although Scan all ends under the finger', async ({
+  app,
+  page,
+  provider,
+}) => {
+  const list = await openWatchlist({ app, page }, 4);
+  const replies = list.shown().map((ticker) => provider.hold(ticker, MIDDLING));
+  await app.connect();
+  await app.tab('Watchlist');
+  await app.press('Scan all');
+  await expect(app.button('Stop')).toBeVisible();
+  const [from, to] = [await centreOf(list.handle('S0')), await centreOf(list.handle('S2'))];
+  await list.finger.land(from, HOLD_MS);
+  await list.finger.move({ y: 20 });
+  replies.forEach((send) => send());
+  await app.sees(/^4 scanned/);
+  await list.finger.move({ y: to.y - from.y - 20 });
+  await list.finger.lift();
+  await expect(page.getByRole('main')).toContainText(/S1.*S2.*S0.*S3/);
 });
