@@ -113,6 +113,23 @@ test('drags go on working between swipes', async ({ app, page }) => {
   await list.checkStored();
 });
 
+test('drags under a filter leave the hidden rows in their places', async ({ app, page }) => {
+  const list = await openWatchlist({ app, page }, 20);
+  await list.toggleFilter();
+  for (let drag = 0; drag < 3; drag += 1) {
+    await list.drag(list.shown()[0], list.shown()[1 + (drag % 2)]);
+    await list.check();
+  }
+  await list.checkStored();
+});
+
+test('a short swipe neither removes a row nor opens it', async ({ app, page }) => {
+  const list = await openWatchlist({ app, page }, 3);
+  await app.touch(app.button(/^S1\b/), { x: -25 });
+  await expect(page).toHaveURL('/watchlist');
+  await list.checkStored();
+});
+
 test('dragging the lowest visible row up does not scroll the list', async ({ app, page }) => {
   const list = await openWatchlist({ app, page }, 20);
   const { y, height } = await list.frame();

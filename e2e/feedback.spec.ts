@@ -1,5 +1,5 @@
 import { expect, test } from './support/app';
-import { centreOf, fingerOn } from './support/finger';
+import { fingerOn } from './support/finger';
 
 const SMALL_PHONE = { width: 360, height: 640 };
 
@@ -37,6 +37,16 @@ test.describe('a toast', () => {
     const toast = await toastOf(page).boundingBox();
     expect(toast.y + toast.height).toBeLessThanOrEqual(tabs.y);
     expect(await page.getByRole('tablist').boundingBox()).toEqual(tabs);
+  });
+
+  test('moves above the tabs when it outlasts its screen', async ({ app, page }) => {
+    await app.start();
+    await app.scan('ALDER.DEMO');
+    for (const name of ['Add to watchlist', 'Remove from watchlist']) await app.press(name);
+    await app.sees('Undo');
+    await app.press('Back');
+    await app.tabButton('History').tap({ timeout: 2000 });
+    await expectUnderContent(page);
   });
 
   test('takes a tap that is made on it', async ({ app, page, provider }) => {
@@ -133,7 +143,7 @@ test('Scan all’s progress and end leave a list where the user has scrolled it'
   await expect(page.getByTestId('drag-S0')).toBeVisible();
   await app.button('Scan all').tap();
   await inSight(app.button('Stop'));
-  await (await fingerOn(page)).flick(await centreOf(app.button(/^S5\b/)), -500);
+  await (await fingerOn(page)).flick({ x: 150, y: 600 }, -500);
   await expect(app.button('Stop')).not.toBeInViewport();
   replies.forEach((send) => send());
   await app.sees(/^20 scanned/);

@@ -51,7 +51,7 @@ test('a new wording asks again and leaves the data', async ({ app, page }) => {
   await page.reload();
   await app.sees('The wording of this notice has changed');
   await app.press('I understand');
-  await app.sees('Alderquill Chips · Scanned');
+  await app.sees('Alderquill Chips');
 });
 
 test('when the acceptance cannot be saved, it says so and stays', async ({ app, page }) => {

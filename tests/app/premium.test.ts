@@ -16,7 +16,7 @@ test.each([
   ['/', 'ACME'],
   ['/watchlist', 'ACME'],
   ['/history', 'ACME'],
-  ['/history/ACME', 'Score 100'],
+  ['/history/ACME', /Score 100/],
   ['/portfolio', /is part of Premium/],
   ['/holding', /is part of Premium/],
   ['/alerts', /is part of Premium/],

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { GlyphButton } from './Button';
-import { Column, Inline } from './Layout';
+import { Column, Inline, Wrap } from './Layout';
 import { Heading, Text } from './Text';
 
 export type HeaderProps = {
@@ -23,20 +23,25 @@ export function goBack(): void {
 export function ScreenHeader({ title, subtitle, tab, control }: HeaderProps) {
   return (
     <Column gap="xs">
-      <Inline gap="md">
-        {!tab && <GlyphButton label="Back" icon="back" onPress={goBack} />}
-        <Column grow>
-          <Heading level={1} variant={tab ? 'title' : 'verdict'}>
-            {title}
-          </Heading>
-        </Column>
-        <Inline>
-          {control}
-          {tab && (
+      {tab ? (
+        <Wrap spread>
+          <Heading level={1}>{title}</Heading>
+          <Inline>
+            {control}
             <GlyphButton label="Settings" icon="settings" onPress={() => router.navigate('/settings')} />
-          )}
+          </Inline>
+        </Wrap>
+      ) : (
+        <Inline gap="md">
+          <GlyphButton label="Back" icon="back" onPress={goBack} />
+          <Column grow>
+            <Heading level={1} variant="verdict">
+              {title}
+            </Heading>
+          </Column>
+          {control}
         </Inline>
-      </Inline>
+      )}
       {subtitle ? <Text muted>{subtitle}</Text> : null}
     </Column>
   );

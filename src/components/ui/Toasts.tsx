@@ -46,16 +46,19 @@ export function ToastFrame({ children }: PropsWithChildren) {
     <RoomContext value={{ toastHeight, setToastHeight, setBarHeight }}>
       <View style={styles.fill}>
         <View style={[styles.fill, { marginBottom: room }]}>{children}</View>
-        <Toast
-          type="note"
-          config={config}
-          position="bottom"
-          bottomOffset={barHeight ?? bottom}
-          animationConfig={AT_ONCE}
-          // The page's frame does that, on Android too.
-          avoidKeyboard={false}
-          swipeable={false}
-        />
+        {/* Not the library's own offset, which stays as it was when the toast was shown. */}
+        <View style={[styles.layer, { bottom: barHeight ?? bottom }]}>
+          <Toast
+            type="note"
+            config={config}
+            position="bottom"
+            bottomOffset={0}
+            animationConfig={AT_ONCE}
+            // The page's frame does that, on Android too.
+            avoidKeyboard={false}
+            swipeable={false}
+          />
+        </View>
       </View>
     </RoomContext>
   );
@@ -106,6 +109,7 @@ function ToastNote({ message, tone, action }: Note) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  layer: { left: 0, pointerEvents: 'box-none', position: 'absolute', right: 0, top: 0 },
   toast: { maxWidth: size.content, padding: space.sm, width: '100%' },
   note: { minHeight: size.touch, paddingHorizontal: space.md, paddingVertical: space.sm },
 });
