@@ -77,7 +77,7 @@ describe('the guided set-up', () => {
     await type('Find in the replies', 'kept');
     await press(/^0\.125/, 'radio');
     await press(/^12\.5%/, 'radio');
-    await press(/^Currency\s*To answer/);
+    await press('Currency');
     await type('Find in the replies', 'chf');
     await press(/^CHF/, 'radio');
     await press('Save provider');

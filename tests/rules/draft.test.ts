@@ -189,6 +189,12 @@ describe('questions', () => {
     expect(chosenFields(findings, withAnswer(answers, 'profitMarginPct', asPercent)).roePct.value).toBe(0.5);
   });
 
+  test('a choice that is left alone is still asked about, unless its own unit was answered', () => {
+    const choices = [findings.roePct.choices[1], findings.dividendYieldPct.choices[0]];
+    const mixed = { ...findings, roePct: { sure: false, choices } };
+    expect(openFields(mixed, { profitMarginPct: asFraction })).toContain('roePct');
+  });
+
   test('a skipped one settles nothing', () => {
     expect(asked({ profitMarginPct: null })).toEqual(['profitMarginPct', 'roePct', 'dividendYieldPct']);
   });

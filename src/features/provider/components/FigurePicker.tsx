@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
@@ -18,6 +18,8 @@ type Props = {
   draft: ProviderDraft;
   field: FieldName;
   chosen: FieldChoice | null | undefined;
+  /** The chosen currency's expression, so that a price in pence shows as a scan reads it. */
+  currency?: string;
   onChoose: (choice: FieldChoice | null) => void;
 };
 
@@ -36,14 +38,16 @@ function typedCurrency(code: string): FieldChoice[] {
 }
 
 /** Changes a figure to any value in the replies. One picked by hand has no known unit, so that is asked next. */
-export function FigurePicker({ draft, field, chosen, onChoose }: Props) {
+export function FigurePicker({ draft, field, chosen, currency, onChoose }: Props) {
   const [filter, setFilter] = useState('');
   const [units, setUnits] = useState<FieldChoice[] | null>(null);
   const takesCode = /currency/i.test(field);
   const found = [...(draft.findings[field]?.choices ?? []), ...(chosen ? [chosen] : [])];
-  const others = pickableValues(draft.replies, field, draft.examples).filter((other) =>
-    found.every(({ expression }) => expression !== other.expression),
+  const pickable = useMemo(
+    () => pickableValues(draft.replies, field, draft.examples, currency),
+    [draft, field, currency],
   );
+  const others = pickable.filter((other) => found.every(({ expression }) => expression !== other.expression));
   const pick = (choice: FieldChoice | null) => {
     const variants = choice && others.includes(choice) ? unitVariants(draft.replies, field, choice) : [];
     if (variants.length > 1) setUnits(variants);

@@ -46,6 +46,7 @@ export function ReviewStep({ setup, draft, onSaved }: Props) {
           <FigurePicker
             draft={draft}
             field={field}
+            currency={chosen.currency?.expression}
             chosen={chosen[field] ?? answers[field]}
             onChoose={(choice) => {
               answer(field, choice);

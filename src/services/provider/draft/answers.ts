@@ -10,10 +10,15 @@ export function withAnswer(answers: Answers, field: FieldName, choice: FieldChoi
   return { ...others, [field]: choice };
 }
 
+/** The unit that each group was given, by the newest answer about another field. */
+function answeredUnits(answers: Answers, field: FieldName): Map<string, number> {
+  const units = Object.entries(answers).flatMap(([other, choice]) => (other !== field && choice?.unit) || []);
+  return new Map(units.map(({ group, factor }) => [group, factor]));
+}
+
 /** A field's choices, less those whose unit an answer about another field has ruled out. */
 export function choicesLeft(findings: Findings, answers: Answers, field: FieldName): FieldChoice[] {
-  const units = Object.entries(answers).flatMap(([other, choice]) => (other !== field && choice?.unit) || []);
-  const factors = new Map(units.map(({ group, factor }) => [group, factor]));
+  const factors = answeredUnits(answers, field);
   const choices = findings[field]?.choices ?? [];
   const left = choices.filter(
     ({ unit }) => !unit || (factors.get(unit.group) ?? unit.factor) === unit.factor,
@@ -31,7 +36,9 @@ function settledChoice(
   if (answers[field] !== undefined) return answers[field];
   if (!finding || finding.sure) return finding?.choices[0] ?? null;
   const [only, second] = choicesLeft(findings, answers, field);
-  return finding.choices.length > 1 && only?.unit && !second ? only : undefined;
+  const isSettled =
+    only?.unit && !second && answeredUnits(answers, field).get(only.unit.group) === only.unit.factor;
+  return isSettled ? only : undefined;
 }
 
 function fieldsOf(findings: Findings, answers: Answers): FieldName[] {
