@@ -33,7 +33,7 @@ export function nameText({ trail }: Place): string {
   return `“${names.slice(needsParent ? -2 : -1).join(': ') || 'value'}”`;
 }
 
-export function sourceText({ request, table, period = table?.period }: Place): string {
+function sourceText({ request, table, period = table?.period }: Place): string {
   return `in the ${spokenName(request)} reply${table && period ? `, ${PERIOD_TEXT[period]}` : ''}`;
 }
 

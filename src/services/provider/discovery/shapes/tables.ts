@@ -13,21 +13,16 @@ const REACH_MS = 245 * DAY_MS;
 
 export const FIRST_CELL: DateColumn = { steps: '[0]', read: (row) => (row as unknown[] | null)?.[0] };
 
-/** The newest few rows, in one pass: a price history can have a hundred thousand. */
+/** The newest few rows. A price history can have a hundred thousand, so those that cannot be among them are not sorted. */
 function recentRows(rows: unknown[], column: DateColumn): unknown[] {
-  const recent: { row: unknown; key: string | number }[] = [];
-  const consider = (row: unknown) => {
-    const date = column.read(row);
-    const key = date ? sortable(date) : null;
-    const oldest = recent[RECENT_ROWS - 1];
-    if (key === null || (oldest && key <= oldest.key)) return;
-    const at = recent.findIndex((other) => other.key < key);
-    recent.splice(at < 0 ? recent.length : at, 0, { row, key });
-    recent.splice(RECENT_ROWS);
-  };
-  // From the end, since of two rows with one date the expression's sort leaves the later last.
-  [...rows].reverse().forEach(consider);
-  return recent.map(({ row }) => row);
+  const keyOf = (row: unknown) => sortable(column.read(row));
+  const byDate = (a: unknown, b: unknown) => Number(keyOf(a) > keyOf(b)) - Number(keyOf(a) < keyOf(b));
+  const dated = rows.filter(column.read);
+  const ends =
+    dated.length > 2 * RECENT_ROWS ? [...dated.slice(0, RECENT_ROWS), ...dated.slice(-RECENT_ROWS)] : [];
+  const floor = ends.length > 0 ? keyOf(ends.sort(byDate)[RECENT_ROWS]) : undefined;
+  const candidates = floor === undefined ? dated : dated.filter((row) => keyOf(row) >= floor);
+  return candidates.sort(byDate).slice(-RECENT_ROWS).reverse();
 }
 
 function lastMonths(rows: unknown[], column: DateColumn, newest: unknown): unknown[] {
