@@ -2,6 +2,7 @@ const path = require('node:path');
 
 const ROUTER = 'expo-router/build/';
 const NAVIGATION = `${ROUTER}react-navigation/`;
+const REANIMATED = 'react-native-reanimated/src/';
 const WEB = 'react-native-web/dist/';
 
 const under = (folder, names) => names.split(/\s+/).map((name) => folder + name);
@@ -17,13 +18,31 @@ const UNUSED = [
     parts: ['react-native-reanimated/scripts/validate-worklets-version'],
   },
   {
-    // Ready-made entering and exiting animations, and screen transitions.
-    by: 'react-native-reanimated/src/',
+    // Dragging and swiping need only springs: no ready-made animations, transitions, colours or sensors.
+    by: REANIMATED,
     parts: under(
-      'react-native-reanimated/src/',
-      'layoutReanimation/defaultAnimations/index screenTransition/index',
+      REANIMATED,
+      `layoutReanimation/defaultAnimations layoutReanimation/defaultTransitions screenTransition animation/clamp
+       animation/decay animation/repeat component/PerformanceMonitor hook/useAnimatedSensor hook/useFrameCallback
+       hook/useTimestamp interpolateColor`,
     ),
   },
+  {
+    by: 'react-native-gesture-handler/src/index.ts',
+    parts: under(
+      'react-native-gesture-handler/src/components/',
+      'DrawerLayout Pressable Swipeable touchables',
+    ),
+  },
+  {
+    by: 'react-native-draggable-flatlist/src/index.tsx',
+    parts: under(
+      'react-native-draggable-flatlist/src/components/',
+      'NestableDraggableFlatList NestableScrollContainer',
+    ),
+  },
+  { by: 'react-native-svg/src/', parts: under('react-native-svg/src/', 'elements/filters xml') },
+  { by: 'uuid/dist/index.js', parts: under('uuid/dist/', 'v1 v1ToV6 v3 v5 v6 v6ToV1 v7') },
   {
     // The kit's one entry brings every kind of chart.
     by: 'react-native-chart-kit/',
