@@ -16,12 +16,6 @@ export type ScanOutcome =
   | { kind: 'stale'; id: string; isProviderDown: boolean }
   | { kind: 'limit' | 'left' };
 
-export function tickerOrFail(typed: string): string {
-  const { value } = readTicker(typed);
-  if (!value) throw new MarketDataError('badTicker');
-  return value;
-}
-
 export function loadScanRules() {
   return loadLateCode(() => import('./lookUpStock'));
 }
@@ -44,11 +38,14 @@ async function lastSavedOrFail(ticker: string, error: unknown): Promise<ScanOutc
 
 /** A scan that the user has left by the time its reply arrives is neither saved nor counted. */
 export async function runScan(typed: string, isPremium: boolean, errand: Errand = {}): Promise<ScanOutcome> {
-  const ticker = tickerOrFail(typed);
+  const ticker = readTicker(typed).value;
+  if (!ticker) throw new MarketDataError('badTicker');
   if (!isPremium && (await freeScansLeft(localDay(services.now()))) === 0) return { kind: 'limit' };
 
   const [lookUp] = await Promise.allSettled([fetchScan(ticker, sourcesFor(errand))]);
   if (errand.signal?.aborted) return { kind: 'left' };
   if (lookUp.status === 'rejected') return lastSavedOrFail(ticker, lookUp.reason);
-  return (await saveScan(lookUp.value, isPremium)) ? { kind: 'saved', id: lookUp.value.id } : { kind: 'limit' };
+  return (await saveScan(lookUp.value, isPremium))
+    ? { kind: 'saved', id: lookUp.value.id }
+    : { kind: 'limit' };
 }

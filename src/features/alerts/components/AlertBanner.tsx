@@ -5,11 +5,11 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { usePageStyle } from '@/components/ui/usePageStyle';
 import { clearBanner } from '@/features/alert-triggers/fireAlerts';
+import { alertMessage } from '@/features/alert-triggers/priceAlert';
 import { useStored } from '@/services/queries/useStored';
 import { momentText } from '@/utils/time';
 
 import { readBannerAlerts } from '../alertStore';
-import { alertMessage } from '@/features/alert-triggers/priceAlert';
 
 /** Alerts that could not be sent as notifications, one at a time, each until it is dismissed. */
 export function AlertBanner() {
@@ -20,7 +20,7 @@ export function AlertBanner() {
   const message = `${alertMessage(alert, alert.triggeredPrice).body} Seen ${momentText(alert.triggeredAt)}.`;
   return (
     <ScrollView style={styles.banner} contentContainerStyle={[page, styles.content]}>
-      <Callout tone="action" message={message}>
+      <Callout key={alert.id} tone="action" message={message}>
         <Button
           label={waiting.length > 0 ? `Dismiss (${waiting.length} more)` : 'Dismiss'}
           onPress={() => dismissal.mutate(alert.id)}

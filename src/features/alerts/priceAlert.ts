@@ -1,1 +1,0 @@
-export { alertMessage } from '@/features/alert-triggers/priceAlert';
