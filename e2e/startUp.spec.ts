@@ -40,7 +40,7 @@ test('the small fonts keep tabular figures and signs, and other scripts fetch th
       await document.fonts.load('40px Inter_600SemiBold', 'a');
       return probe.getBoundingClientRect().width;
     };
-    await widthOf('− ÷ × € £ … “’” – •', 'normal');
+    await widthOf('− → ÷ × € £ … “’” – •', 'normal');
     return Promise.all(
       ['normal', 'tabular-nums'].flatMap((variant) => ['111', '888'].map((text) => widthOf(text, variant))),
     );
