@@ -1,13 +1,11 @@
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useIsPremium } from '@/features/premium/usePlan';
 import { readPreference, writePreference } from '@/services/preferences';
-import { STORED } from '@/services/queries/queryClient';
 import { useStored } from '@/services/queries/useStored';
 
-import { isPlain, NO_FILTER, SORTS, type ListFilter, type ListView, type Sort } from './listView';
-import { pickTickers } from './stockLists';
+import { NO_FILTER, SORTS, type ListFilter, type ListView, type Sort } from './listView';
 
 type SortName = 'watchlistSort' | 'historySort';
 type Unfolding = 'sorts' | 'ratings';
@@ -46,33 +44,5 @@ export function useListView(sortName?: SortName) {
       setUnfolded(null);
       remembering.mutate(chosen);
     },
-  };
-}
-
-/** The `rows` that the view shows, in its order. Undefined until that is known. */
-export function useShownRows<Row>(
-  rows: Row[] | undefined,
-  tickerOf: (row: Row) => string,
-  controls: ListControls,
-) {
-  const { view, isReady } = controls;
-  const tickers = [...new Set(rows?.map(tickerOf))].sort();
-  const { data: picked, error } = useQuery({
-    queryKey: [STORED, 'picked', view, tickers],
-    queryFn: () => pickTickers(tickers, view),
-    enabled: rows !== undefined && !isPlain(view),
-    placeholderData: keepPreviousData,
-  });
-  if (!rows || !isReady) return { shown: undefined, tickers, error };
-  if (isPlain(view)) return { shown: rows, tickers, error: null };
-  // A list opens only once it is sorted, but a choice just made leaves the rows in place meanwhile.
-  if (!picked) return { shown: controls.isTouched ? rows : undefined, tickers, error };
-
-  const placeOf = (row: Row) => picked.indexOf(tickerOf(row));
-  const shown = rows.filter((row) => placeOf(row) >= 0);
-  return {
-    shown: view.sort === 'own' ? shown : shown.sort((a, b) => placeOf(a) - placeOf(b)),
-    tickers,
-    error,
   };
 }

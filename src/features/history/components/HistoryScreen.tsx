@@ -13,10 +13,25 @@ import { NothingScanned } from '@/features/saved-scans/components/NothingScanned
 import { ScanRow } from '@/features/saved-scans/components/ScanRow';
 import { sortText } from '@/features/saved-scans/listView';
 import { clearHistory, countScans } from '@/features/saved-scans/scanHistory';
-import { readNewestScans } from '@/features/saved-scans/stockLists';
+import { readNewestScans, type NewestScan } from '@/features/saved-scans/stockLists';
+import { useFirstRowsFirst } from '@/features/saved-scans/useFirstRowsFirst';
 import { useListView } from '@/features/saved-scans/useListView';
 import { useStored, useStoredPages } from '@/services/queries/useStored';
 import { countText, numberText } from '@/utils/numberText';
+
+function renderRow({ item }: { item: NewestScan }) {
+  return <StockRow scan={item} />;
+}
+
+function StockRow({ scan }: { scan: NewestScan }) {
+  return (
+    <ScanRow
+      scan={scan}
+      aside={countText(scan.scanCount, 'scan')}
+      onPress={() => router.navigate(`/history/${scan.ticker}`)}
+    />
+  );
+}
 
 export function HistoryScreen() {
   const controls = useListView('historySort');
@@ -26,6 +41,7 @@ export function HistoryScreen() {
     (range) => readNewestScans(range, view),
     isReady,
   );
+  const shown = useFirstRowsFirst(query.data, view, query.isSuccess && !query.isPlaceholderData);
   const { data: total = 0 } = useStored(['scanCount'], countScans);
   const clearing = useMutation({ mutationFn: clearHistory });
   const { ask, dialog } = useConfirm();
@@ -46,7 +62,7 @@ export function HistoryScreen() {
       control={
         total > 0 && <GlyphButton label="Clear history" icon="delete" tone="negative" onPress={askToClear} />
       }
-      query={query}
+      query={{ data: shown, error: query.error, refetch: query.refetch }}
       empty={
         total > 0 ? (
           <NoMatch controls={controls} />
@@ -55,14 +71,8 @@ export function HistoryScreen() {
         )
       }
       keyExtractor={({ ticker }) => ticker}
-      onEndReached={readMore}
-      renderItem={({ item }) => (
-        <ScanRow
-          scan={item}
-          aside={countText(item.scanCount, 'scan')}
-          onPress={() => router.navigate(`/history/${item.ticker}`)}
-        />
-      )}
+      onEndReached={() => shown === query.data && readMore()}
+      renderItem={renderRow}
     >
       <ListNotices hasRows={total > 0} />
       {total > 0 && (

@@ -9,7 +9,8 @@ import { ListFilters, NoMatch } from '@/features/saved-scans/components/ListFilt
 import { ListNotices } from '@/features/saved-scans/components/ListNotices';
 import { NothingScanned } from '@/features/saved-scans/components/NothingScanned';
 import { sortText } from '@/features/saved-scans/listView';
-import { useListView, useShownRows } from '@/features/saved-scans/useListView';
+import { useListView } from '@/features/saved-scans/useListView';
+import { useShownRows } from '@/features/saved-scans/useShownRows';
 import { ScanStatus } from '@/features/scan/components/ScanStatus';
 import { useScanner } from '@/features/scan/useScanner';
 import { ScanAllButton } from '@/features/scan-all/components/ScanAllButton';
