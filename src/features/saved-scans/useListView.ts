@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useIsPremium } from '@/features/premium/usePlan';
+import { logFailure } from '@/services/failureLog';
 import { readPreference, writePreference } from '@/services/preferences';
 import { useStored } from '@/services/queries/useStored';
 
@@ -25,9 +25,6 @@ export function useListView(sortName?: SortName) {
   // Here and not in the controls, which are mounted again when the watchlist gains its gestures.
   const [unfolded, setUnfolded] = useState<Unfolding | null>(null);
   const savedSort = useStored(['sort', sortName], () => readSort(sortName));
-  const remembering = useMutation({
-    mutationFn: async (sort: Sort) => sortName && writePreference(sortName, sort),
-  });
 
   const sort = chosenSort ?? savedSort.data ?? 'own';
   const view: ListView = { ...filter, halalOnly: filter.halalOnly && seesHalal, sort, seesHalal };
@@ -42,7 +39,8 @@ export function useListView(sortName?: SortName) {
     setSort: (chosen: Sort) => {
       setChosenSort(chosen);
       setUnfolded(null);
-      remembering.mutate(chosen);
+      // Not a mutation, which would have every list read again. The choice holds for this run even if it is not saved.
+      if (sortName) writePreference(sortName, chosen).catch(logFailure);
     },
   };
 }
