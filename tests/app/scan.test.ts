@@ -1,3 +1,5 @@
+import { within } from '@testing-library/react-native';
+
 import { removeKey } from '@/services/provider/providerSetup';
 import { services } from '@/services/wiring';
 import { DAY_MS } from '@/utils/time';
@@ -147,7 +149,7 @@ describe('Scan', () => {
     services.samples.failure = 'partial';
     await open();
     await scan('ALDER.DEMO');
-    expect(screen.getByRole('button', { name: /^Return on equity.*N\/A/ })).toBeTruthy();
+    expect(within(screen.getByRole('button', { name: /^Return on equity/ })).getByText('N/A')).toBeTruthy();
     expect(await rowCount('scans')).toBe(1);
   });
 
