@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { MIDDLING } from '../tests/support/loopbackProvider';
-import { expect, HOLD_MS, test } from './support/app';
+import { expect, test } from './support/app';
 import { centreOf, fingerOn } from './support/finger';
 
 // Nearer to the list's edge than this, a dragged row starts to scroll it.
@@ -46,18 +46,28 @@ async function openWatchlist({ app, page }, count) {
       const { y, height } = await list.frame();
       return (await drawn()).filter((row) => row.y > y + EDGE && row.y < y + height - EDGE);
     },
+    /** Rests on a row's handle until it lights up, as a user does. */
+    async pickUp(ticker) {
+      // A dropped row's neighbours take their new places a frame after the page's order changes.
+      await page.evaluate(
+        () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+      );
+      const from = await centreOf(handle(ticker));
+      await finger.land(from);
+      await expect(handle(ticker)).not.toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+      return from;
+    },
     async drag(ticker, ontoTicker, steps) {
-      const [from, to] = await Promise.all([centreOf(handle(ticker)), centreOf(handle(ontoTicker))]);
-      await finger.land(from, HOLD_MS);
+      const from = await list.pickUp(ticker);
+      const to = await centreOf(handle(ontoTicker));
       await finger.move({ y: to.y - from.y + 6 }, steps);
       await finger.lift();
       expectMove(ticker, shown().indexOf(ontoTicker));
     },
     /** Holds a row past the list's edge until the list has scrolled to that end. */
     async dragToEnd(ticker, end) {
-      const from = await centreOf(handle(ticker));
+      const from = await list.pickUp(ticker);
       const { y, height } = await list.frame();
-      await finger.land(from, HOLD_MS);
       await finger.move({ y: (end === 'first' ? y + 2 : y + height + 10) - from.y });
       const left = (element, toFirst) =>
         toFirst ? element.scrollTop : element.scrollHeight - element.clientHeight - element.scrollTop;
@@ -210,8 +220,7 @@ test('a row lands where it is dropped although Scan all ends under the finger', 
   await app.tab('Watchlist');
   await app.press('Scan all');
   await expect(app.button('Stop')).toBeVisible();
-  const [from, to] = [await centreOf(list.handle('S0')), await centreOf(list.handle('S2'))];
-  await list.finger.land(from, HOLD_MS);
+  const [from, to] = [await list.pickUp('S0'), await centreOf(list.handle('S2'))];
   await list.finger.move({ y: 20 });
   replies.forEach((send) => send());
   await app.sees(/^4 scanned/);

@@ -4,7 +4,7 @@ import { KEY, startProvider } from '../../tests/support/loopbackProvider';
 import { SEED_PAGE, serveExport } from './browser';
 import { centreOf, fingerOn } from './finger';
 
-export const HOLD_MS = 400;
+const HOLD_MS = 400;
 const AFTER_TAPS_MS = 700;
 
 /** The app as a user drives it. Screens behind the current one stay in the page, so only visible text counts. */

@@ -9,7 +9,7 @@ import { GestureList } from '@/features/watchlist/components/GestureList';
 jest.mock('expo-router', () => ({ useFocusEffect() {} }));
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
 const ROW = 78;

@@ -1,32 +1,23 @@
-import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { radius, size, tones } from '@/constants/theme';
 
-import { useNoPanning } from '../useNoPanning';
+import { useHold } from '../useHold';
 
 /** A finger that sets off sooner is scrolling. */
-const HOLD_MS = 150;
+const HOLD_MS = 200;
 
 type Props = { ticker: string; isActive: boolean; onDrag: () => void };
 
 /** For fingers and mice only: "Edit" gives screen readers and keyboards buttons for the same moves. */
 export function DragHandle({ ticker, isActive, onDrag }: Props) {
-  const isHeld = useRef(false);
   return (
     <Pressable
-      ref={useNoPanning(isHeld)}
+      {...useHold(HOLD_MS, onDrag)}
       testID={`drag-${ticker}`}
       aria-hidden
       tabIndex={-1}
-      delayLongPress={HOLD_MS}
-      onTouchStart={() => (isHeld.current = false)}
-      onLongPress={() => {
-        isHeld.current = true;
-        onDrag();
-      }}
-      onPointerDown={({ nativeEvent }) => nativeEvent.pointerType === 'mouse' && onDrag()}
       style={[styles.handle, isActive && styles.lifted]}
     >
       <Icon name="drag" tone={isActive ? 'action' : undefined} />
