@@ -28,7 +28,8 @@ export function useHold(holdMs: number, onHold: () => void) {
     ref.current?.addEventListener('pointerdown', press, options);
     // The browser cancels the pointer when it starts to scroll.
     for (const type of ['pointerup', 'pointercancel']) ref.current?.addEventListener(type, release, options);
-    for (const type of ['touchmove', 'contextmenu']) ref.current?.addEventListener(type, keepFromBrowser, options);
+    for (const type of ['touchmove', 'contextmenu'])
+      ref.current?.addEventListener(type, keepFromBrowser, options);
     return () => {
       release();
       listening.abort();
