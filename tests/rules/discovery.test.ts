@@ -31,23 +31,42 @@ describe('names', () => {
   );
 
   test.each([
-    ['peRatio', ['forwardPE', 'pegRatio', 'peHigh', 'sectorPE', 'pe5YAverage']],
+    [
+      'peRatio',
+      ['forwardPE', 'pegRatio', 'peHigh', 'sectorPE', 'pe5YAverage', 'payoutRatio', 'employees', 'rating'],
+    ],
     [
       'profitMarginPct',
       ['grossMargin', 'grossProfitMargin', 'operatingMargin', 'pretaxMargin', 'netMargin5Y'],
     ],
-    ['debt', ['netDebt', 'debtToEquity', 'currentDebt', 'debtRepayment', 'totalLiabilities']],
+    [
+      'debt',
+      ['netDebt', 'debtToEquity', 'currentDebt', 'longTermDebtPayments', 'debtRepayment', 'totalLiabilities'],
+    ],
     ['impureIncome', ['interestExpense', 'netInterestIncome', 'nonInterestIncome', 'minorityInterest']],
     ['analystTarget', ['targetHigh', 'lowestPriceTarget', 'targetCount']],
     ['revenueGrowthPct', ['revenueGrowth3Y', 'revenueGrowthQoQ', 'epsGrowth', 'estimatedRevenueGrowth']],
     ['momentum6mPct', ['return3M', 'ytdReturn', 'relativeReturn6M', 'volatility6M']],
-    ['cashAndSecurities', ['freeCashFlow', 'cashPerShare', 'changeInCash', 'restrictedCash']],
+    [
+      'cashAndSecurities',
+      ['freeCashFlow', 'cashPerShare', 'changeInCash', 'restrictedCash', 'cashConversionCycle'],
+    ],
   ])('%s is never taken from %j', async (field, names) => {
     expect(
       await shown(field, {
         facts: { revenue: 9 * B, ...Object.fromEntries(names.map((name) => [name, 42])) },
       }),
     ).toBeUndefined();
+  });
+
+  test('a ratio to revenue is not revenue', async () => {
+    const ratios = {
+      capexToRevenue: 0.02,
+      researchToRevenue: 0.08,
+      compensationToSales: 0.03,
+      payablesTurnover: 3,
+    };
+    expect(await shown('revenue', { ratios })).toBeUndefined();
   });
 
   test('a name is completed by its parent, or by the request’s path', async () => {
@@ -96,6 +115,16 @@ describe('the price and its currency', () => {
   test('a time is not a price', async () => {
     const findings = await find({ quote: { last_quote_at: 1_905_000_000, close: 40 } });
     expect([findings.price, findings.quotedAt].map(valuesOf)).toEqual([[40], ['2030-05-14T14:40:00.000Z']]);
+  });
+
+  test('the quote’s time may stand beside a second copy of the price, and other dates are not offered', async () => {
+    const quote = {
+      summary: { currentPrice: 40 },
+      market: { marketPrice: 40, marketTime: '2030-05-17T20:00:00Z' },
+      about: { governanceDate: '2030-05-01' },
+    };
+    const { quotedAt } = await find({ quote });
+    expect([quotedAt.sure, valuesOf(quotedAt)]).toEqual([true, ['2030-05-17T20:00:00.000Z']]);
   });
 
   test('a listing date does not make a profile a statement, which a company without one would lack', async () => {
@@ -214,6 +243,26 @@ describe('figures from their parts', () => {
     expect(await shown('revenueGrowthPct', { years })).toBe(25);
     expect(await shown('revenueGrowthPct', { quarters })).toBe(50);
     expect(await shown('revenueGrowthPct', { quarters: quarters.slice(0, 4) })).toBeUndefined();
+  });
+
+  test.each([
+    ['revenueGrowthPct', 'quarters'],
+    ['revenueGrowthPct', 'years'],
+    ['profitMarginPct', 'quarters'],
+    ['revenue', 'quarters'],
+  ])('%s from %s is empty for a company whose periods are of another length', async (field, name) => {
+    const [{ expression }] = (await find({ [name]: { years, quarters }[name] }))[field].choices;
+    const everyWeeks = (...weeks) => {
+      let end = Date.UTC(2030, 2, 30);
+      const rows = [0, ...weeks].map((length) => {
+        end -= length * 7 * 86_400_000;
+        return { date: new Date(end).toISOString().slice(0, 10), revenue: 5 * B, netIncome: B };
+      });
+      return evaluate(expression, { [name]: rows });
+    };
+    expect(name === 'years' ? everyWeeks(53, 52) : everyWeeks(12, 12, 12, 16)).toEqual(expect.any(Number));
+    expect(everyWeeks(26, 26, 26, 26)).toBeNull();
+    expect(everyWeeks(104, 13, 13, 13)).toBeNull();
   });
 
   test('the margin is a year’s profit over its revenue, and a quarter’s is a question', async () => {

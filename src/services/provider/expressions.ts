@@ -9,6 +9,7 @@ import {
 
 import type { SeriesFault } from '../market-data/types';
 import { seriesFaultOf, sixMonthChange, strictNumber } from './replyValues';
+import { daysBetween } from './rowDates';
 
 // To an expression a faulty series is null, so that `change_6m(a) || b` works. The reason goes beside it.
 const seriesFaults: SeriesFault[] = [];
@@ -22,6 +23,10 @@ function changeNotingFault(pairs: unknown): number | null {
 
 register('num', ([value]) => strictNumber(value), [{ types: [TYPE_ANY] }]);
 register('change_6m', ([pairs]) => changeNotingFault(pairs), [{ types: [TYPE_ANY] }]);
+register('days_between', ([from, to]) => daysBetween(from, to), [
+  { types: [TYPE_ANY] },
+  { types: [TYPE_ANY] },
+]);
 
 function unknownFunctionIn(node: unknown): string | undefined {
   if (typeof node !== 'object' || node === null) return undefined;

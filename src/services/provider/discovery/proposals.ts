@@ -48,11 +48,13 @@ export function operand(figure: Place, back = 0): string {
   return `num(${undressed(path, figure.value)})`;
 }
 
-/** The same, but null unless it is for the date of `anchor`: one table may lag behind another. */
+/** The date of that row. */
+export const rowDate = ({ table }: Place, back = 0) => `(${table?.sorted}[${-1 - back}] | ${table?.date})`;
+
+/** An operand that is null unless it is for the date of `anchor`: one table may lag behind another. */
 export function operandBeside(anchor: Figure, figure: Figure): string {
   if (!anchor.table || !figure.table || anchor.scope === figure.scope) return operand(figure);
-  const [first, second] = [anchor.table, figure.table].map(({ sorted, date }) => `(${sorted}[-1] | ${date})`);
-  return `num(${first} == ${second} && ${operand(figure)})`;
+  return `num(${rowDate(anchor)} == ${rowDate(figure)} && ${operand(figure)})`;
 }
 
 // The brackets matter: this JMESPath multiplies before it divides.

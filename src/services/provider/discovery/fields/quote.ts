@@ -44,11 +44,18 @@ export function priceProposals(prices: Figure[]): Proposal[] {
 export function quotedAtProposals({ figures, quote }: Market, now: Date): Proposal[] {
   const isPast = ({ value }: Figure) => (momentOf(value)?.getTime() ?? Infinity) < now.getTime() + 2 * DAY_MS;
   const holder = ({ trail }: Figure) => trail.slice(0, -1).join();
+  // A reply can give the same price in two places, and its time in only one.
+  const prices = figures
+    .all('price')
+    .filter(
+      (price) =>
+        price === quote || (!price.doubtful && price.scope === quote?.scope && price.number === quote.number),
+    );
   const isBeside = (time: Figure) =>
-    quote !== undefined && (time.record === quote.record || holder(time) === holder(quote));
+    prices.some((price) => time.record === price.record || holder(time) === holder(price));
   return figures
     .all('quotedAt')
-    .filter((time) => time.scope === quote?.scope && isPast(time))
+    .filter((time) => time.scope === quote?.scope && isPast(time) && (isBeside(time) || !time.doubtful))
     .sort(byKeys((time) => [!isBeside(time), time.doubtful, time.rank]))
     .slice(0, 3)
     .map((time) => asStated(time, isBeside(time)));

@@ -15,7 +15,7 @@ import {
 import { isTotal, statementScale } from '../units/amounts';
 import type { Market } from '../units/market';
 import { percentScale, type Ratio } from '../units/percents';
-import { coversYear, fourQuarters, rowsToYearBefore } from './years';
+import { coversYear, earlierOperand, fourQuarters, rowsToYearBefore } from './years';
 
 const MOST_OF_A_KIND = 4;
 const USUAL_ROE = 0.15;
@@ -33,7 +33,7 @@ export function growthProposals(market: Market): Proposal[] {
   const worked = market.figures.all('revenue').flatMap((revenue) => {
     const back = rowsToYearBefore(revenue);
     if (!back) return [];
-    const expression = `(${operand(revenue)} / ${operand(revenue, back)} - \`1\`) * \`100\``;
+    const expression = `(${operand(revenue)} / ${earlierOperand(revenue, back)} - \`1\`) * \`100\``;
     return [
       derived(
         expression,
@@ -102,7 +102,7 @@ function workedRoe(profit: Figure, market: Market): Proposal[] {
   const closing = derived(percentOf(profits, operand(equity)), how, [profit, equity], false, scale);
   const back = rowsToYearBefore(equity);
   if (!back) return [closing];
-  const average = `((${operand(equity)} + ${operand(equity, back)}) / \`2\`)`;
+  const average = `((${operand(equity)} + ${earlierOperand(equity, back)}) / \`2\`)`;
   return [
     closing,
     derived(percentOf(profits, average), `${how}, averaged over the year,`, [profit, equity], false, scale),

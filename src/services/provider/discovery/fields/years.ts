@@ -1,7 +1,7 @@
 import type { Figure } from '../figures';
 import { wordSet, wordsOf } from '../meaning/words';
-import { earlierNumber, operand } from '../proposals';
-import { isYearApart } from '../shapes/periods';
+import { earlierNumber, operand, rowDate } from '../proposals';
+import { A_YEAR, isApart, THREE_QUARTERS, type Span } from '../shapes/periods';
 import { columnsOf } from '../shapes/syntax';
 
 const PERIOD_END_WORDS = wordSet('reporting fiscal period end date');
@@ -21,7 +21,13 @@ export const coversYear = (figure: Figure) =>
 
 /** How many rows back the same period of the year before stands, if the table has it. */
 export const rowsToYearBefore = ({ table }: Figure) =>
-  [1, 4].find((rows) => isYearApart(table?.times[0], table?.times[rows]));
+  [1, 4].find((rows) => isApart(A_YEAR, table?.times[0], table?.times[rows]));
+
+/** A figure from `back` rows older, but null unless that is `span` ago: another company may report twice a year. */
+export function earlierOperand(figure: Figure, back: number, { days, slack }: Span = A_YEAR): string {
+  const apart = `days_between(${rowDate(figure, back)}, ${rowDate(figure)})`;
+  return `num(abs(${apart} - \`${days}\`) <= \`${slack}\` && ${operand(figure, back)})`;
+}
 
 /** The last four quarters added up, where the table has them. */
 export function fourQuarters(figure: Figure): string | undefined {
@@ -29,5 +35,7 @@ export function fourQuarters(figure: Figure): string | undefined {
     figure.period === 'quarter' &&
     figure.table?.period === 'quarter' &&
     Number.isFinite(earlierNumber(figure, 3));
-  return isWhole ? `(${[0, 1, 2, 3].map((back) => operand(figure, back)).join(' + ')})` : undefined;
+  if (!isWhole) return undefined;
+  const later = [0, 1, 2].map((back) => operand(figure, back));
+  return `(${[...later, earlierOperand(figure, 3, THREE_QUARTERS)].join(' + ')})`;
 }

@@ -135,9 +135,13 @@ exchange, country, address, city
 bid, ask
 volume, vol
 count, number, num
-expense, expenses, cost, costs, paid, payable, payment, repayment, issuance, proceeds, purchase, purchases
+expense, expenses, capex, expenditure, expenditures, research, administrative, compensation
+cost, costs, paid, payable, payables, payment, payments, repayment, repayments, deductions
+issuance, proceeds, purchase, purchases, financing, investing, activities
 non, minority, noncontrolling, deferred, unearned, restricted, accrued, comprehensive, discontinued, preferred
-per, employee, employees, coverage, payout, rank, score, rating, deviation, surprise, volatility, moving, sma, ema
+per
+employee, employees, cycle, conversion, coverage, payout, quality, difference
+rank, score, rating, deviation, surprise, volatility, moving, sma, ema
 ebit, ebitda, ebitd, tax, taxes, ev, enterprise, peg, roa, roi, roic, fcf, free, tangible, float, fair, intrinsic
 liabilities, liability, receivable, receivables, inventory, retained, method, zone, timezone, ex, ipo, split, splits
 `;

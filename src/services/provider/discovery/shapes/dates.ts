@@ -1,21 +1,9 @@
-import { momentOf } from '../../replyValues';
+import { MONTH_FIRST, timeOf } from '../../rowDates';
 import { wordSet, wordsOf } from '../meaning/words';
 import { fromHere, isRecord, keyStep, type Row } from './syntax';
 
-const MONTH_FIRST = /^(\d\d)\/(\d\d)\/(\d{4})$/;
-const YEAR_FIRST = /^(?:FY ?)?((?:19|20)\d\d)(?:[-/ ]?Q([1-4])|[-/]?(0[1-9]|1[0-2])(?:[-/]?([0-3]\d))?)?$/i;
-const EARLIEST_UNIX_SECOND = 3e8;
-
 const DATE_WORDS = wordSet('date time t end period year day month quarter');
 const PERIOD_NAME_WORDS = new Set([...DATE_WORDS, ...wordSet('reporting fiscal calendar trade')]);
-
-/** Milliseconds, for any way of writing a date that can be put in order. A year or a quarter gives its start. */
-export function timeOf(value: unknown): number | null {
-  if (typeof value !== 'string' && typeof value !== 'number') return null;
-  const [, year, quarter, month, day] = YEAR_FIRST.exec(String(value).replace(MONTH_FIRST, '$3-$1-$2')) ?? [];
-  if (year) return Date.UTC(+year, quarter ? +quarter * 3 - 3 : Number(month ?? 1) - 1, Number(day ?? 1));
-  return Number(value) < EARLIEST_UNIX_SECOND ? null : (momentOf(value)?.getTime() ?? null);
-}
 
 /** A date in the form that sorts, in code and as an expression. */
 export function sortable(value: unknown): string | number {

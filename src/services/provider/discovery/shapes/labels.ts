@@ -1,5 +1,5 @@
+import { timeOf } from '../../rowDates';
 import { isKnownWord, wordSet, wordsOf } from '../meaning/words';
-import { timeOf } from './dates';
 import { numberIn } from './numberForms';
 import { stepInto, type Place } from './place';
 import { columnsOf, filterStep, fromHere, isRecord, keyStep, literal, type Row } from './syntax';

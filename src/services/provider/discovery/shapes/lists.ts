@@ -1,4 +1,5 @@
-import { dateColumnOf, timeOf } from './dates';
+import { timeOf } from '../../rowDates';
+import { dateColumnOf } from './dates';
 import { byLabel } from './labels';
 import { periodKeysOf } from './periods';
 import { stepInto, type Place } from './place';

@@ -1,6 +1,6 @@
+import { timeOf } from '../../rowDates';
 import { wordSet, wordsOf } from '../meaning/words';
 import { isAnotherCompany, underTicker } from './companyKeys';
-import { timeOf } from './dates';
 import { periodKeysOf, periodOfLabel } from './periods';
 import { stepInto, type Place } from './place';
 import { filterStep, isRecord, keyStep, quoted, type Row } from './syntax';

@@ -1,7 +1,8 @@
 import { DAY_MS } from '@/utils/time';
 
+import { timeOf } from '../../rowDates';
 import { byKeys } from '../compare';
-import { sortable, sortableExpression, timeOf, type DateColumn } from './dates';
+import { sortable, sortableExpression, type DateColumn } from './dates';
 import { periodOfLabel, periodOfSteps, type Period } from './periods';
 import { stepInto, type Place } from './place';
 import { filterStep, identifier, isRecord, literal } from './syntax';
