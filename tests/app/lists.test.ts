@@ -125,7 +125,9 @@ describe('History', () => {
     await sees('T34');
     const list = () => screen.UNSAFE_getByType(FlatList);
     fireEvent(list(), 'endReached');
-    await eventually(() => expect(list().props.data.map(({ ticker }) => ticker)).toEqual(tickersOf(35).reverse()));
+    await eventually(() =>
+      expect(list().props.data.map(({ ticker }) => ticker)).toEqual(tickersOf(35).reverse()),
+    );
   });
 
   test('a damaged database is named, and is not shown as an empty list', async () => {

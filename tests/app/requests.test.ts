@@ -3,11 +3,29 @@ import { deleteHolding, readHoldings } from '@/features/portfolio/holdingStore';
 import { removeKey } from '@/services/provider/providerSetup';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
 
-import { eventually, everythingShown, foreground, gone, open, press, screen, sees, submit, type } from '../support/app';
+import {
+  eventually,
+  everythingShown,
+  foreground,
+  gone,
+  open,
+  press,
+  screen,
+  sees,
+  submit,
+  type,
+} from '../support/app';
 import { clock } from '../support/clock';
 import { device } from '../support/device';
 import { THREE_REQUESTS, tickersOf } from '../support/loopbackProvider';
-import { givenAlert, givenHolding, givenPremium, givenScan, rowCount, withProvider } from '../support/records';
+import {
+  givenAlert,
+  givenHolding,
+  givenPremium,
+  givenScan,
+  rowCount,
+  withProvider,
+} from '../support/records';
 import { aMoment } from '../support/waiting';
 
 const provider = withProvider();
@@ -22,7 +40,8 @@ async function sent(count) {
 async function addHolding(ticker) {
   await press('Add holding');
   await screen.findByLabelText('Shares');
-  for (const [label, text] of Object.entries({ Ticker: ticker, Shares: '1', 'Average cost': '1' })) await type(label, text);
+  for (const [label, text] of Object.entries({ Ticker: ticker, Shares: '1', 'Average cost': '1' }))
+    await type(label, text);
   await press('Save holding');
 }
 

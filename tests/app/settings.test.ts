@@ -12,7 +12,6 @@ import {
   scan,
   screen,
   sees,
-  type,
 } from '../support/app';
 import { device } from '../support/device';
 import { KEY } from '../support/loopbackProvider';

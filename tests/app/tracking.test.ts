@@ -109,7 +109,9 @@ describe('Alerts', () => {
     await open('/alerts?ticker=ACME');
     await type('Target price', '150');
     await press('Create alert');
-    await eventually(() => expect(screen.getAllByText(/^ACME is priced in EUR, so an alert in USD/)).toHaveLength(2));
+    await eventually(() =>
+      expect(screen.getAllByText(/^ACME is priced in EUR, so an alert in USD/)).toHaveLength(2),
+    );
     await type('Ticker', 'kiln.demo');
     await type('Target price', '150.00');
     await screen.findByDisplayValue('USD');

@@ -36,7 +36,9 @@ async function fire(alert: PriceAlert, price: number): Promise<void> {
 
 /** For a quote that has just arrived, never a saved one. After a lapse, alerts stay as they are. */
 export async function fireAlertsOn(ticker: string, quote: Quote): Promise<void> {
-  const active = await selectAll<PriceAlert>("SELECT * FROM alerts WHERE ticker = ? AND state = 'ACTIVE'", [ticker]);
+  const active = await selectAll<PriceAlert>("SELECT * FROM alerts WHERE ticker = ? AND state = 'ACTIVE'", [
+    ticker,
+  ]);
   const met = active.filter((alert) => isMet(alert, quote));
   if (met.length === 0 || !(await loadPlan()).isPremium) return;
   for (const alert of met) await fire(alert, quote.price);

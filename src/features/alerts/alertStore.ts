@@ -1,15 +1,26 @@
+import type { AlertTerms, PriceAlert } from '@/features/alert-triggers/priceAlert';
 import { changeTracked, withLastPrices, type Priced } from '@/features/prices/lastPrices';
 import { change, selectAll } from '@/services/database/database';
 import { services } from '@/services/wiring';
 
-import type { AlertTerms, PriceAlert } from '@/features/alert-triggers/priceAlert';
-
-const STORED_FIELDS = ['id', 'ticker', 'direction', 'target', 'currency', 'state', 'createdAt', 'triggeredAt', 'triggeredPrice'] as const;
+const STORED_FIELDS = [
+  'id',
+  'ticker',
+  'direction',
+  'target',
+  'currency',
+  'state',
+  'createdAt',
+  'triggeredAt',
+  'triggeredPrice',
+] as const;
 
 type FiredAlert = PriceAlert & { triggeredAt: string; triggeredPrice: number };
 
 export async function readAlerts(): Promise<Priced<PriceAlert>[]> {
-  return withLastPrices(await selectAll<PriceAlert>('SELECT * FROM alerts ORDER BY createdAt DESC, rowid DESC'));
+  return withLastPrices(
+    await selectAll<PriceAlert>('SELECT * FROM alerts ORDER BY createdAt DESC, rowid DESC'),
+  );
 }
 
 export async function readAlertedTickers(): Promise<string[]> {
@@ -24,7 +35,10 @@ export function readBannerAlerts(): Promise<FiredAlert[]> {
 /** Stores an alert as it is, which also undoes a deletion. */
 export function restoreAlert(alert: PriceAlert): Promise<void> {
   const values = STORED_FIELDS.map((field) => alert[field]);
-  return changeTracked(`INSERT OR IGNORE INTO alerts (${STORED_FIELDS}) VALUES (${values.map(() => '?')})`, values);
+  return changeTracked(
+    `INSERT OR IGNORE INTO alerts (${STORED_FIELDS}) VALUES (${values.map(() => '?')})`,
+    values,
+  );
 }
 
 /** Gives the new alert's id. */
@@ -47,4 +61,3 @@ export async function setAlertActive(id: string, active: boolean): Promise<void>
 export function deleteAlert(id: string): Promise<void> {
   return changeTracked('DELETE FROM alerts WHERE id = ?', [id]);
 }
-

@@ -12,4 +12,3 @@ export function readAlertTerms(typed: Record<keyof AlertTerms, string>): Reading
     currency: readCurrency(typed.currency),
   };
 }
-

@@ -20,7 +20,11 @@ export async function readPriceFailures(): Promise<Record<string, string | undef
 }
 
 /** Without `attemptedAt` the tickers keep their turn. Nothing is written for one that was deleted meanwhile. */
-export async function saveChecks(sql: Sql, tickers: string[], check: Omit<PriceCheck, 'ticker'>): Promise<void> {
+export async function saveChecks(
+  sql: Sql,
+  tickers: string[],
+  check: Omit<PriceCheck, 'ticker'>,
+): Promise<void> {
   await sql.runAsync(
     `INSERT INTO priceChecks SELECT value, ?, ? FROM json_each(?) WHERE value IN trackedTickers
      ON CONFLICT (ticker) DO UPDATE SET attemptedAt = ifnull(excluded.attemptedAt, attemptedAt), failure = excluded.failure`,

@@ -50,7 +50,10 @@ export async function recordQuote(ticker: string, reply: Promise<Quote>): Promis
     });
   } else if (!isOvertaken) {
     // A rate limit says nothing about this ticker, so it does not lose its turn.
-    const check = { attemptedAt: kind === 'rateLimit' ? null : attemptedAt, failure: causeOf(outcome.reason) };
+    const check = {
+      attemptedAt: kind === 'rateLimit' ? null : attemptedAt,
+      failure: causeOf(outcome.reason),
+    };
     await transaction((sql) => saveChecks(sql, [ticker], check));
   }
   refreshStoredSoon();

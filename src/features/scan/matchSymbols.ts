@@ -19,7 +19,11 @@ export function mergeMatches(...lists: SymbolMatch[][]): SymbolMatch[] {
   return [...byTicker.values()].slice(0, MATCHES_SHOWN);
 }
 
-const wordsOf = (text: string) => ` ${text.toUpperCase().split(/[\s,.]+/).join(' ')} `;
+const wordsOf = (text: string) =>
+  ` ${text
+    .toUpperCase()
+    .split(/[\s,.]+/)
+    .join(' ')} `;
 
 /** True for text that cannot be a ticker, or that the provider lists as part of a name and not as a ticker. */
 export function isCompanyName(query: string, provided: SymbolMatch[] = []): boolean {

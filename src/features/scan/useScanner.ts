@@ -16,7 +16,8 @@ function show(outcome: ScanOutcome, open: 'push' | 'replace'): void {
   Keyboard.dismiss();
   if (outcome.kind === 'limit') router.push('/paywall?reason=limit');
   if (outcome.kind === 'saved') router[open](`/result/${outcome.id}`);
-  if (outcome.kind === 'stale') router[open](`/result/${outcome.id}?stale=${outcome.isProviderDown ? 'down' : '1'}`);
+  if (outcome.kind === 'stale')
+    router[open](`/result/${outcome.id}?stale=${outcome.isProviderDown ? 'down' : '1'}`);
 }
 
 /** Runs one scan at a time and opens its result. Cancelling or leaving the screen drops it. */

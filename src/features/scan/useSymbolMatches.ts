@@ -27,7 +27,11 @@ export function useSymbolMatches(query: string, ask: 'afterPause' | 'now' | 'nev
   const [waitSeconds, setWaitSeconds] = useState(0);
   useEffect(() => onSetupChange(() => void client.resetQueries({ queryKey: [SEARCH] })), [client]);
 
-  const saved = useStored(['matches', query], () => searchSavedStocks(query, MATCHES_SHOWN / 2), query !== '');
+  const saved = useStored(
+    ['matches', query],
+    () => searchSavedStocks(query, MATCHES_SHOWN / 2),
+    query !== '',
+  );
   const isKnown = saved.data?.some(({ ticker }) => ticker === readTicker(query).value);
   const isAsked = ask === 'now';
   const isDue = isAsked || (ask === 'afterPause' && settled === query && isKnown === false);
@@ -36,7 +40,11 @@ export function useSymbolMatches(query: string, ask: 'afterPause' | 'now' | 'nev
     queryKey: [SEARCH, query, isAsked],
     queryFn: async ({ signal }) => {
       const onWait = (ms: number) => setWaitSeconds(Math.ceil(ms / 1000));
-      const provider = await services.connectProvider({ purpose: isAsked ? 'user' : 'search', signal, onWait });
+      const provider = await services.connectProvider({
+        purpose: isAsked ? 'user' : 'search',
+        signal,
+        onWait,
+      });
       return provider.search(query);
     },
     initialData: () => client.getQueryData<SearchResult | null>([SEARCH, query, false]),
@@ -47,7 +55,8 @@ export function useSymbolMatches(query: string, ask: 'afterPause' | 'now' | 'nev
   });
 
   return {
-    matches: query === '' ? [] : mergeMatches(matchSamples(query), saved.data ?? [], provided.data?.matches ?? []),
+    matches:
+      query === '' ? [] : mergeMatches(matchSamples(query), saved.data ?? [], provided.data?.matches ?? []),
     provided: provided.data?.matches,
     isSearching: provided.isFetching,
     waitSeconds,

@@ -7,16 +7,16 @@ import { Wrap } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
 import { SampleBadge } from '@/components/ui/SampleBadge';
 import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toasts';
+import { termsText, type PriceAlert } from '@/features/alert-triggers/priceAlert';
 import { LastPriceNote } from '@/features/prices/components/LastPriceNote';
 import type { Priced } from '@/features/prices/lastPrices';
-import { showToast } from '@/components/ui/Toasts';
 import { useAction } from '@/services/queries/useAction';
 import { exactPriceText } from '@/utils/money';
 import { momentText } from '@/utils/time';
 
 import { deleteAlert, restoreAlert, setAlertActive } from '../alertStore';
 import { currencyClash } from '../createAlert';
-import { termsText, type PriceAlert } from '@/features/alert-triggers/priceAlert';
 
 const STATE_BADGES: Record<PriceAlert['state'], BadgeContent> = {
   ACTIVE: { label: 'Active', tone: 'positive' },
@@ -34,7 +34,10 @@ export function AlertRow({ alert, failure }: { alert: Priced<PriceAlert>; failur
   const removal = useAction({
     mutationFn: () => deleteAlert(id),
     onSuccess: () =>
-      showToast(`${ticker} alert deleted`, 'action', { label: 'Undo', onPress: () => restoring.mutate(alert) }),
+      showToast(`${ticker} alert deleted`, 'action', {
+        label: 'Undo',
+        onPress: () => restoring.mutate(alert),
+      }),
   });
   return (
     <Row edge={STATE_BADGES[state].tone}>
@@ -64,12 +67,7 @@ export function AlertRow({ alert, failure }: { alert: Priced<PriceAlert>; failur
           checked={isActive}
           onPress={toggle.mutate}
         />
-        <GlyphButton
-          label={`Delete alert for ${name}`}
-          icon="delete"
-          tone="negative"
-          onPress={removal.run}
-        />
+        <GlyphButton label={`Delete alert for ${name}`} icon="delete" tone="negative" onPress={removal.run} />
       </Wrap>
     </Row>
   );

@@ -24,7 +24,10 @@ export function NameStatus({ query, search, onScanAsTicker }: Props) {
   }
   const hasMatches = search.matches.length > 0;
   return (
-    <Callout tone="caution" message={hasMatches ? `Choose the stock that you mean by “${query}”.` : (search.note ?? problem ?? '')}>
+    <Callout
+      tone="caution"
+      message={hasMatches ? `Choose the stock that you mean by “${query}”.` : (search.note ?? problem ?? '')}
+    >
       {search.note && (hasMatches || problem) && <Text>{hasMatches ? search.note : problem}</Text>}
       {(search.error || (ticker && onScanAsTicker)) && (
         <Wrap>
@@ -32,7 +35,9 @@ export function NameStatus({ query, search, onScanAsTicker }: Props) {
             <RetryButton error={search.error} onRetry={search.retry} />
           )}
           <SetUpButton error={search.error} />
-          {ticker && onScanAsTicker && <Button label={`Try ${ticker} as a ticker`} onPress={onScanAsTicker} />}
+          {ticker && onScanAsTicker && (
+            <Button label={`Try ${ticker} as a ticker`} onPress={onScanAsTicker} />
+          )}
         </Wrap>
       )}
     </Callout>

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { Column, Wrap } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Heading, Text } from '@/components/ui/Text';
 import { space, surface } from '@/constants/theme';
 import { SAMPLE_SYMBOLS } from '@/services/market-data/sampleCompanies';
-import { Button } from '@/components/ui/Button';
 import { hasProvider } from '@/services/provider/providerSetup';
 import { useStored } from '@/services/queries/useStored';
 import { SAMPLE_LABEL } from '@/utils/ticker';
@@ -16,7 +16,8 @@ export function SampleCompanies({ onPick }: { onPick: (ticker: string) => void }
   const [isUnfolded, setIsUnfolded] = useState(false);
   const provider = useStored(['hasProvider'], hasProvider);
   if (provider.isPending) return null;
-  if (provider.data && !isUnfolded) return <Button label="Show sample companies" onPress={() => setIsUnfolded(true)} />;
+  if (provider.data && !isUnfolded)
+    return <Button label="Show sample companies" onPress={() => setIsUnfolded(true)} />;
   return (
     <Column>
       <Wrap spread>

@@ -4,8 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
-import { PremiumGate } from '@/features/premium/components/PremiumGate';
 import { Text } from '@/components/ui/Text';
+import { PremiumGate } from '@/features/premium/components/PremiumGate';
 import { failureKindOf } from '@/services/market-data/failures';
 
 import { isCompanyName } from '../matchSymbols';
@@ -33,8 +33,13 @@ export function ScanScreen() {
   const query = typed.trim();
   // Text that turns out to be no ticker may be a name.
   const isNoTicker = failureKindOf(scanner.error) === 'notFound' && scanner.typed === typed;
-  const search = useSymbolMatches(query, isName || isNoTicker ? 'now' : scanner.typed ? 'never' : 'afterPause');
-  const offersMatches = isNoTicker ? search.isSearching || search.matches.length > 0 : isName && !scanner.typed;
+  const search = useSymbolMatches(
+    query,
+    isName || isNoTicker ? 'now' : scanner.typed ? 'never' : 'afterPause',
+  );
+  const offersMatches = isNoTicker
+    ? search.isSearching || search.matches.length > 0
+    : isName && !scanner.typed;
 
   const submit = () => {
     if (scanner.isPending) return;
@@ -66,7 +71,11 @@ export function ScanScreen() {
         <PremiumGate locked={<ScansLeft />} />
       </Column>
       {offersMatches ? (
-        <NameStatus query={query} search={search} onScanAsTicker={isNoTicker ? undefined : () => scanner.start(typed)} />
+        <NameStatus
+          query={query}
+          search={search}
+          onScanAsTicker={isNoTicker ? undefined : () => scanner.start(typed)}
+        />
       ) : (
         <>
           <ScanStatus scanner={scanner} />
