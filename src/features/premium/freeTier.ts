@@ -1,6 +1,7 @@
 import { selectFirst, type Sql } from '@/services/database/database';
 
 export const FREE_SCANS_PER_DAY = 5;
+export const FREE_SCANS_USED = `You have used today’s ${FREE_SCANS_PER_DAY} free scans.`;
 
 /** `day` is the local calendar date. */
 export async function freeScansLeft(day: string): Promise<number> {

@@ -1,5 +1,6 @@
 import { countText } from '@/utils/numberText';
 import { TICKER_RULE } from '@/utils/ticker';
+import { shortened } from '@/utils/words';
 
 import type { TickerList } from './readTickerList';
 import { WATCHLIST_LIMIT, type Additions } from './watchStore';
@@ -9,9 +10,7 @@ const MOST_CHARACTERS = 30;
 
 function named(items: string[]): string {
   const all = [...new Set(items)];
-  const shown = all
-    .slice(0, MOST_NAMED)
-    .map((item) => (item.length > MOST_CHARACTERS ? `${item.slice(0, MOST_CHARACTERS)}…` : item));
+  const shown = all.slice(0, MOST_NAMED).map((item) => shortened(item, MOST_CHARACTERS));
   return shown.join(', ') + (all.length > MOST_NAMED ? ` and ${all.length - MOST_NAMED} more` : '');
 }
 

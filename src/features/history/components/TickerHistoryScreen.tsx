@@ -51,12 +51,11 @@ export function TickerHistoryScreen() {
 
 function EntryRow({ entry, onDelete }: { entry: ScanSummary; onDelete: () => void }) {
   const { scannedAt } = entry;
-  const [day, time] = momentText(scannedAt).split(', ');
+  const [day = '', time] = momentText(scannedAt).split(', ');
   return (
     <ScanRow
       scan={entry}
-      title={day}
-      aside={time}
+      heading={{ title: day, name: time }}
       control={
         <GlyphButton
           label={`Delete scan of ${momentText(scannedAt)}`}

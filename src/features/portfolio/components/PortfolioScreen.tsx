@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { ControlLine } from '@/components/ui/ControlLine';
 import { EmptyCard } from '@/components/ui/EmptyCard';
-import { Column, Inline } from '@/components/ui/Layout';
+import { Column, Inline, Wrap } from '@/components/ui/Layout';
 import { ListScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { ShortNotice } from '@/features/disclaimer/components/ShortNotice';
@@ -16,6 +15,7 @@ import { readNewestOf } from '@/features/saved-scans/stockLists';
 import { useListView } from '@/features/saved-scans/useListView';
 import { useShownRows } from '@/features/saved-scans/useShownRows';
 import { ScanStatus } from '@/features/scan/components/ScanStatus';
+import { waitText } from '@/features/scan/components/WaitNote';
 import { useScanner } from '@/features/scan/useScanner';
 import { ScanAllButton } from '@/features/scan-all/components/ScanAllButton';
 import { ScanAllStatus } from '@/features/scan-all/components/ScanAllStatus';
@@ -88,7 +88,7 @@ function HoldingList() {
         ))}
         {hasHoldings && (
           <>
-            <ControlLine>
+            <Wrap gap="xs">
               <ScanAllButton tickers={tickers} />
               <Button {...ADD} />
               <Button
@@ -96,7 +96,7 @@ function HoldingList() {
                 disabled={prices.isRefreshing}
                 onPress={prices.refresh}
               />
-            </ControlLine>
+            </Wrap>
             <Inline>
               <HalalOnlyChip controls={controls} />
               <Text variant="small" muted>
@@ -108,7 +108,7 @@ function HoldingList() {
         )}
         {prices.isWaiting && (
           <Text role="status" variant="small" muted>
-            Waiting for a turn within your provider plan’s limits.
+            {waitText()}
           </Text>
         )}
         {failed > 0 && (

@@ -12,7 +12,7 @@ import { showToast } from '@/components/ui/Toasts';
 import { ShortNotice } from '@/features/disclaimer/components/ShortNotice';
 import { causeOf } from '@/utils/explainedError';
 
-import { FREE_SCANS_PER_DAY } from '../freeTier';
+import { FREE_SCANS_PER_DAY, FREE_SCANS_USED } from '../freeTier';
 import { useFreeScansLeft } from '../useFreeScansLeft';
 import { usePlan } from '../usePlan';
 import { useOffer, usePurchase } from '../usePurchase';
@@ -42,10 +42,7 @@ export function PaywallScreen() {
   return (
     <Screen title="Premium">
       {reason === 'limit' && plan?.isPremium === false && scansLeft === 0 && (
-        <Callout
-          tone="caution"
-          message={`You have used today’s ${FREE_SCANS_PER_DAY} free scans. They reset at midnight.`}
-        />
+        <Callout tone="caution" message={`${FREE_SCANS_USED} They reset at midnight.`} />
       )}
       <Card title="What Premium unlocks" stripe="premium">
         <Bullets lines={FEATURES} tone="premium" />

@@ -19,7 +19,7 @@ import { TitleLine, VerdictLine } from './StockLines';
 type Props = {
   scan: ScanSummary;
   /** In place of the ticker and the name, where the list is about one stock. */
-  title?: string;
+  heading?: { title: string; name?: string };
   /** Across from the verdicts. */
   aside?: string;
   /** Shown in place of the scan's price when it has moved since. */
@@ -29,7 +29,7 @@ type Props = {
 };
 
 /** A scan in any list. It opens its result unless told otherwise. */
-export function ScanRow({ scan, title, aside, lastPrice, control, onPress }: Props) {
+export function ScanRow({ scan, heading, aside, lastPrice, control, onPress }: Props) {
   const now = useNow();
   const hasMoved = lastPrice && lastPrice.fetchedAt >= scan.scannedAt && lastPrice.price !== scan.price;
   const quote = hasMoved ? lastPrice : { ...scan, fetchedAt: scan.scannedAt };
@@ -44,7 +44,7 @@ export function ScanRow({ scan, title, aside, lastPrice, control, onPress }: Pro
       control={control}
       onPress={onPress ?? (() => router.navigate(`/result/${scan.id}`))}
     >
-      <TitleLine title={title ?? scan.ticker} name={title ? '' : scan.companyName}>
+      <TitleLine title={scan.ticker} name={scan.companyName} {...heading}>
         {undervalued && (
           <Text variant="badge" tone={undervalued.tone}>
             {undervalued.label}

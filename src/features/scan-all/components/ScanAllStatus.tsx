@@ -4,7 +4,7 @@ import { Wrap } from '@/components/ui/Layout';
 import { RetryButton } from '@/components/ui/RetryButton';
 import { Text } from '@/components/ui/Text';
 import { openPaywall } from '@/features/premium/components/PremiumGate';
-import { FREE_SCANS_PER_DAY } from '@/features/premium/freeTier';
+import { FREE_SCANS_USED } from '@/features/premium/freeTier';
 import { useFreeScansLeft } from '@/features/premium/useFreeScansLeft';
 import { useIsPremium } from '@/features/premium/usePlan';
 import { readSummaries } from '@/features/saved-scans/scanStore';
@@ -44,7 +44,7 @@ function Outcome({ round }: { round: ListScan }) {
   const outcome = outcomeText(round, scans, isPremium);
   const cause = round.error
     ? causeOf(round.error)
-    : isAtLimit && `You have used today’s ${FREE_SCANS_PER_DAY} free scans. Premium has no daily limit.`;
+    : isAtLimit && `${FREE_SCANS_USED} Premium has no daily limit.`;
   const tone = round.error
     ? 'negative'
     : round.state === 'done' && round.failures.length === 0

@@ -75,7 +75,7 @@ export function WatchedStocksScreen() {
     ) : (
       <Column gap="md">
         <NothingScanned icon="star" message="Scan a stock and tap + to add it." />
-        {addButton}
+        {!addForm.isOpen && addButton}
       </Column>
     ),
     children: (
