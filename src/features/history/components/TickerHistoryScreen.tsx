@@ -43,7 +43,8 @@ export function TickerHistoryScreen() {
       renderItem={({ item }) => <EntryRow entry={item} onDelete={() => askToDelete(item)} />}
     >
       <ListNotices hasRows={newest !== undefined} />
-      {newest && <ScoreCard ticker={ticker} />}
+      {/* Mounted before the rows are read, so that the chart does not wait for all of them to be drawn. */}
+      {(query.isPending || newest) && <ScoreCard ticker={ticker} />}
       {dialog}
     </ListScreen>
   );
