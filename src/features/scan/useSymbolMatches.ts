@@ -20,10 +20,12 @@ const SEARCH = 'providerSearch';
 export type SymbolSearch = ReturnType<typeof useSymbolMatches>;
 
 /** Saved and sample stocks at once. The provider is asked after a pause in typing, or `now` for a submitted name. */
-export function useSymbolMatches(query: string, ask: 'afterPause' | 'now' | 'never') {
+export function useSymbolMatches(typed: string, ask: 'afterPause' | 'now' | 'never') {
   const client = useQueryClient();
   const isFocused = useIsFocused();
-  const [settled] = useDebounce(query, PAUSE_MS);
+  const query = typed.trim();
+  // Trimmed afterwards, so that a space counts as a key.
+  const settled = useDebounce(typed, PAUSE_MS)[0].trim();
   const [waitSeconds, setWaitSeconds] = useState(0);
   useEffect(() => onSetupChange(() => void client.resetQueries({ queryKey: [SEARCH] })), [client]);
 

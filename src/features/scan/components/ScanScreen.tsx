@@ -34,7 +34,7 @@ export function ScanScreen() {
   // Text that turns out to be no ticker may be a name.
   const isNoTicker = failureKindOf(scanner.error) === 'notFound' && scanner.typed === typed;
   const search = useSymbolMatches(
-    query,
+    typed,
     isName || isNoTicker ? 'now' : scanner.typed ? 'never' : 'afterPause',
   );
   const offersMatches = isNoTicker
