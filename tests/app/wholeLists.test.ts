@@ -4,7 +4,17 @@ import { watchAll } from '@/features/watchlist/watchStore';
 import { eraseDatabase } from '@/services/database/database';
 import { DAY_MS } from '@/utils/time';
 
-import { eventually, everythingShown, gone, open, press, screen, sees, type } from '../support/app';
+import {
+  eventually,
+  everythingShown,
+  fireEvent,
+  gone,
+  open,
+  press,
+  screen,
+  sees,
+  type,
+} from '../support/app';
 import { clock } from '../support/clock';
 import { device } from '../support/device';
 import { MIDDLING, tickersOf } from '../support/loopbackProvider';
@@ -53,6 +63,15 @@ test('pasted tickers are scanned in one tap and ranked by upside, which is remem
   await open('/watchlist');
   await sees('3 of 100 stocks, by upside');
   await showsOrder('T02 T01 T00');
+});
+
+test('Scan all, tapped straight after Add, takes the new stock too', async () => {
+  await watchAll(['T00']);
+  await openWatchlist();
+  await press('Add stocks');
+  await type('Tickers', 'T01');
+  for (const name of ['Add', 'Scan all']) fireEvent.press(screen.getByRole('button', { name }));
+  expect((await sees(/^\d scanned/)).props.children).toBe('2 scanned.');
 });
 
 test('a round updates rows as they land, carries on across tabs, and can be stopped and continued', async () => {

@@ -32,7 +32,7 @@ test('it sends exactly the scans’ requests, and a second round at once sends n
   await provider.connect(THREE_REQUESTS);
   expect(await outcomeOf(await scanAll())).toBe('12 scanned.');
   expect(await outcomeOf(await scanAll())).toBe(
-    'Nothing to scan: every stock was scanned in the last 15 minutes.',
+    'Nothing was due: 12 stocks skipped as scanned in the last 15 minutes.',
   );
   expect([provider.requests.length, await rowCount('scans')]).toEqual([36, 12]);
 });

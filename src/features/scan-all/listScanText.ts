@@ -23,7 +23,7 @@ export function outcomeText(
 ): string {
   const fresh = `scanned in the last ${FRESH_MINUTES} minutes`;
   if (skipped > 0 && scans.length + failures.length + left.length === 0)
-    return `Nothing to scan: every stock was ${fresh}.`;
+    return `Nothing was due: ${countText(skipped, 'stock')} skipped as ${fresh}.`;
 
   const count = (applies: (scan: ScanSummary) => unknown) => scans.filter(applies).length;
   const complianceChanges = (isCompliant: boolean) =>

@@ -89,7 +89,7 @@ function HoldingList() {
         {hasHoldings && (
           <>
             <Wrap gap="xs">
-              <ScanAllButton tickers={tickers} />
+              <ScanAllButton readTickers={async () => (await readHoldings()).map(tickerOf)} />
               <Button {...ADD} />
               <Button
                 label={prices.isRefreshing ? 'Refreshing…' : 'Refresh prices'}

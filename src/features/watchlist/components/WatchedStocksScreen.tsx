@@ -19,7 +19,7 @@ import { useLateCode } from '@/services/queries/useLateCode';
 
 import { useAddStocks } from '../useAddStocks';
 import { useWatchedStocks } from '../useWatchedStocks';
-import { WATCHLIST_LIMIT, type WatchedStock } from '../watchStore';
+import { readWatchlist, WATCHLIST_LIMIT, type WatchedStock } from '../watchStore';
 import { AddStocksCard } from './AddStocksCard';
 import { EditButtons } from './EditButtons';
 import { WatchRow } from './WatchRow';
@@ -85,7 +85,7 @@ export function WatchedStocksScreen() {
           {hasStocks && (
             <>
               <ListActions controls={controls} fillsLine>
-                <ScanAllButton tickers={stocks.map(tickerOf)} />
+                <ScanAllButton readTickers={async () => (await readWatchlist()).map(tickerOf)} />
                 {addButton}
               </ListActions>
               <ListFilters controls={controls} tickers={tickers} />
