@@ -74,6 +74,19 @@ test('Scan all, tapped straight after Add, takes the new stock too', async () =>
   expect((await sees(/^\d scanned/)).props.children).toBe('2 scanned.');
 });
 
+test('a round’s summary goes when its scans are deleted', async () => {
+  await watchAll(['T00']);
+  await openWatchlist();
+  await press('Scan all');
+  await sees('1 scanned.');
+  await press('History', 'tab');
+  for (const name of ['Clear history', 'Clear all']) await press(name);
+  await sees('Your scans will be kept here.');
+  await press('Watchlist', 'tab');
+  await sees('Not scanned');
+  await eventually(() => expect(everythingShown()).not.toMatch(/\d scanned/));
+});
+
 test('a round updates rows as they land, carries on across tabs, and can be stopped and continued', async () => {
   await givenPremium();
   await watchAll(TICKERS.slice(0, 3));

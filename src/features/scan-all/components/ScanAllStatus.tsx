@@ -38,7 +38,8 @@ function Outcome({ round }: { round: ListScan }) {
   const isPremium = useIsPremium();
   const freeScans = useFreeScansLeft();
   const { data: scans } = useStored(['listScan', round.savedIds], () => readSummaries(round.savedIds));
-  if (!scans) return null;
+  const wereDeleted = round.savedIds.length > 0 && scans?.length === 0;
+  if (!scans || wereDeleted) return null;
 
   const isAtLimit = round.left.length > 0 && !isPremium && freeScans === 0;
   const outcome = outcomeText(round, scans, isPremium);
