@@ -87,8 +87,9 @@ async function openWatchlist({ app, page }, count) {
       await page.getByRole('checkbox', { name: 'Undervalued' }).click();
       if (passing) passing = null;
       else {
-        await expect.poll(async () => (await drawn()).length).toBeLessThan(order.length / 2);
+        await expect(app.button(/^S\d+\b/).filter({ hasNotText: 'Undervalued' })).toHaveCount(0);
         passing = await drawnTickers();
+        expect(passing).not.toEqual([]);
       }
     },
     /** A long list draws only the rows near the screen, so they are a run of the whole. */
