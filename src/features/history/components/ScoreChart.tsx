@@ -56,6 +56,8 @@ export function ScoreChart({
       showHorizontalGridLines={false}
       // The library lets dates run into each other, so the card writes the first and the last itself.
       labelStrategy="hide"
+      // Hidden or not, each date would go through a slow locale formatter.
+      formatXLabel={() => ''}
       formatYLabel={tickText}
       yAxisLabelWidth={axisWidth}
     />
