@@ -9,8 +9,9 @@ const rowsOf = (app) => app.button(/^T\d\d /);
 /** Rows that lie wholly above the tab bar. */
 async function rowsInView(app, page) {
   const { y: bottom } = await page.getByRole('tablist').boundingBox();
-  const boxes = await Promise.all((await rowsOf(app).all()).map((row) => row.boundingBox()));
-  return boxes.filter(({ y, height }) => y + height <= bottom).length;
+  // In one look, since the list drops far rows between two.
+  const ends = await rowsOf(app).evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().bottom));
+  return ends.filter((end) => end <= bottom).length;
 }
 
 async function paste(app, tickers) {
