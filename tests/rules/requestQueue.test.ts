@@ -117,6 +117,23 @@ test('the day’s count outlives a restart, keeps half for scans, and starts aga
   expect(await quote('T05', 'alerts')).toBe('sent');
 });
 
+test('a scan that the day’s remainder cannot finish sends nothing, and leaves it to alerts', async () => {
+  await provider.connect({ ...THREE_REQUESTS, limits: { perDay: 5 } });
+  await runScan('T00', true);
+  await expect(runScan('T01', true)).rejects.toThrow(
+    'Your provider plan has too few requests left today (2 of 5)',
+  );
+  expect(provider.requests).toHaveLength(3);
+  expect(await quote('T01', 'alerts')).toBe('sent');
+});
+
+test('a quote of two requests is not begun with one left of the automatic half', async () => {
+  await provider.connect({ ...THREE_REQUESTS, quoteRequests: ['stock', 'stats'], limits: { perDay: 6 } });
+  expect(await quote('T00', 'alerts')).toBe('sent');
+  expect((await quote('T01', 'alerts')).message).toMatch(/used their half of today’s requests/);
+  expect(provider.requests).toHaveLength(2);
+});
+
 test.each(['{', '7', '{"x":null}'])('a damaged count %p does not cost a scan', async (text) => {
   device.preferences.set('providerSpending', text.replace('x', provider.url));
   expect((await runScan('T00', true)).kind).toBe('saved');

@@ -89,6 +89,13 @@ test.each([
   expect(provider.requests).toHaveLength(13);
 });
 
+test.each([{}, { perSecond: 1 }])('the plan’s day goes to whole scans only, at the pace %j', async (pace) => {
+  await provider.connect({ ...THREE_REQUESTS, limits: { ...pace, perDay: 17 } });
+  const { state, error, savedIds } = await withTimePassing(scanAll(), 1000);
+  expect([state, savedIds.length, provider.requests.length]).toEqual(['failed', 5, 15]);
+  expect(error.message).toBe('Your provider plan has too few requests left today (2 of 17)');
+});
+
 test('a full disk stops it, and no more is asked for than was already on its way', async () => {
   await rowCount('scans');
   TICKERS.forEach((ticker) => provider.slow(ticker, 200));

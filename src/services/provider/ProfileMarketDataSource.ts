@@ -7,7 +7,12 @@ import { fundamentalsFrom, quoteFrom } from './readFields';
 import { filledPath } from './requestPath';
 
 /** The calls under way for one ticker. They share their requests, and one's failure spares the rest. */
-type LookUp = { calls: number; replies: Map<string, Promise<unknown>>; failed: AbortController };
+type LookUp = {
+  calls: number;
+  replies: Map<string, Promise<unknown>>;
+  batch: { unsent: number };
+  failed: AbortController;
+};
 
 /** Real data: the requests and field positions all come from a provider profile. */
 export class ProfileMarketDataSource implements MarketDataSource {
@@ -40,6 +45,7 @@ export class ProfileMarketDataSource implements MarketDataSource {
     const lookUp = this.lookUps.get(ticker) ?? {
       calls: 0,
       replies: new Map(),
+      batch: { unsent: 0 },
       failed: new AbortController(),
     };
     this.lookUps.set(ticker, lookUp);
@@ -62,12 +68,13 @@ export class ProfileMarketDataSource implements MarketDataSource {
   private async reply(
     ticker: string,
     request: ProviderProfile['requests'][string],
-    { replies, failed }: LookUp,
+    { replies, batch, failed }: LookUp,
   ) {
     const path = filledPath(request.path, ticker, this.profile.classSeparator, this.now());
     if (!replies.has(path)) {
       const dropWaiting = anySignal(failed.signal, this.errand.dropWaiting);
-      replies.set(path, requestJson(this.profile, this.key, path, { ...this.errand, dropWaiting }));
+      batch.unsent += 1;
+      replies.set(path, requestJson(this.profile, this.key, path, { ...this.errand, dropWaiting, batch }));
     }
     try {
       return await replies.get(path);

@@ -39,7 +39,8 @@ export class RequestQueue {
     }
   }
 
-  private turnFor({ purpose = 'user', signal, dropWaiting, onWait }: Errand): Promise<() => void> {
+  private turnFor(errand: Errand): Promise<() => void> {
+    const { purpose = 'user', signal, dropWaiting, onWait, batch = { unsent: 1 } } = errand;
     return new Promise((resolve, reject) => {
       const signals = [signal, dropWaiting];
       if (signals.some((one) => one?.aborted)) return reject(new MarketDataError('cancelled'));
@@ -57,9 +58,15 @@ export class RequestQueue {
       };
       const takeTurn = () => {
         if (!leave()) return;
-        resolve(this.allowance.spend(request.automatic));
-        onWait?.(0);
-        this.onSpent();
+        // Not before its turn: a refusal stops a list, and with it the scans ahead that are partly sent.
+        const refusal = this.allowance.refusal(request.automatic, batch.unsent);
+        if (refusal) reject(refusal);
+        else {
+          batch.unsent -= 1;
+          resolve(this.allowance.spend(request.automatic));
+          onWait?.(0);
+          this.onSpent();
+        }
         this.regulate();
       };
 

@@ -47,15 +47,17 @@ export class Allowance {
     return this.spending;
   }
 
-  /** Why a request must not be sent at all. Waiting would not help, or not soon. */
-  refusal(automatic: boolean): MarketDataError | null {
+  /** Why that many requests must not be sent at all. Waiting would not help, or not soon. */
+  refusal(automatic: boolean, requests = 1): MarketDataError | null {
     const { today, automaticToday, rateLimitedAt } = this.current();
     const { perDay = Infinity } = this.limits;
     const refuse = (message?: string) => new MarketDataError('rateLimit', message);
     if (today >= perDay)
       return refuse(`Your provider plan’s ${countText(perDay, 'request')} for today are used`);
+    if (today + requests > perDay)
+      return refuse(`Your provider plan has too few requests left today (${perDay - today} of ${perDay})`);
     if (!automatic) return null;
-    if (automaticToday + 1 > perDay / 2)
+    if (automaticToday + requests > perDay / 2)
       return refuse(
         'Price checks and search have used their half of today’s requests; the rest is kept for scans',
       );

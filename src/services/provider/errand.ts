@@ -12,6 +12,8 @@ export type Errand = {
   dropWaiting?: AbortSignal;
   /** Told how long the plan's limits hold a request back, and 0 when it is sent. */
   onWait?: (ms: number) => void;
+  /** Shared by requests that are of no use without each other. The queue counts it down. */
+  batch?: { unsent: number };
 };
 
 export function isAutomatic(purpose: Purpose): boolean {
