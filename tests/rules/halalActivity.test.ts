@@ -28,7 +28,7 @@ describe.each([
      Beverages | Budget Hotels | Consumer Lending | Gold Loans | Auto Leasing | Security Dealers | Fire & Marine
      Health Maintenance Organizations | Food, Beverage & Tobacco | Food and Tobacco | Islamic Banking
      Rolling Papers | Medical Cannabis | Cable & Satellite | Adult Products | Real Estate Investment Trusts
-     Medical Aid | Online Trading Technology | Hard Tea`,
+     Medical Aid | Online Trading Technology | Hard Tea | Marine & Aviation | Marine, Aviation and Transport`,
   ],
   [
     'allowed',
@@ -37,7 +37,8 @@ describe.each([
      Vehicles (no weapons) | Chemicals, excluding explosives | Textile Spinning | Tyres &amp; Tubes | 3674 Chips
      Non-Ferrous Metals | Children’s Clothing | Consumer Goods: Footwear | Industrials - Pumps | Office REITs
      Wireless Communication Services | Information & Communication Technology | Security Systems | Refineries
-     Steel Products | Home Décor | Fruit Drinks | 3D Printers | Sea-Borne Tankers`,
+     Steel Products | Home Décor | Fruit Drinks | 3D Printers | Sea-Borne Tankers | Motors | Motor Trade
+     Motor Homes | Motor Components | Electric Motor Manufacturing`,
   ],
   [
     'unknown',
@@ -47,7 +48,7 @@ describe.each([
      Consumer Products, Chemicals | Services (except software) | Non-Technology | Technology Holdings | Steel Holdings
      銀行 | Табак | تأمين | 酒 Technology | Tabac | Brauereien | Seguros de Auto | Industrie du Tabac
      Transport et Armement | Bier & Water | Télécommunications | Auto Title Services | Leaf Processing
-     constructor | __proto__`,
+     Motor | Commercial Motor | constructor | __proto__`,
   ],
 ])('industries that are %s', (expected, labels) => {
   test('as providers write them', () => {

@@ -78,7 +78,7 @@ export const PERMITTED: Record<string, Phrases> = {
     industrial equipment/supplier/supply/distribution/distributor/component/part/consumable,
     industrial specialty/design/mold/mould, instrument, instrumentation, insulator, inverter, lamp, lathe,
     lighting, machine tool/shop, machinery, machining, measurement, measuring, mechanical, mechatronics,
-    meter, metering, motion control, motor, nuclear reactor, office product/service, office/business supply,
+    meter, metering, motion control, motors, nuclear reactor, office product/service, office/business supply,
     oven, pipe, piping, plate work, pneumatic, power supply,
     precision/scientific/industrial/power/process/production/test/welding equipment,
     professional/commercial/commerical equipment, pump, refrigeration, relay, rivet, robot, robotics, rope,
@@ -88,6 +88,8 @@ export const PERMITTED: Record<string, Phrases> = {
 
   vehicles: `aftermarket, auto, automaker, automobile, automotive, autoparts, axle, bicycle, bike, boat,
     brake, bus, car, caravan, chassis, coach, coachwork, ev, garage, locomotive, lorry, minivan, moped,
+    motor home/carrier/part/component/accessory/control/drive/assembly/industry/manufacturer/manufacturing,
+    motor trade/trading/dealer/dealership/sale/retail/retailer/distribution/distributor/servicing,
     motorbike, motorboat, motorcycle, motorhome, powertrain, railcar, rolling stock, scooter, ship,
     ship building, shipbuilder, shipbuilding, shipyard, tire, trailer, truck, tugboat, tyre, van, vehicle,
     wagon, wheeler, yacht`,
