@@ -1,10 +1,18 @@
+import { DAY_MS } from '@/utils/time';
+
 import type { Figure } from '../figures';
 import { wordSet, wordsOf } from '../meaning/words';
 import { earlierNumber, operand, rowDate } from '../proposals';
-import { A_YEAR, isApart, THREE_QUARTERS, type Span } from '../shapes/periods';
 import { columnsOf } from '../shapes/syntax';
 
 const PERIOD_END_WORDS = wordSet('reporting fiscal period end date');
+
+const A_YEAR = { days: 365, slack: 20 };
+// Some companies' quarters are 12 and 16 weeks long.
+const THREE_QUARTERS = { days: 273, slack: 30 };
+
+const isYearApart = (later = NaN, earlier = NaN) =>
+  Math.abs((later - earlier) / DAY_MS - A_YEAR.days) <= A_YEAR.slack;
 
 /** A summary says nothing of a period's end. One statement by itself does, and may be a quarter's. */
 function isSummary({ table, record = {} }: Figure): boolean {
@@ -21,10 +29,10 @@ export const coversYear = (figure: Figure) =>
 
 /** How many rows back the same period of the year before stands, if the table has it. */
 export const rowsToYearBefore = ({ table }: Figure) =>
-  [1, 4].find((rows) => isApart(A_YEAR, table?.times[0], table?.times[rows]));
+  [1, 4].find((rows) => isYearApart(table?.times[0], table?.times[rows]));
 
 /** A figure from `back` rows older, but null unless that is `span` ago: another company may report twice a year. */
-export function earlierOperand(figure: Figure, back: number, { days, slack }: Span = A_YEAR): string {
+export function earlierOperand(figure: Figure, back: number, { days, slack } = A_YEAR): string {
   const apart = `days_between(${rowDate(figure, back)}, ${rowDate(figure)})`;
   return `num(abs(${apart} - \`${days}\`) <= \`${slack}\` && ${operand(figure, back)})`;
 }

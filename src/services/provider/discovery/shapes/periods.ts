@@ -31,15 +31,6 @@ export function periodKeysOf(row: Row, keys: string[]): string[] {
   );
 }
 
-export type Span = { days: number; slack: number };
-
-export const A_YEAR: Span = { days: 365, slack: 20 };
-// Some companies' quarters are 12 and 16 weeks long.
-export const THREE_QUARTERS: Span = { days: 273, slack: 30 };
-
-export const isApart = ({ days, slack }: Span, later = NaN, earlier = NaN) =>
-  Math.abs((later - earlier) / DAY_MS - days) <= slack;
-
 /** From the steps between dates, newest first. Uneven steps are no period. */
 export function periodOfSteps(times: number[]): Period | undefined {
   const steps = times.slice(1).map((time, at) => ((times[at] ?? 0) - time) / DAY_MS);
