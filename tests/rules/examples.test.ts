@@ -61,10 +61,24 @@ test.each([
   ['A', '/a/income/A?period=A', '/a/income/{symbol}?period=A'],
   ['ACME', '/live/ACME?s=BOLT,FERN.L', '/live/{symbol}'],
   ['ACME.L', '/q/ACME.L', '/q/{symbol}'],
+  ['ACME', '/q/ACME:LN', '/q/{symbol}:LN'],
+  ['ACME', '/q?ids=ACME-US', '/q?ids={symbol}-US'],
+  ['ACME', '/q/ACME_US_EQ', '/q/{symbol}_US_EQ'],
+  ['KEY', '/key-metrics/key', '/key-metrics/{symbol}'],
+  ['2010', '/income/2010', '/income/{symbol}'],
   ['', '/q/ACME.US', '/q/{symbol}.US'],
   ['', '/q?function=OVERVIEW&symbol=acme', '/q?function=OVERVIEW&symbol={symbol}'],
 ])('ticker “%s” is found in %s', (ticker, path, placed) => {
   expect(pathsOf(HOST + path, { ticker, key: '' })).toEqual([placed]);
+});
+
+test.each(['ACME:LN', 'XCHG:GE'])('which side of %s is the exchange is asked, never guessed', (symbol) => {
+  const pasted = QUOTE.replace('ACME', symbol);
+  expect(read(pasted, { ticker: '' }).problem.message).toBe('Enter the ticker that the examples use.');
+  expect(read(pasted, { ticker: symbol }).problem.message).toMatch(/without its exchange/);
+  expect(pathsOf(`${STATS.replace('ACME', 'BOLT')}\n${pasted}`, { ticker: 'BOLT' })).toEqual([
+    '/v1/stats/{symbol}',
+  ]);
 });
 
 test('the spelling of a share class is learned from the example', () => {
@@ -84,6 +98,9 @@ test.each([
   ['/daily/ACME?startDate=2012-1-1&endDate=2016-1-1', '/daily/ACME?startDate=2026-08-10&endDate=2027-03-10'],
   ['/daily?from=2021-01-04 09:30&limit=120&s=ACME', '/daily?from=2026-08-10%2009:30&limit=200&s=ACME'],
   ['/details/ACME?date=2021-01-04', '/details/ACME'],
+  ['/income/ACME?fyear=2020&period=fy', '/income/ACME?period=fy'],
+  ['/income/ACME?report_period=2020-12-31&version=2019-06-01', '/income/ACME?version=2019-06-01'],
+  ['/income/ACME?period=FY2020&years=5', '/income/ACME?years=5'],
   ['/income/ACME?from=2019-01-01&to=2021-01-01&year=2020', '/income/ACME?from=2019-01-01&to=2027-03-10'],
 ])('the dates of %s follow the calendar', (path, sent) => {
   const [placed] = pathsOf(HOST + path, { key: '' });
@@ -115,9 +132,20 @@ test('a search address is told apart, and addresses that would freeze a figure a
     search: { path: '/search?q={query}&limit=5', text: 'bolt' },
     leftOut: [
       'Address 3 is left out: it does not hold ACME.',
-      'Address 4 is left out: it asks for one fixed day.',
+      'Address 4 is left out: it asks for one fixed day or year.',
     ],
   });
+});
+
+test.each([
+  '/income/ACME/2020',
+  '/income/ACME/FY2020',
+  '/income/2020Q4/ACME',
+  '/books/ACME-income-2020-FY/rows',
+])('%s would give one year’s figures for ever, and is left out', (path) => {
+  expect(read(`${QUOTE}\n${HOST}${path}`).examples.leftOut).toEqual([
+    'Address 2 is left out: it asks for one fixed day or year.',
+  ]);
 });
 
 test.each([

@@ -80,6 +80,8 @@ function tickerOf(typed: string, addresses: Address[]): string {
     .find(Boolean);
   if (typed.trim() === '' && !shown)
     throw new ExampleProblem('ticker', 'Enter the ticker that the examples use.');
+  if (typed.includes(':'))
+    throw new ExampleProblem('ticker', 'Enter the ticker without its exchange or the colon.');
   const ticker = valueOr('ticker', readTicker(typed.trim() || (shown ?? '')));
   if (isSampleTicker(ticker))
     throw new ExampleProblem('ticker', 'Sample tickers never reach a provider. Use a real one.');
@@ -125,7 +127,7 @@ function requestsOf(addresses: Address[], ticker: string, classSeparator: string
     const address = search?.address ?? (placed && placeDates(placed));
     if (!address) {
       found.leftOut.push(
-        `Address ${number} is left out: it ${placed ? 'asks for one fixed day' : `does not hold ${ticker}`}.`,
+        `Address ${number} is left out: it ${placed ? 'asks for one fixed day or year' : `does not hold ${ticker}`}.`,
       );
       continue;
     }

@@ -24,9 +24,11 @@ function withValues({ segments, params }: Address, values: string[]): Address {
 }
 
 /** The ticker as a whole word: alone, or with an exchange before or after it. */
-function wordPattern(spelling: string, flags: string): RegExp {
+function wordPattern(spelling: string, flags: '' | 'i'): RegExp {
   const word = encodeURIComponent(spelling).replaceAll('.', '\\.');
-  return new RegExp(`(?<=^|[:.])${word}(?=$|[:.])`, flags);
+  // A dash ends it only in capitals: ACME-US holds a ticker, and key-metrics does not.
+  const dashed = flags ? '' : '|[-_][A-Za-z]{2}';
+  return new RegExp(`(?<=^|[:.])${word}(?=$|[:.]${dashed})`, flags);
 }
 
 /** How an example spells the dot of a share class, as in BRK-B. */
@@ -43,11 +45,14 @@ export function classSeparatorIn(addresses: Address[], ticker: string): string {
 export function placeTicker(address: Address, spelling: string): Address | null {
   const [exact, anyCase] = [wordPattern(spelling, ''), wordPattern(spelling, 'i')];
   const candidates = partsOf(address).map((part) => {
-    const item = part.value.split(',').find((one) => anyCase.test(one) || isTickerBlank(one));
+    const item = part.value
+      .split(',')
+      .find((one) => anyCase.test(one) || exact.test(one) || isTickerBlank(one));
     if (item === undefined) return { part, rank: 0, value: part.value };
     // A short ticker is also a word or a code, as the A of `period=A` is.
     const rank = isNamedTicker(part) ? 4 : 1 + Number(exact.test(item)) + Number(part.name === undefined);
-    return { part, rank, value: isTickerBlank(item) ? '{symbol}' : item.replace(anyCase, '{symbol}') };
+    const word = exact.test(item) ? exact : anyCase;
+    return { part, rank, value: isTickerBlank(item) ? '{symbol}' : item.replace(word, '{symbol}') };
   });
   const best = Math.max(...candidates.map(({ rank }) => rank));
   const values = candidates.map(({ part, rank, value }) => (rank === best ? value : part.value));
@@ -63,6 +68,6 @@ export function tickerShownIn(address: Address): string | undefined {
   const parts = partsOf(address);
   const inPath = parts.filter(({ name, value }) => !name && /^[A-Z]{1,5}(?:[.,-]|$)/.test(value)).reverse();
   const shown = (parts.find(isNamedTicker) ?? inPath[0])?.value.split(',')[0] ?? '';
-  // Without an exchange before or after it, but with a share class.
-  return readTicker(shown.replace(/^[A-Z]{4,}:(?=.)/, '').replace(/[.:](?![ABC]$)\w+$/i, '')).value;
+  // An exchange after a dot goes, and a share class stays. A colon gives no ticker: either side may be the exchange.
+  return readTicker(shown.replace(/\.(?![ABC]$)\w+$/i, '')).value;
 }
