@@ -46,7 +46,10 @@ describe('names', () => {
     ['impureIncome', ['interestExpense', 'netInterestIncome', 'nonInterestIncome', 'minorityInterest']],
     ['analystTarget', ['targetHigh', 'lowestPriceTarget', 'targetCount']],
     ['revenueGrowthPct', ['revenueGrowth3Y', 'revenueGrowthQoQ', 'epsGrowth', 'estimatedRevenueGrowth']],
-    ['momentum6mPct', ['return3M', 'ytdReturn', 'relativeReturn6M', 'volatility6M']],
+    [
+      'momentum6mPct',
+      ['return3M', 'ytdReturn', 'relativeReturn6M', 'volatility6M', 'priceOneYearAgo', 'sixMonthHigh'],
+    ],
     [
       'cashAndSecurities',
       ['freeCashFlow', 'cashPerShare', 'changeInCash', 'restrictedCash', 'cashConversionCycle'],
@@ -58,6 +61,13 @@ describe('names', () => {
       }),
     ).toBeUndefined();
   });
+
+  test.each(['marketCap', 'market_capitalisation', 'marketCapital'])(
+    '%s is the market value',
+    async (name) => {
+      expect(await shown('marketCap', { facts: { [name]: 30 * B } })).toBe(30 * B);
+    },
+  );
 
   test('a ratio to revenue is not revenue', async () => {
     const ratios = {
@@ -339,6 +349,10 @@ describe('figures from their parts', () => {
 });
 
 describe('momentum from prices', () => {
+  test('a price of six months ago is offered, since it may be from before a split', async () => {
+    expect(await shown('momentum6mPct', { past: { priceSixMonthsAgo: 32 } })).toEqual([25]);
+  });
+
   const bars = days(210, (date, back) => ({ date, close: back < 30 ? 40 : 32 }));
 
   test('is sure only where the prices are said to be adjusted', async () => {

@@ -1,7 +1,7 @@
 import { byKeys } from '../compare';
 import type { Figure } from '../figures';
 import { spokenName } from '../meaning/words';
-import { asStated, cellOf, derived, nameText, type Proposal } from '../proposals';
+import { asStated, cellOf, derived, nameText, operand, type Proposal } from '../proposals';
 import { undressed } from '../shapes/numberForms';
 import { fromHere, isRecord } from '../shapes/syntax';
 import type { Replies } from '../types';
@@ -30,6 +30,13 @@ function fromSeries(close: Figure, replies: Replies): Proposal {
     ...proposal,
     origin: `Six months of ${nameText(close)} in the ${spokenName(close.request)} reply${caveat}`,
   };
+}
+
+function fromStartPrice({ figures, quote }: Market): Proposal[] {
+  const [start] = figures.all('startPrice');
+  if (!start || !quote) return [];
+  const expression = `(${operand(quote)} / ${operand(start)} - \`1\`) * \`100\``;
+  return [derived(expression, `The price against ${nameText(start)}`, [start, quote], false)];
 }
 
 /** The readings of a change whose starting price lies in the 52-week range. */
@@ -64,5 +71,5 @@ export function momentumProposals(
     );
     return asStated(change, isRelative || isBorneOut, percentScale('momentum', change, market, evidence));
   });
-  return [...stated, ...series];
+  return [...stated, ...series, ...fromStartPrice(market)];
 }

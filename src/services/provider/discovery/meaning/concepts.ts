@@ -136,6 +136,7 @@ export const CONCEPTS = {
     doubts: 'total',
     spread: true,
   },
+  startPrice: { names: 'price halfyear ago, close halfyear ago', may: 'price adjusted' },
 
   marketCap: {
     names: 'marketcap',
