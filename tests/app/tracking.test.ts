@@ -1,6 +1,6 @@
 import { definedTasks } from 'expo-task-manager';
 
-import { readAlerts } from '@/features/alerts/alertStore';
+import { readAlerts, setAlertActive } from '@/features/alerts/alertStore';
 import { readHoldings } from '@/features/portfolio/holdingStore';
 import { HOUR_MS } from '@/utils/time';
 
@@ -86,6 +86,15 @@ describe('Alerts', () => {
     await press(/^Alert for ACME/, 'switch');
     await gone(/already met/);
     await eventually(() => expect([...device.registeredTasks.values()]).toEqual([{ minimumInterval: 30 }]));
+  });
+
+  test('a paused alert that is met fires when it is turned on', async () => {
+    provider.stock('ACME', { price: 155 });
+    await setAlertActive(await givenAlert(), false);
+    await open('/alerts');
+    await press(/^Alert for ACME/, 'switch');
+    await sees('Triggered');
+    expect(provider.requests).toHaveLength(1);
   });
 
   test('an alert is paused, resumed, deleted and brought back', async () => {

@@ -80,11 +80,11 @@ test('the terminal keeps the limits too', async () => {
   expect([code, provider.requests.length]).toEqual([0, 6]);
 });
 
-test('the user goes first, then a list, alerts, the portfolio and search', async () => {
+test('the user goes first, then alerts, a list, the portfolio and search', async () => {
   await provider.connect({ limits: { perSecond: 1 } });
   await quote('T00', 'user');
   const all = Promise.all(
-    ['search', 'portfolio', 'alerts', 'list', 'user'].map((purpose, i) => quote(TICKERS[i + 1], purpose)),
+    ['search', 'portfolio', 'list', 'alerts', 'user'].map((purpose, i) => quote(TICKERS[i + 1], purpose)),
   );
   await withTimePassing(all, 1000);
   expect(paths()).toEqual(['T00', 'T05', 'T04', 'T03', 'T02', 'T01']);
@@ -102,6 +102,18 @@ test('automatic work waits at half of the minute, and a scan passes it', async (
   // Far longer than a request may take, which waiting does not count toward.
   clock.pass(MINUTE_MS);
   expect(await checks).toEqual(['sent', 'sent', 'sent']);
+});
+
+test('alerts that wait for their half of the minute do not hold a list up', async () => {
+  await provider.connect({ limits: { perMinute: 3 } });
+  await quote('T00', 'alerts');
+  const waits = [];
+  const check = quote('T01', 'alerts', { onWait: (ms) => waits.push(ms) });
+  await until(() => waits.length > 0);
+  expect(await quote('T02', 'list')).toBe('sent');
+  clock.pass(MINUTE_MS);
+  await check;
+  expect(paths()).toEqual(['T00', 'T02', 'T01']);
 });
 
 test('the day’s count outlives a restart, keeps half for scans, and starts again the next day', async () => {

@@ -31,8 +31,8 @@ export async function createAlert(terms: AlertTerms): Promise<string> {
   return id;
 }
 
-/** Fetches a new alert's price, which triggers it if it is already met. Gives the time of that, or null. */
-export async function checkNewAlert({ id, ticker }: { id: string; ticker: string }): Promise<string | null> {
+/** Fetches one alert's price, which triggers it if it is already met. Gives the time of that, or null. */
+export async function checkAlertNow({ id, ticker }: { id: string; ticker: string }): Promise<string | null> {
   await refreshPrices([ticker], services.now().getTime(), { purpose: 'user' });
   return (await readAlerts()).find((alert) => alert.id === id)?.triggeredAt ?? null;
 }

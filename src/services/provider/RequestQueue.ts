@@ -7,12 +7,17 @@ import { isAutomatic, PURPOSES, type Errand } from './errand';
 // Timers stand still while a phone sleeps, and an early reply shortens a wait, so the clock is read again.
 const LOOK_AGAIN_MS = 250;
 
-type Waiting = { automatic: boolean; onWait: Errand['onWait']; refuse: (reason: MarketDataError) => void };
+type Waiting = {
+  automatic: boolean;
+  priority: number;
+  onWait: Errand['onWait'];
+  refuse: (reason: MarketDataError) => void;
+};
 
-/** One provider's requests. The queue orders them, and is paused for as long as the allowance says. */
+/** One provider's requests. Automatic ones have a lane of their own, so that their longer waits hold no other up. */
 export class RequestQueue {
   readonly allowance: Allowance;
-  private readonly queue = new PQueue();
+  private readonly lanes = { own: new PQueue(), automatic: new PQueue() };
   private readonly waiting = new Set<Waiting>();
   private readonly onSpent: () => void;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -53,6 +58,7 @@ export class RequestQueue {
       };
       const request: Waiting = {
         automatic: isAutomatic(purpose),
+        priority: -PURPOSES.indexOf(purpose),
         onWait,
         refuse: (reason) => leave() && reject(reason),
       };
@@ -72,10 +78,14 @@ export class RequestQueue {
 
       signals.forEach((one) => one?.addEventListener('abort', cancel));
       this.waiting.add(request);
-      this.queue.pause();
-      void this.queue.add(takeTurn, { priority: -PURPOSES.indexOf(purpose) });
+      this.laneOf(request).pause();
+      void this.laneOf(request).add(takeTurn, { priority: request.priority });
       this.regulate();
     });
+  }
+
+  private laneOf({ automatic }: Waiting): PQueue {
+    return automatic ? this.lanes.automatic : this.lanes.own;
   }
 
   private regulate(): void {
@@ -84,13 +94,16 @@ export class RequestQueue {
       const refusal = this.allowance.refusal(request.automatic);
       if (refusal) request.refuse(refusal);
     }
-    if (this.waiting.size === 0) return this.queue.clear();
+    const lanes = Object.values(this.lanes);
+    if (this.waiting.size === 0) return lanes.forEach((lane) => lane.clear());
 
-    // The user's requests are always at the front, so they decide which limits apply to the next one.
-    const waitMs = this.allowance.waitMs([...this.waiting].every(({ automatic }) => automatic));
-    if (waitMs === 0) return void this.queue.start();
-    this.queue.pause();
-    this.timer = setTimeout(() => this.regulate(), Math.min(waitMs, LOOK_AGAIN_MS));
-    this.waiting.forEach(({ onWait }) => onWait?.(waitMs));
+    lanes.forEach((lane) => lane.pause());
+    const waits = [...this.waiting]
+      .sort((a, b) => b.priority - a.priority)
+      .map((request) => ({ request, ms: this.allowance.waitMs(request.automatic) }));
+    const next = waits.find(({ ms }) => ms === 0);
+    if (next) return void this.laneOf(next.request).start();
+    this.timer = setTimeout(() => this.regulate(), Math.min(LOOK_AGAIN_MS, ...waits.map(({ ms }) => ms)));
+    waits.forEach(({ request, ms }) => request.onWait?.(ms));
   }
 }

@@ -1,5 +1,5 @@
-/** Who is served first. From `alerts` on, the work is automatic: it may use only half of the plan. */
-export const PURPOSES = ['user', 'list', 'alerts', 'portfolio', 'search'] as const;
+/** Who is served first. A list can take an hour on a small plan, which an alert cannot wait for. */
+export const PURPOSES = ['user', 'alerts', 'list', 'portfolio', 'search'] as const;
 
 export type Purpose = (typeof PURPOSES)[number];
 
@@ -16,8 +16,9 @@ export type Errand = {
   batch?: { unsent: number };
 };
 
+/** Automatic work may use only half of the plan. */
 export function isAutomatic(purpose: Purpose): boolean {
-  return PURPOSES.indexOf(purpose) >= PURPOSES.indexOf('alerts');
+  return purpose !== 'user' && purpose !== 'list';
 }
 
 export function anySignal(...signals: (AbortSignal | undefined)[]): AbortSignal {

@@ -15,7 +15,7 @@ import { useStockDraft } from '@/features/prices/useStockDraft';
 import { useAction } from '@/services/queries/useAction';
 import { causeOf } from '@/utils/explainedError';
 
-import { checkNewAlert, createAlert, currencyClash } from '../createAlert';
+import { checkAlertNow, createAlert, currencyClash } from '../createAlert';
 import { readAlertTerms } from '../readAlertTerms';
 
 /** Read from the alert as it is now, so that a remark ends with its cause. */
@@ -32,7 +32,7 @@ export function AlertForm({ ticker, alerts = [] }: { ticker: string; alerts?: Pr
     { ticker, direction: 'ABOVE', target: '', currency: '' },
     readAlertTerms,
   );
-  const check = useMutation({ mutationFn: checkNewAlert });
+  const check = useMutation({ mutationFn: checkAlertNow });
   const creation = useAction({
     meta: { shownInline: true },
     mutationFn: createAlert,

@@ -16,7 +16,7 @@ import { exactPriceText } from '@/utils/money';
 import { momentText } from '@/utils/time';
 
 import { deleteAlert, restoreAlert, setAlertActive } from '../alertStore';
-import { currencyClash } from '../createAlert';
+import { checkAlertNow, currencyClash } from '../createAlert';
 
 const STATE_BADGES: Record<PriceAlert['state'], BadgeContent> = {
   ACTIVE: { label: 'Active', tone: 'positive' },
@@ -29,7 +29,14 @@ export function AlertRow({ alert, failure }: { alert: Priced<PriceAlert>; failur
   const isActive = state === 'ACTIVE';
   const name = `${ticker} ${termsText(alert)}`;
   const clash = currencyClash(alert, lastPrice?.currency);
-  const toggle = useMutation({ mutationFn: () => setAlertActive(id, !isActive) });
+  const check = useMutation({ mutationFn: checkAlertNow });
+  const toggle = useMutation({
+    mutationFn: async () => {
+      await setAlertActive(id, !isActive);
+      // A re-armed one waits for the next price, or the one that fired it would do so again.
+      if (state === 'PAUSED') check.mutate(alert);
+    },
+  });
   const restoring = useMutation({ mutationFn: restoreAlert });
   const removal = useAction({
     mutationFn: () => deleteAlert(id),
