@@ -87,6 +87,28 @@ test('a round’s summary goes when its scans are deleted', async () => {
   await eventually(() => expect(everythingShown()).not.toMatch(/\d scanned/));
 });
 
+test('a round’s summary names its list where it shows on the other', async () => {
+  await givenPremium();
+  await watchAll(['T00']);
+  await openWatchlist();
+  await press('Scan all');
+  await sees('1 scanned.');
+  await press('Portfolio', 'tab');
+  expect(await sees('This is about your watchlist.')).toBeTruthy();
+});
+
+test('a row’s failed scan names its stock, and goes once that is scanned', async () => {
+  provider.fail('T00', 404);
+  await watchAll(['T00']);
+  await openWatchlist();
+  await press(/^T00/);
+  await sees('T00: Symbol not found');
+  provider.stock('T00');
+  await press('Scan all');
+  await sees('1 scanned.');
+  await eventually(() => expect(everythingShown()).not.toContain('Symbol not found'));
+});
+
 test('a round updates rows as they land, carries on across tabs, and can be stopped and continued', async () => {
   await givenPremium();
   await watchAll(TICKERS.slice(0, 3));

@@ -22,7 +22,8 @@ const run = (round, options) =>
     onProgress: () => undefined,
     ...options,
   });
-const scanAll = (left = TICKERS, options) => run({ ...NEW_LIST_SCAN, left }, options);
+const scanAll = (listed = TICKERS, options) =>
+  run({ ...NEW_LIST_SCAN, left: [...listed], list: { readTickers: async () => listed } }, options);
 const outcomeOf = async (round, seesHalal = true) =>
   outcomeText(round, await readSummaries(round.savedIds), seesHalal);
 
@@ -89,6 +90,57 @@ test.each([
   expect(provider.requests).toHaveLength(13);
 });
 
+test('a ticker that alone answers 500 is named, and stops nothing', async () => {
+  provider.fail('T01', 500);
+  const round = await scanAll();
+  expect([round.state, await outcomeOf(round), provider.requests.length]).toEqual([
+    'done',
+    '11 scanned: 1 failed.',
+    12,
+  ]);
+  expect(failureLines(round)).toEqual(['T01: The data provider is not answering']);
+});
+
+test.each([
+  [0, 2],
+  [0, 12],
+  [5, 12],
+])(
+  'a provider that answers 500 after %i of %i stocks stops it, and blames none',
+  async (answered, listed) => {
+    TICKERS.slice(answered).forEach((ticker) => provider.fail(ticker, 500));
+    const { state, error, failures, left } = await scanAll(TICKERS.slice(0, listed));
+    expect([state, error.message, failures]).toEqual(['failed', 'The data provider is not answering', []]);
+    expect([left.length, provider.requests.length]).toEqual([
+      listed - answered,
+      Math.min(listed, answered + 4),
+    ]);
+  },
+);
+
+test('Continue passes over the stocks that were removed meanwhile', async () => {
+  const listed = [...TICKERS];
+  TICKERS.forEach((ticker) => provider.fail(ticker, 429));
+  const stopped = await scanAll(listed, { isPremium: false });
+  listed.splice(2);
+  TICKERS.forEach((ticker) => provider.stock(ticker));
+  expect(await outcomeOf(await run(stopped, { isPremium: false }))).toBe('2 scanned.');
+  expect(await freeScansLeft('2027-03-10')).toBe(3);
+});
+
+test('a stock that is scanned or removed during the round is not asked for at its turn', async () => {
+  const listed = TICKERS.slice(0, 7);
+  const releases = TICKERS.slice(0, 4).map((ticker) => provider.hold(ticker));
+  const running = scanAll(listed);
+  await until(() => provider.requests.length === 4);
+  await givenScan('T05');
+  listed.pop();
+  clock.pass(1000);
+  releases.forEach((release) => release());
+  expect(await outcomeOf(await running)).toBe('5 scanned: 1 skipped as scanned in the last 15 minutes.');
+  expect(provider.requests).toHaveLength(5);
+});
+
 test.each([{}, { perSecond: 1 }])('the plan’s day goes to whole scans only, at the pace %j', async (pace) => {
   await provider.connect({ ...THREE_REQUESTS, limits: { ...pace, perDay: 17 } });
   const { state, error, savedIds } = await withTimePassing(scanAll(), 1000);
@@ -125,13 +177,21 @@ test.each([
   ]);
 });
 
-test('the time left is never less than the plan’s limits force', async () => {
-  await provider.connect({ ...THREE_REQUESTS, limits: { perMinute: 6 } });
+test.each([
+  ['the whole list', {}, true, '5 min'],
+  ['the free scans', {}, false, '1 min'],
+  ['the plan’s day', { perDay: 21 }, true, '2 min'],
+])('the time left is what the plan’s limits force for %s', async (_what, limits, isPremium, time) => {
+  await provider.connect({ ...THREE_REQUESTS, limits: { perMinute: 6, ...limits } });
   const stopping = new AbortController();
   let latest;
-  const running = scanAll(TICKERS, { stop: stopping.signal, onProgress: (round) => (latest = round) });
+  const running = scanAll(TICKERS, {
+    isPremium,
+    stop: stopping.signal,
+    onProgress: (round) => (latest = round),
+  });
   await until(() => latest?.savedIds.length === 2 && latest.waitSeconds > 0);
-  expect(progressText(latest)).toBe('Scanning: 2 of 12 done, about 5 min left');
+  expect(progressText(latest)).toBe(`Scanning: 2 of 12 done, about ${time} left`);
   stopping.abort();
   await running;
 });

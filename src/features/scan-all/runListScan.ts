@@ -4,7 +4,12 @@ import type { Scan } from '@/features/saved-scans/scanRecord';
 import { saveScan } from '@/features/saved-scans/scanStore';
 import { fetchScan } from '@/features/scan/runScan';
 import { logFailure } from '@/services/failureLog';
-import { failureKindOf, MarketDataError, stopsEveryTicker } from '@/services/market-data/failures';
+import {
+  failureKindOf,
+  MarketDataError,
+  ProviderDownError,
+  stopsEveryTicker,
+} from '@/services/market-data/failures';
 import { anySignal } from '@/services/provider/errand';
 import { lineSignal } from '@/services/provider/providerLine';
 import { refreshStoredSoon } from '@/services/queries/queryClient';
@@ -14,7 +19,7 @@ import { inTurns } from '@/utils/inTurns';
 import { isSampleTicker } from '@/utils/ticker';
 import { localDay } from '@/utils/time';
 
-import { dueForScan, type ListScan } from './listScan';
+import { listReader, type ListScan } from './listScan';
 
 // Shorter waits are the ordinary pace of a per-second limit.
 const SHORT_WAIT_MS = 2000;
@@ -45,19 +50,23 @@ export async function runListScan(
 
   const startedAt = services.now().getTime();
   const saves: Promise<void>[] = [];
+  const readList = listReader(start.list, services.now);
+  const unanswered = new Map<string, ProviderDownError>();
   let leastMsFor = (_scans: number) => 0;
+  let mostToday = Infinity;
   let finished = 0;
 
   function finish(ticker: string, changes: Partial<ListScan>): void {
     const left = without(ticker);
     finished += 1;
+    const toCome = Math.max(0, Math.min(left.length, mostToday - finished));
+    const atThisPace = ((services.now().getTime() - startedAt) / finished) * toCome;
     // The plan is no longer unused, so the scan just made is counted again.
-    const atThisPace = ((services.now().getTime() - startedAt) / finished) * left.length;
-    update({
-      ...changes,
-      left,
-      msLeft: Math.max(atThisPace, left.length > 0 ? leastMsFor(left.length + 1) : 0),
-    });
+    update({ ...changes, left, msLeft: Math.max(atThisPace, toCome > 0 ? leastMsFor(toCome + 1) : 0) });
+  }
+
+  function fail(ticker: string, error: unknown): void {
+    finish(ticker, { failures: [...round.failures, { ticker, message: causeOf(error) }] });
   }
 
   async function save(scan: Scan): Promise<void> {
@@ -69,6 +78,11 @@ export async function runListScan(
   /** True when it gave a scan. */
   async function scanOne(ticker: string): Promise<boolean> {
     try {
+      const { listed, due } = await readList();
+      if (!due.includes(ticker)) {
+        update({ left: without(ticker), skipped: round.skipped + Number(listed.includes(ticker)) });
+        return false;
+      }
       const scan = await fetchScan(ticker, sources);
       // The next request does not wait for the disk.
       if (!signal.aborted) saves.push(save(scan).catch(haltAt));
@@ -78,34 +92,41 @@ export async function runListScan(
       if (stopsEveryTicker(error)) {
         // It goes last, in case the fault is its own and would stop every Continue too.
         round = { ...round, left: [...without(ticker), ticker] };
-        haltAt(error);
-      } else finish(ticker, { failures: [...round.failures, { ticker, message: causeOf(error) }] });
+        if (error instanceof ProviderDownError) unanswered.set(ticker, error);
+        else haltAt(error);
+      } else fail(ticker, error);
       return false;
     }
   }
 
   try {
-    const due = await dueForScan(round.left, services.now());
-    const isContinued = start.state !== 'running';
-    update({
-      left: isContinued ? round.left.filter((ticker) => due.includes(ticker)) : due,
-      skipped: round.skipped + round.left.length - due.length,
-    });
-    if (!due.every(isSampleTicker)) {
-      // A failure to connect is met again, and reported, by the first real ticker.
-      leastMsFor = (await sources.connectProvider().catch(() => null))?.leastMsFor ?? leastMsFor;
-      update({ msLeft: leastMsFor(due.length) || undefined });
-    }
+    const { listed, due } = await readList();
+    const kept = round.left.filter((ticker) => listed.includes(ticker));
+    const [order, others] = start.state === 'running' ? [due, kept] : [kept, due];
+    const left = order.filter((ticker) => others.includes(ticker));
+    update({ left, skipped: round.skipped + kept.length - left.length });
 
     // A free user's requests stop at the day's remainder, and a ticker that fails passes its place on.
     let room = isPremium ? Infinity : await freeScansLeft(localDay(services.now()));
+    // A failure to connect is met again, and reported, by the first real ticker.
+    const provider = left.every(isSampleTicker) ? null : await sources.connectProvider().catch(() => null);
+    leastMsFor = provider?.leastMsFor ?? leastMsFor;
+    mostToday = Math.min(room, provider?.scansADay ?? Infinity);
+    update({ msLeft: leastMsFor(Math.min(left.length, mostToday)) || undefined });
+
     const isOver = () => signal.aborted || halt.signal.aborted;
-    for (let waiting = round.left; room > 0 && waiting.length > 0 && !isOver();) {
+    for (let waiting = left; room > 0 && waiting.length > 0 && !isOver();) {
       const batch = waiting.slice(0, room);
       waiting = waiting.slice(batch.length);
+      let untried = batch.length;
       await inTurns(batch, async (ticker) => {
+        untried -= 1;
         if (!isOver() && (await scanOne(ticker))) room -= 1;
+        // A 5xx may be this ticker's own. If it is the provider's, the round has soon no turns left.
+        return unanswered.has(ticker) ? 'retire' : undefined;
       });
+      const [outage] = unanswered.values();
+      if (outage && (untried > 0 || saves.length === 0)) haltAt(outage);
     }
   } catch (error) {
     haltAt(error);
@@ -113,6 +134,7 @@ export async function runListScan(
   await Promise.all(saves);
 
   if (round.error) return { ...round, state: 'failed' };
+  unanswered.forEach((error, ticker) => fail(ticker, error));
   if (round.left.length === 0) return { ...round, state: 'done' };
   if (stop.aborted) return { ...round, state: 'stopped' };
   return signal.aborted

@@ -2,7 +2,7 @@ import { queryOptions, skipToken, useQuery, useQueryClient } from '@tanstack/rea
 
 import { planQuery } from '@/features/premium/usePlan';
 
-import { NEW_LIST_SCAN, type ListScan } from './listScan';
+import { NEW_LIST_SCAN, type ListScan, type StockList } from './listScan';
 import { runListScan } from './runListScan';
 
 type Shared = { round: ListScan; stopping: AbortController } | null;
@@ -39,7 +39,8 @@ export function useListScan() {
   }
 
   return {
-    start: (tickers: string[]) => void run({ ...NEW_LIST_SCAN, left: [...new Set(tickers)] }),
+    start: (list: StockList, tickers: string[]) =>
+      void run({ ...NEW_LIST_SCAN, list, left: [...new Set(tickers)] }),
     resume: (round: ListScan) => void run(round),
     stop: () => shared()?.stopping.abort(),
     dismiss: () => void client.setQueryData(sharedQuery.queryKey, null),

@@ -9,6 +9,7 @@ export type ProviderConnection = NamedSource & {
   search: (query: string) => Promise<SearchResult | null>;
   /** The least time that the plan's limits leave for that many scans. */
   leastMsFor: (scans: number) => number;
+  scansADay: number;
 };
 
 /** A connection serves one errand, and sends nothing once the key or profile that it read has changed. */
@@ -19,10 +20,12 @@ export async function connectProvider(now: () => Date, asked: Errand = {}): Prom
   const { ProfileMarketDataSource, searchProvider, forcedMs } = await loadProviderKit();
   const { profile } = setup;
   const key = setup.key ?? '';
+  const requestsAScan = Object.keys(profile.requests).length;
   return {
     name: profile.name,
     source: new ProfileMarketDataSource(profile, key, now, errand),
     search: (query) => searchProvider(profile, key, query, errand),
-    leastMsFor: (scans) => forcedMs(profile.limits ?? {}, scans * Object.keys(profile.requests).length),
+    leastMsFor: (scans) => forcedMs(profile.limits ?? {}, scans * requestsAScan),
+    scansADay: Math.floor((profile.limits?.perDay ?? Infinity) / requestsAScan),
   };
 }

@@ -19,6 +19,7 @@ import { waitText } from '@/features/scan/components/WaitNote';
 import { useScanner } from '@/features/scan/useScanner';
 import { ScanAllButton } from '@/features/scan-all/components/ScanAllButton';
 import { ScanAllStatus } from '@/features/scan-all/components/ScanAllStatus';
+import type { StockList } from '@/features/scan-all/listScan';
 import { useStored } from '@/services/queries/useStored';
 import { causeOf } from '@/utils/explainedError';
 import { countText } from '@/utils/numberText';
@@ -35,6 +36,7 @@ const HEADER = { tab: true, title: 'Portfolio', subtitle: 'Your holdings at thei
 const ADD = { label: 'Add holding', onPress: () => router.navigate('/holding') };
 
 const tickerOf = ({ ticker }: Holding) => ticker;
+const LIST: StockList = { name: 'portfolio', readTickers: async () => (await readHoldings()).map(tickerOf) };
 
 async function readPortfolio() {
   const holdings = await readHoldings();
@@ -89,7 +91,7 @@ function HoldingList() {
         {hasHoldings && (
           <>
             <Wrap gap="xs">
-              <ScanAllButton readTickers={async () => (await readHoldings()).map(tickerOf)} />
+              <ScanAllButton list={LIST} />
               <Button {...ADD} />
               <Button
                 label={prices.isRefreshing ? 'Refreshing…' : 'Refresh prices'}
@@ -120,8 +122,8 @@ function HoldingList() {
         )}
       </Column>
       {prices.error && <Callout message={causeOf(prices.error)} />}
-      <ScanAllStatus />
-      <ScanStatus scanner={scanner} />
+      <ScanAllStatus list={LIST} />
+      <ScanStatus scanner={scanner} rows={tickers.filter((ticker) => !scans[ticker])} />
     </ListScreen>
   );
 }

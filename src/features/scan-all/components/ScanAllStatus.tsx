@@ -1,3 +1,5 @@
+import type { PropsWithChildren } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Wrap } from '@/components/ui/Layout';
@@ -13,18 +15,20 @@ import { WaitNote } from '@/features/scan/components/WaitNote';
 import { useStored } from '@/services/queries/useStored';
 import { causeOf } from '@/utils/explainedError';
 
-import type { ListScan } from '../listScan';
+import type { ListScan, StockList } from '../listScan';
 import { failureLines, outcomeText, progressText } from '../listScanText';
 import { useCurrentRound, useListScan } from '../useListScan';
 
 /** The round's progress, and then what it changed and why it ended. */
-export function ScanAllStatus() {
+export function ScanAllStatus({ list }: { list: StockList }) {
   const round = useCurrentRound();
   const { stop } = useListScan();
   if (!round) return null;
-  if (round.state !== 'running') return <Outcome round={round} />;
+  const whose = round.list.name !== list.name && <Text>{`This is about your ${round.list.name}.`}</Text>;
+  if (round.state !== 'running') return <Outcome round={round}>{whose}</Outcome>;
   return (
     <Callout tone="action" message={progressText(round)}>
+      {whose}
       <WaitNote seconds={round.waitSeconds ?? 0} />
       <Wrap>
         <Button label="Stop" onPress={stop} />
@@ -33,7 +37,7 @@ export function ScanAllStatus() {
   );
 }
 
-function Outcome({ round }: { round: ListScan }) {
+function Outcome({ round, children }: PropsWithChildren<{ round: ListScan }>) {
   const { resume, dismiss } = useListScan();
   const isPremium = useIsPremium();
   const freeScans = useFreeScansLeft();
@@ -54,6 +58,7 @@ function Outcome({ round }: { round: ListScan }) {
   return (
     <Callout tone={tone} message={cause || outcome}>
       {cause && <Text>{outcome}</Text>}
+      {children}
       {failureLines(round).map((line) => (
         <Text key={line} variant="small">
           {line}

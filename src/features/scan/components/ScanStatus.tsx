@@ -20,8 +20,14 @@ const RETRY_CANNOT_HELP: (FailureKind | null)[] = [
   'badTicker',
 ];
 
+type Props = {
+  scanner: Scanner;
+  /** In a list, the rows that are not scanned. A failure names its row, and goes with it. */
+  rows?: string[];
+};
+
 /** A scan's progress, or its failure with the way forward. */
-export function ScanStatus({ scanner }: { scanner: Scanner }) {
+export function ScanStatus({ scanner, rows }: Props) {
   if (scanner.isPending) {
     return (
       <Callout tone="action" message={`Scanning ${scanner.typed.trim().toUpperCase()}…`}>
@@ -30,10 +36,11 @@ export function ScanStatus({ scanner }: { scanner: Scanner }) {
       </Callout>
     );
   }
-  if (!scanner.error) return null;
+  if (!scanner.error || rows?.includes(scanner.typed) === false) return null;
+  const message = `${rows ? `${scanner.typed}: ` : ''}${causeOf(scanner.error)}`;
   const kind = failureKindOf(scanner.error);
   return (
-    <Callout tone={kind === 'noProvider' ? 'caution' : 'negative'} message={causeOf(scanner.error)}>
+    <Callout tone={kind === 'noProvider' ? 'caution' : 'negative'} message={message}>
       {kind === 'notFound' && (
         <Text>Check the spelling. Stocks on some exchanges need a suffix, as in VOD.L.</Text>
       )}

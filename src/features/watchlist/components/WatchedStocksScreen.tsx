@@ -15,6 +15,7 @@ import { ScanStatus } from '@/features/scan/components/ScanStatus';
 import { useScanner } from '@/features/scan/useScanner';
 import { ScanAllButton } from '@/features/scan-all/components/ScanAllButton';
 import { ScanAllStatus } from '@/features/scan-all/components/ScanAllStatus';
+import type { StockList } from '@/features/scan-all/listScan';
 import { useLateCode } from '@/services/queries/useLateCode';
 
 import { useAddStocks } from '../useAddStocks';
@@ -26,6 +27,7 @@ import { WatchRow } from './WatchRow';
 
 const loadGestures = () => import('./GestureList');
 const tickerOf = ({ item }: WatchedStock) => item.ticker;
+const LIST: StockList = { name: 'watchlist', readTickers: async () => (await readWatchlist()).map(tickerOf) };
 
 export function WatchedStocksScreen() {
   const { query, remove, reorder } = useWatchedStocks();
@@ -85,7 +87,7 @@ export function WatchedStocksScreen() {
           {hasStocks && (
             <>
               <ListActions controls={controls} fillsLine>
-                <ScanAllButton readTickers={async () => (await readWatchlist()).map(tickerOf)} />
+                <ScanAllButton list={LIST} />
                 {addButton}
               </ListActions>
               <ListFilters controls={controls} tickers={tickers} />
@@ -93,8 +95,8 @@ export function WatchedStocksScreen() {
           )}
         </Column>
         <AddStocksCard {...addForm} />
-        <ScanAllStatus />
-        <ScanStatus scanner={scanner} />
+        <ScanAllStatus list={LIST} />
+        <ScanStatus scanner={scanner} rows={stocks.filter(({ scan }) => !scan).map(tickerOf)} />
       </>
     ),
   };
