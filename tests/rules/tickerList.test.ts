@@ -23,6 +23,11 @@ test.each([
   'Name,Ticker\n"Acme, Inc.",ACME\nClass B,BRK.B\nKiwi,7203',
   'Ticker;Shares\nACME;1,5\nBRK.B;2\n7203;3',
   'Shares;Ticker\n1,5;ACME\n2;BRK.B\n3;7203',
+  '1. ACME\n2. BRK.B\n10. 7203',
+  '1) ACME 2) BRK.B 3) 7203',
+  '- ACME\n• BRK.B\n* 7203',
+  'ACME, BRK.B and 7203.',
+  'Acme Widgets (ACME), Class B (BRK.B) & Kiwi (7203)',
   'My stocks in March\nTicker\nACME\nBRK.B\n7203',
 ])('%j is three tickers', (typed) =>
   expect(readTickerList(typed).value).toMatchObject({ tickers: ['ACME', 'BRK.B', '7203'], invalid: [] }),
@@ -40,6 +45,9 @@ test.each([
   [' ,; \n', /at least one/],
   ['A,'.repeat(30_000), /at most 50,000 characters/],
   ['ACME\tAcme Widgets\t12.50\nKIWI\tKiwi Exports\t3.10', /several columns/],
+  ['ACME,10,61.25', /several columns/],
+  ['ACME,10\nKIWI,170', /several columns/],
+  ['ACME 10\nKIWI 170', /several columns/],
 ])('bad input %# is refused with its cause', (typed, message) =>
   expect(readTickerList(typed).problem).toMatch(message),
 );

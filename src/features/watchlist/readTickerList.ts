@@ -11,6 +11,9 @@ const TICKER_HEADING = /\b(?:tickers?|symbols?)\b/i;
 const OTHER_HEADING =
   /^(?:my )?(?:stocks?|(?:stock |security )?codes?|holdings|watchlist|instruments?|compan(?:y|ies)):?$/i;
 const LEADING_LABEL = /^\s*(?:tickers?|symbols?)\b:?/i;
+// A list's numbers and bullets, and a sentence's joining words.
+const NOT_AN_ITEM = /^(?:\d{1,3}[.)]|[-*•·&]|and)$/;
+const NAME_THEN_TICKER = /[A-Z][a-z][^()]{0,60}\(([A-Z\d.-]{1,10})\)/g;
 
 export type TickerList = { tickers: string[]; invalid: string[]; heading?: string };
 
@@ -41,13 +44,21 @@ function columnUnder([first = '', ...rest]: string[]): Column | null {
   return { cells, heading: headings[column] };
 }
 
+/** Tabs inside its lines, a price, or a number beside the ticker in every line. */
+function isTable(lines: string[]): boolean {
+  if (lines.filter((line) => /\S\t+\S/.test(line)).length > 1) return true;
+  const rows = lines.map((line) => cellsOf(line).flatMap((cell) => cell.split(/\s+/)));
+  const isMixed = (row: string[]) => row.some((word) => /^\d+$/.test(word)) && /[a-z]/i.test(row.join());
+  return rows.flat().some((word) => /^\d+\.\d+$/.test(word)) || (rows.length > 1 && rows.every(isMixed));
+}
+
 function columnOf(lines: string[]): Reading<Column> {
   for (let start = HEADING_WITHIN_LINES - 1; start >= 0; start -= 1) {
     const isUnderTitle = start === 0 || TICKER_HEADING.test(lines[start] ?? '');
     const column = isUnderTitle && columnUnder(lines.slice(start));
     if (column) return { value: column };
   }
-  if (lines.filter((line) => /\S\t+\S/.test(line)).length > 1)
+  if (isTable(lines))
     return {
       problem:
         'This has several columns, and none is headed Ticker or Symbol. Paste only the tickers’ column.',
@@ -60,6 +71,13 @@ function columnOf(lines: string[]): Reading<Column> {
   return { value: { cells: listed.flatMap((line) => cellsOf(line)), heading: isHeaded ? first : undefined } };
 }
 
+function piecesOf(cell: string): string[] {
+  const words = cell.replace(NAME_THEN_TICKER, ' $1').trim().split(/\s+/).map(unquoted);
+  const items = words.filter((word) => word !== '' && !NOT_AN_ITEM.test(word));
+  // "Acme Widgets" is a name, and must not become the stocks ACME and WIDGETS. A keyboard capitalises only the first.
+  return items.slice(1).some(isCapitalised) ? [cell] : items;
+}
+
 /** Tickers as people paste them: between commas, semicolons, spaces or lines, or in a spreadsheet's column. */
 export function readTickerList(typed: string): Reading<TickerList> {
   if (typed.length > MAX_LENGTH)
@@ -68,14 +86,10 @@ export function readTickerList(typed: string): Reading<TickerList> {
   if (!column.value) return column;
 
   const list: TickerList = { tickers: [], invalid: [], heading: column.value.heading };
-  for (const cell of column.value.cells) {
-    const words = cell.split(/\s+/).map(unquoted);
-    // "Acme Widgets" is a name, and must not become the stocks ACME and WIDGETS. A keyboard capitalises only the first.
-    for (const piece of (words.slice(1).some(isCapitalised) ? [cell] : words).filter(Boolean)) {
-      const { value } = readTicker(piece.replace(/^\$(?=[a-z])/i, ''));
-      if (value) list.tickers.push(value);
-      else list.invalid.push(piece);
-    }
+  for (const piece of column.value.cells.flatMap(piecesOf)) {
+    const { value } = readTicker(piece.replace(/^\$(?=[a-z])|\.$/gi, ''));
+    if (value) list.tickers.push(value);
+    else list.invalid.push(piece);
   }
   return list.tickers.length + list.invalid.length > 0
     ? { value: list }
