@@ -125,6 +125,11 @@ test('a real key in an address is used unless one is typed, and a word that stan
   );
 });
 
+test('an empty key shows its place, with or without a typed ticker', () => {
+  for (const ticker of ['ACME', ''])
+    expect(read(`${HOST}/q?symbol=ACME&token=`, { ticker }).examples.keyPlace.name).toBe('token');
+});
+
 test('a search address is told apart, and addresses that would freeze a figure are left out', () => {
   const others = [`${HOST}/search?q=bolt&limit=5`, `${HOST}/exchanges`, `${HOST}/close/ACME/2021-01-04`];
   expect(read([QUOTE, ...others].join('\n')).examples).toMatchObject({

@@ -43,7 +43,8 @@ export function takeKey(
     );
 
   const isKey = ([name, value]: Pair) =>
-    (KEY_NAME.test(bareName(name)) || standsForKey(value)) && value.toUpperCase() !== ticker;
+    (KEY_NAME.test(bareName(name)) || standsForKey(value)) &&
+    (value === '' || value.toUpperCase() !== ticker);
   const inQuery = params
     .filter(isKey)
     .map(([name, value]): KeyPlace => ({ place: { in: 'query', name, prefix: '' }, shown: decoded(value) }));
