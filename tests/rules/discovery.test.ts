@@ -33,7 +33,17 @@ describe('names', () => {
   test.each([
     [
       'peRatio',
-      ['forwardPE', 'pegRatio', 'peHigh', 'sectorPE', 'pe5YAverage', 'payoutRatio', 'employees', 'rating'],
+      [
+        'forwardPE',
+        'pegRatio',
+        'peHigh',
+        'sectorPE',
+        'pe5YAverage',
+        'payoutRatio',
+        'employees',
+        'rating',
+        'perLotQty',
+      ],
     ],
     [
       'profitMarginPct',
@@ -106,6 +116,14 @@ describe('names', () => {
     expect(findings.peRatio.sure).toBe(false);
     expect(valuesOf(findings.beta)).toEqual([1.1]);
   });
+
+  test.each(['id', 'meta', 'Meta Data', 'period'])(
+    'a quarter’s ratio is a question when only its %s says which period it covers',
+    async (about) => {
+      const roeFor = (period) => shown('roePct', { ratios: [{ [about]: { period }, roe: '9%' }] });
+      expect([await roeFor('3M'), await roeFor('12M')]).toEqual([[9], 9]);
+    },
+  );
 
   test('one analyst’s target is a question', async () => {
     const ratings = [

@@ -133,7 +133,7 @@ segment, segments, geographic, product, products, region
 news, article, option, options, calendar, listings
 exchange, country, address, city
 bid, ask
-volume, vol
+volume, vol, quantity, qty
 count, number, num
 expense, expenses, capex, expenditure, expenditures, research, administrative, compensation
 cost, costs, paid, payable, payables, payment, payments, repayment, repayments, deductions

@@ -1,12 +1,13 @@
 import { DAY_MS } from '@/utils/time';
 
 import { wordSet, wordsOf } from '../meaning/words';
-import type { Row } from './syntax';
+import { columnsOf, isRecord, type Row } from './syntax';
 
 /** `day` stands for any step shorter than a quarter. */
 export type Period = 'trailing' | 'year' | 'quarter' | 'day';
 
 const PERIOD_KEY_WORDS = wordSet('period type quarter fp dimension');
+const ABOUT_ITS_HOLDER = /^(?:id|key|header|period|meta(?:[ _]?data)?)$/i;
 const LABELS: [RegExp, Period][] = [
   [/^(?:ttm|ltm|trailing.*|.*ttm)$/i, 'trailing'],
   [/^(?:fy|a|y|annual.*|year(?:ly)?|12m|10-k|20-f|40-f)$/i, 'year'],
@@ -31,6 +32,15 @@ export function periodKeysOf(row: Row, keys: string[]): string[] {
   );
 }
 
+/** What an object says that it covers, itself or in a part that describes it. */
+export function periodOfRecord(record: Row, keys = columnsOf(record)): Period | undefined {
+  const [key] = periodKeysOf(record, keys);
+  if (key !== undefined) return periodOfLabel(key, record[key]);
+  const parts = keys.filter((name) => ABOUT_ITS_HOLDER.test(name)).map((name) => record[name]);
+  const stated = parts.filter(isRecord).find((part) => periodKeysOf(part, columnsOf(part)).length > 0);
+  return stated && periodOfRecord(stated);
+}
+
 /** From the steps between dates, newest first. Uneven steps are no period. */
 export function periodOfSteps(times: number[]): Period | undefined {
   const steps = times.slice(1).map((time, at) => ((times[at] ?? 0) - time) / DAY_MS);
@@ -43,9 +53,6 @@ export function periodOfSteps(times: number[]): Period | undefined {
 
 /** From a setting in the request's address, such as `period=quarter`. */
 export function periodAskedFor(path: string): Period | undefined {
-  const settings = Object.fromEntries(
-    (path.split('?')[1] ?? '').split('&').map((setting) => setting.split('=')),
-  );
-  const [key] = periodKeysOf(settings, Object.keys(settings));
-  return key === undefined ? undefined : periodOfLabel(key, settings[key]);
+  const settings = (path.split('?')[1] ?? '').split('&').map((setting) => setting.split('='));
+  return periodOfRecord(Object.fromEntries(settings));
 }

@@ -1,7 +1,7 @@
 import { timeOf } from '../../rowDates';
 import { wordSet, wordsOf } from '../meaning/words';
 import { isAnotherCompany, underTicker } from './companyKeys';
-import { periodKeysOf, periodOfLabel } from './periods';
+import { periodOfRecord } from './periods';
 import { stepInto, type Place } from './place';
 import { filterStep, isRecord, keyStep, quoted, type Row } from './syntax';
 import { FIRST_CELL, newestRow } from './tables';
@@ -63,9 +63,7 @@ export function openRecord(place: Place, ticker: string): Place[] {
   if (keys[0] === '0' && keys.every((key) => /^\d+$/.test(key)))
     return [stepInto(place, ' | values(@)', Object.values(record))];
 
-  const [periodKey] = periodKeysOf(record, keys);
-  const period =
-    place.period ?? (periodKey === undefined ? undefined : periodOfLabel(periodKey, record[periodKey]));
+  const period = place.period ?? periodOfRecord(record, keys);
   const guessed = place.guessed || (place.trail.length > 0 && isAnotherCompany(record, keys, ticker));
   const holder = { ...place, record, period, guessed };
   const keyed = underTicker(holder, keys, ticker);
