@@ -17,6 +17,11 @@ export function respellShareClass(symbol: string, from: string, to: string): str
   );
 }
 
+/** The “.L” of VOD.L, or nothing. A share class is no exchange. */
+export function exchangeSuffixOf(ticker: string): string {
+  return /\.(?![ABC]$)[A-Z]+$/.exec(ticker)?.[0] ?? '';
+}
+
 export function isSampleTicker(ticker: string): boolean {
   return ticker.toUpperCase().endsWith('.DEMO');
 }

@@ -60,6 +60,25 @@ describe('a drafted profile', () => {
     });
   });
 
+  test('with a currency that no reply states, sends nothing for a stock of another exchange', async () => {
+    const quotesWith = async (reply) => {
+      for (const ticker of ['ACME', 'ACME.B', '0992.HK']) provider.route(`/v2/ticks/${ticker}`, reply);
+      const source = new ProfileMarketDataSource(
+        profileOf(await draftOf(addresses('ticks'))),
+        KEY,
+        clock.now,
+      );
+      return (ticker) => source.getQuote(ticker);
+    };
+    const given = await quotesWith({ price: 10 });
+    expect(await given('ACME.B')).toMatchObject({ currency: 'USD' });
+    await expect(given('0992.HK')).rejects.toThrow(/^The price’s currency is not known/);
+    expect(provider.asked('/v2/ticks/0992.HK')).toBe(0);
+
+    const stated = await quotesWith({ price: 10, currency: 'HKD' });
+    expect(await stated('0992.HK')).toMatchObject({ currency: 'HKD' });
+  });
+
   test('asks for the dates of the day on which it scans', async () => {
     const pasted = addresses('ticks').replace('?', '?from=2020-01-02&to=2020-03-04&until=1583280000&');
     const profile = profileOf(await draftOf(pasted));

@@ -1,6 +1,7 @@
 import { allOrWorst, failureKindOf } from '../market-data/failures';
 import type { Fundamentals, MarketDataSource, Quote } from '../market-data/types';
 import { anySignal, type Errand } from './errand';
+import { refuseOtherExchange } from './oneExchange';
 import type { ProviderProfile } from './profileSchema';
 import { requestJson } from './providerRequest';
 import { fundamentalsFrom, quoteFrom } from './readFields';
@@ -42,6 +43,7 @@ export class ProfileMarketDataSource implements MarketDataSource {
     from: (fields: ProviderProfile['fields'], replies: object) => T,
     only?: string[],
   ): Promise<T> {
+    refuseOtherExchange(this.profile, ticker);
     const lookUp = this.lookUps.get(ticker) ?? {
       calls: 0,
       replies: new Map(),

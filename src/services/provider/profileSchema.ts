@@ -70,6 +70,12 @@ export const profileSchema = z
     baseUrl: checked(baseUrlFault),
     key: keyPlacement.optional(),
     classSeparator: z.string().max(1, 'must be one character, or empty').default('.'),
+    exchangeSuffix: z
+      .string()
+      .trim()
+      .toUpperCase()
+      .regex(/^(?:\.[A-Z]+)?$/, 'must be empty, or a suffix such as “.L”')
+      .optional(),
     requests,
     quoteRequests: z.array(filled).min(1, 'must name a request').optional(),
     errors: z.array(z.strictObject({ kind: z.enum(PROVIDER_FAILURES), when: expression })).default([]),

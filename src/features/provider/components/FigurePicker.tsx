@@ -33,7 +33,7 @@ const bare = (text: string) =>
 function typedCurrency(code: string): FieldChoice[] {
   const value = code === 'GBp' ? 'GBX' : code.toUpperCase();
   return isCurrencyCode(code)
-    ? [{ expression: `'${value}'`, value, origin: 'The same for every stock', requests: [] }]
+    ? [{ expression: `'${value}'`, value, origin: 'The same for every stock of this exchange', requests: [] }]
     : [];
 }
 
@@ -78,7 +78,7 @@ export function FigurePicker({ draft, field, chosen, currency, onChoose }: Props
     <Column>
       <Field
         label="Find in the replies"
-        hint={takesCode ? 'A name, or a code such as USD to use for every stock.' : 'A name or a value.'}
+        hint={takesCode ? 'A name, or a code such as USD.' : 'A name or a value.'}
         value={filter}
         onChangeText={setFilter}
       />

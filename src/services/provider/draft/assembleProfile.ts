@@ -1,3 +1,5 @@
+import { exchangeSuffixOf } from '@/utils/ticker';
+
 import type { FieldName } from '../discovery/types';
 import type { ProviderProfile } from '../profileSchema';
 import type { ChosenFields } from './answers';
@@ -23,7 +25,8 @@ export function assembleProfile(
   chosen: ChosenFields,
   limits?: ProviderProfile['limits'],
 ) {
-  const { origin, keyPlace, classSeparator } = draft.examples;
+  const { origin, keyPlace, classSeparator, ticker } = draft.examples;
+  const isCurrencyGiven = chosen.currency?.requests.length === 0;
   const quoteRequests = [...new Set(QUOTE_FIELDS.flatMap((field) => chosen[field]?.requests ?? []))];
   const requests = requestsUsed(draft, chosen).map(({ name, path }) => [
     name,
@@ -34,6 +37,7 @@ export function assembleProfile(
     baseUrl: origin,
     key: keyPlace,
     classSeparator,
+    exchangeSuffix: isCurrencyGiven ? exchangeSuffixOf(ticker) : undefined,
     requests: Object.fromEntries(requests),
     quoteRequests,
     limits,

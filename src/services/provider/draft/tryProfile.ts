@@ -3,6 +3,7 @@ import { countText } from '@/utils/numberText';
 import { failureKindOf, MarketDataError, stopsEveryTicker } from '../../market-data/failures';
 import type { Replies } from '../discovery/types';
 import type { Errand } from '../errand';
+import { refuseOtherExchange } from '../oneExchange';
 import type { ProviderProfile } from '../profileSchema';
 import { requestJson } from '../providerRequest';
 import { filledPath } from '../requestPath';
@@ -40,6 +41,7 @@ async function trySearch({ profile, key, ticker, errand }: Trying): Promise<Prof
 /** Sends each of a profile's requests for one ticker, and says which ones fail. It saves nothing. */
 export async function tryProfile(trying: Trying): Promise<ProfileTrial> {
   const { profile, key, ticker, now, errand } = trying;
+  refuseOtherExchange(profile, ticker);
   const trial: Omit<ProfileTrial, 'search'> = { replies: {}, faults: [], failsScan: false };
   for (const [name, { path, optional }] of Object.entries(profile.requests)) {
     try {

@@ -38,7 +38,7 @@ export function fixedCurrency(code: string): Proposal {
   const unit = quotedUnit(code).perMainUnit > 1 ? ', with prices in its small unit, such as pence' : '';
   return {
     expression: quoted(code),
-    origin: `${quotedUnit(code).currency} for every stock${unit}`,
+    origin: `${quotedUnit(code).currency} for every stock of this exchange${unit}`,
     requests: [],
     trusted: false,
   };
