@@ -56,7 +56,9 @@ test('an 18-letter name typed at 400 ms a key is searched for once', async () =>
 
 test.each([
   ['that cannot be a ticker', 'Falcon Kite', 0],
-  ['that looks like a ticker', 'Falcon', 1],
+  ['of one word', 'Falcon', 0],
+  ['in capitals', 'FALCON', 0],
+  ['that looks like a ticker', 'FALC', 1],
 ])('a name %s, submitted at once, offers its matches and scans none', async (_what, name, tries) => {
   await open();
   await submit(name);
@@ -64,6 +66,28 @@ test.each([
   await sees('Falcon Kite Makers');
   expect(everythingShown()).not.toMatch(/Symbol not found|A ticker is/);
   expect([searches(), provider.requests.length, await rowCount('scans')]).toEqual([[name], 1 + tries, 0]);
+});
+
+test('a name that is also another company’s ticker is not scanned as that', async () => {
+  provider.route('/search', [
+    { code: 'KITE', title: 'Kitchen Tech' },
+    { code: 'KM', title: 'Kite Motor' },
+  ]);
+  await open();
+  await submit('Kite');
+  await sees('Choose the stock that you mean by “Kite”.');
+  expect(provider.requests).toHaveLength(1);
+});
+
+test.each([
+  ['the search lists no other', () => undefined],
+  ['the search fails', () => provider.route('/search', (response) => response.writeHead(500).end())],
+  ['there is no search', () => provider.connect({ search: undefined })],
+])('a ticker written like a name is scanned, once, when %s', async (_when, arrange) => {
+  await arrange();
+  await open();
+  await scan('Kite');
+  expect([provider.asked('/stock/KITE'), await rowCount('scans')]).toEqual([1, 1]);
 });
 
 test('a name whose matches are showing costs no request, and can still be tried as a ticker', async () => {

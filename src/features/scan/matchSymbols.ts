@@ -25,10 +25,14 @@ const wordsOf = (text: string) =>
     .split(/[\s,.]+/)
     .join(' ')} `;
 
-/** True for text that cannot be a ticker, or that the provider lists as part of a name and not as a ticker. */
+/** "Ford" or "NVIDIA": a possible ticker, but written as a name is, or longer than most tickers. */
+export const looksLikeName = (query: string) => /^(?:[A-Z][a-z]{2,}|[A-Za-z]{6,})$/.test(query);
+
+/** True for text that cannot be a ticker, or that is in another stock's name and is not plainly a listed ticker. */
 export function isCompanyName(query: string, provided: SymbolMatch[] = []): boolean {
   const ticker = readTicker(query).value;
   if (!ticker) return query.replace(/[\s.-]/g, '') !== '';
-  if (provided.some((match) => match.ticker === ticker)) return false;
-  return provided.some(({ name }) => wordsOf(name).includes(wordsOf(query)));
+  const others = provided.filter((match) => match.ticker !== ticker);
+  if (others.length < provided.length && !looksLikeName(query)) return false;
+  return others.some(({ name }) => wordsOf(name).includes(wordsOf(query)));
 }

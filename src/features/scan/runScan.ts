@@ -16,6 +16,8 @@ export type ScanOutcome =
   | { kind: 'stale'; id: string; isProviderDown: boolean }
   | { kind: 'limit' | 'left' };
 
+export type NameCheck = (errand: Errand) => Promise<boolean>;
+
 export function loadScanRules() {
   return loadLateCode(() => import('./lookUpStock'));
 }
@@ -37,10 +39,16 @@ async function lastSavedOrFail(ticker: string, error: unknown): Promise<ScanOutc
 }
 
 /** A scan that the user has left by the time its reply arrives is neither saved nor counted. */
-export async function runScan(typed: string, isPremium: boolean, errand: Errand = {}): Promise<ScanOutcome> {
+export async function runScan(
+  typed: string,
+  isPremium: boolean,
+  errand: Errand = {},
+  isName?: NameCheck,
+): Promise<ScanOutcome> {
   const ticker = readTicker(typed).value;
   if (!ticker) throw new MarketDataError('badTicker');
   if (!isPremium && (await freeScansLeft(localDay(services.now()))) === 0) return { kind: 'limit' };
+  if (await isName?.(errand)) throw new MarketDataError('notFound');
 
   const [lookUp] = await Promise.allSettled([fetchScan(ticker, sourcesFor(errand))]);
   if (errand.signal?.aborted) return { kind: 'left' };

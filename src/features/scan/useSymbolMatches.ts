@@ -1,16 +1,17 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { searchSavedStocks } from '@/features/saved-scans/scanStore';
+import type { Errand } from '@/services/provider/errand';
 import { onSetupChange } from '@/services/provider/providerSetup';
 import type { SearchResult } from '@/services/provider/searchProvider';
 import { useStored } from '@/services/queries/useStored';
 import { services } from '@/services/wiring';
 import { isSampleTicker, readTicker } from '@/utils/ticker';
 
-import { MATCHES_SHOWN, matchSamples, mergeMatches } from './matchSymbols';
+import { isCompanyName, looksLikeName, MATCHES_SHOWN, matchSamples, mergeMatches } from './matchSymbols';
 import { searchNote } from './searchNote';
 
 // Longer than a slow typist's gap between keys, since each search is a request of the plan's few.
@@ -38,28 +39,35 @@ export function useSymbolMatches(typed: string, ask: 'afterPause' | 'now' | 'nev
   const isAsked = ask === 'now';
   const isDue = isAsked || (ask === 'afterPause' && settled === query && isKnown === false);
   // Keyed by the current text, so that a search for earlier text is cancelled and never shown.
+  const searchFor = (purpose: 'user' | 'search', errand?: Errand) =>
+    queryOptions({
+      queryKey: [SEARCH, query, purpose],
+      queryFn: async ({ signal }) => {
+        const onWait = (ms: number) => setWaitSeconds(Math.ceil(ms / 1000));
+        return (await services.connectProvider({ purpose, signal, onWait, ...errand })).search(query);
+      },
+      initialData: () => client.getQueryData<SearchResult | null>([SEARCH, query, 'search']),
+      staleTime: Infinity,
+    });
   const provided = useQuery({
-    queryKey: [SEARCH, query, isAsked],
-    queryFn: async ({ signal }) => {
-      const onWait = (ms: number) => setWaitSeconds(Math.ceil(ms / 1000));
-      const provider = await services.connectProvider({
-        purpose: isAsked ? 'user' : 'search',
-        signal,
-        onWait,
-      });
-      return provider.search(query);
-    },
-    initialData: () => client.getQueryData<SearchResult | null>([SEARCH, query, false]),
+    ...searchFor(isAsked ? 'user' : 'search'),
     enabled: isFocused && isDue && query !== '' && !isSampleTicker(query),
-    staleTime: Infinity,
     refetchOnWindowFocus: false,
     refetchOnReconnect: false,
   });
+
+  // One search costs less than the scan of a name. If it fails, the text is tried as a ticker.
+  const turnsOutAName = async (errand: Errand) => {
+    if (isKnown || !looksLikeName(query)) return false;
+    const found = await client.fetchQuery(searchFor('user', errand)).catch(() => null);
+    return isCompanyName(query, found?.matches);
+  };
 
   return {
     matches:
       query === '' ? [] : mergeMatches(matchSamples(query), saved.data ?? [], provided.data?.matches ?? []),
     provided: provided.data?.matches,
+    turnsOutAName,
     isSearching: provided.isFetching,
     waitSeconds,
     error: provided.error,

@@ -43,7 +43,7 @@ export function ScanScreen() {
 
   const submit = () => {
     if (scanner.isPending) return;
-    if (!isCompanyName(query, search.provided)) return scanner.start(typed);
+    if (!isCompanyName(query, search.provided)) return scanner.start(typed, search.turnsOutAName);
     scanner.cancel();
     setIsName(true);
   };
