@@ -15,14 +15,14 @@ import { eraseKey } from '@/services/provider/draft/keyEchoes';
 import { readExamples } from '@/services/provider/draft/readExamples';
 import { ProfileMarketDataSource } from '@/services/provider/ProfileMarketDataSource';
 import { readProfile } from '@/services/provider/readProfile';
-import { services } from '@/services/wiring';
 
-import { clock } from '../support/clock';
+import { clock, withRunningClock } from '../support/clock';
 import { serveExamples } from '../support/exampleProvider';
 import { KEY } from '../support/loopbackProvider';
 import { withProvider } from '../support/records';
 
 const provider = withProvider({ connected: false });
+withRunningClock();
 let addresses;
 beforeEach(() => {
   addresses = serveExamples(provider);
@@ -129,9 +129,13 @@ describe('sending the examples', () => {
     expect(provider.requests).toHaveLength(1);
   });
 
+  test('the first try works on a plan of one request a second', async () => {
+    provider.limit(1, 1000, clock.now);
+    const { replies } = await draftOf(addresses('ticks', 'facts', 'views'));
+    expect([Object.keys(replies), provider.requests.length]).toEqual([['ticks', 'facts', 'views'], 3]);
+  });
+
   test('after a rate limit, only the missing replies are asked for', async () => {
-    // The second attempt is paced, and so needs a clock that runs.
-    services.now = () => new Date();
     const [pasted, attempts] = [addresses('ticks', 'facts', 'views'), noAttempts()];
     provider.route('/v2/facts/ACME', { Note: 'The limit is 5 calls per minute' });
     await expect(draftOf(pasted, { attempts })).rejects.toThrow(

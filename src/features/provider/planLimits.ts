@@ -19,6 +19,10 @@ function readLimit(typed: string): Reading<number | undefined> {
     : { problem: 'Enter a whole number above 0, or leave it empty.' };
 }
 
+export function typedLimits({ perDay, perMinute, perSecond }: Limits = {}): Record<keyof Limits, string> {
+  return { perDay: `${perDay ?? ''}`, perMinute: `${perMinute ?? ''}`, perSecond: `${perSecond ?? ''}` };
+}
+
 export function readLimits(typed: Record<keyof Limits, string>): Readings<EachLimit> {
   return {
     perDay: readLimit(typed.perDay),

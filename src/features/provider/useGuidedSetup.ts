@@ -1,15 +1,18 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useDraft } from '@/components/ui/useDraft';
 import type { FieldChoice, FieldName } from '@/services/provider/discovery/types';
-import { withAnswer, type Answers } from '@/services/provider/draft/answers';
+import { answersThatStand, withAnswer, type Answers } from '@/services/provider/draft/answers';
 import { draftProvider, noAttempts, type ProviderDraft } from '@/services/provider/draft/draftProvider';
 import { readExamples, type TypedExamples } from '@/services/provider/draft/readExamples';
 import type { Errand } from '@/services/provider/errand';
 import { services } from '@/services/wiring';
 
+import { readLimits, typedLimits } from './planLimits';
 import { savedKeyFor } from './savedKeyFor';
 import { useProviderCall } from './useProviderCall';
+import { useProviderSetup } from './useProviderSetup';
 
 export type GuidedSetup = ReturnType<typeof useGuidedSetup>;
 
@@ -22,6 +25,10 @@ export function useGuidedSetup() {
   const [answers, setAnswers] = useState<Answers>({});
   const [progress, setProgress] = useState('');
   const [attempts] = useState(noAttempts);
+  const [isChanging, setIsChanging] = useState(false);
+  const { status } = useProviderSetup();
+  const isSavedHost = draft !== null && status?.host === new URL(draft.examples.origin).host;
+  const limits = useDraft(typedLimits(isSavedHost ? status.limits : undefined), readLimits);
 
   const find = async (asked: TypedExamples, errand: Errand) => {
     const { examples, problem } = readExamples(asked);
@@ -33,25 +40,25 @@ export function useGuidedSetup() {
         answered < total ? `Asking ${host}: ${answered + 1} of ${total}…` : 'Looking for the figures…',
       );
     const key = examples.key || (examples.keyPlace ? await savedKeyFor(examples.origin) : '');
-    return draftProvider({ ...examples, key }, { now: services.now(), attempts, errand, onProgress });
+    // The saved key is on the saved plan. A typed one may be on another.
+    const known = key === examples.key ? undefined : status?.limits;
+    return draftProvider(
+      { ...examples, key },
+      { now: services.now(), attempts, limits: known, errand, onProgress },
+    );
   };
   const finding = useProviderCall(find, (found, asked) => {
-    // After one more address, answers stand, but a figure that was left out gets another chance.
-    const kept = Object.entries(draft ? answers : {}).filter(
-      ([field, choice]) =>
-        choice ||
-        JSON.stringify(found.findings[field as FieldName]) ===
-          JSON.stringify(draft?.findings[field as FieldName]),
-    );
-    setAnswers(Object.fromEntries(kept));
+    setAnswers(answersThatStand(answers, draft, found));
+    setIsChanging(false);
     setTyped(asked);
     setDraft(found);
   });
 
   return {
     typed,
-    draft,
+    draft: isChanging ? null : draft,
     answers,
+    limits,
     finding,
     progress,
     type: (field: keyof TypedExamples, text: string) => {
@@ -62,7 +69,7 @@ export function useGuidedSetup() {
       setAnswers((current) => withAnswer(current, field, choice)),
     changeAddresses: () => {
       finding.cancel();
-      setDraft(null);
+      setIsChanging(true);
     },
   };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { Errand } from '@/services/provider/errand';
+import { isLongWait, type Errand } from '@/services/provider/errand';
 import { useAction } from '@/services/queries/useAction';
 
 export type ProviderCall = { isPending: boolean; isWaiting: boolean; error: unknown; cancel: () => void };
@@ -17,7 +17,7 @@ export function useProviderCall<Input, Result>(
     mutationFn: (input: Input) => {
       current.current = new AbortController();
       setIsWaiting(false);
-      return call(input, { signal: current.current.signal, onWait: (ms) => setIsWaiting(ms > 0) });
+      return call(input, { signal: current.current.signal, onWait: (ms) => setIsWaiting(isLongWait(ms)) });
     },
     onSuccess: (result, input) => {
       if (!current.current?.signal.aborted) onAnswer?.(result, input);

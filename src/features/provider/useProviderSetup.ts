@@ -1,14 +1,25 @@
+import type { Limits } from '@/services/provider/allowance';
 import { readSetup, type ProviderSetup } from '@/services/provider/providerSetup';
 import { useStored } from '@/services/queries/useStored';
 import { causeOf } from '@/utils/explainedError';
 
-type SetupStatus = { name: string; host: string; key: 'present' | 'missing' | 'unneeded' } | null;
+type SetupStatus = {
+  name: string;
+  host: string;
+  key: 'present' | 'missing' | 'unneeded';
+  limits?: Limits;
+} | null;
 
 /** What screens may know of the set-up. The key itself stays out of the cache. */
 function statusOf(setup: ProviderSetup | null): SetupStatus {
   if (!setup) return null;
-  const { name, baseUrl, key } = setup.profile;
-  return { name, host: new URL(baseUrl).host, key: setup.key ? 'present' : key ? 'missing' : 'unneeded' };
+  const { name, baseUrl, key, limits } = setup.profile;
+  return {
+    name,
+    limits,
+    host: new URL(baseUrl).host,
+    key: setup.key ? 'present' : key ? 'missing' : 'unneeded',
+  };
 }
 
 const KEY_TEXT = { present: 'Key present', missing: 'No key', unneeded: 'No key needed' };

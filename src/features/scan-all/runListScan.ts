@@ -10,7 +10,7 @@ import {
   ProviderDownError,
   stopsEveryTicker,
 } from '@/services/market-data/failures';
-import { anySignal } from '@/services/provider/errand';
+import { anySignal, isLongWait } from '@/services/provider/errand';
 import { lineSignal } from '@/services/provider/providerLine';
 import { refreshStoredSoon } from '@/services/queries/queryClient';
 import { services } from '@/services/wiring';
@@ -20,9 +20,6 @@ import { isSampleTicker } from '@/utils/ticker';
 import { localDay } from '@/utils/time';
 
 import { listReader, type ListScan } from './listScan';
-
-// Shorter waits are the ordinary pace of a per-second limit.
-const SHORT_WAIT_MS = 2000;
 
 type Options = { isPremium: boolean; stop: AbortSignal; onProgress: (round: ListScan) => void };
 
@@ -38,7 +35,7 @@ export async function runListScan(
   const signal = anySignal(await lineSignal(), stop);
   const halt = new AbortController();
   const onWait = (ms: number) => {
-    const waitSeconds = ms > SHORT_WAIT_MS ? Math.ceil(ms / 1000) : 0;
+    const waitSeconds = isLongWait(ms) ? Math.ceil(ms / 1000) : 0;
     if (waitSeconds !== round.waitSeconds) update({ waitSeconds });
   };
   const sources = sourcesFor({ purpose: 'list', signal, dropWaiting: halt.signal, onWait });

@@ -21,6 +21,9 @@ export function isAutomatic(purpose: Purpose): boolean {
   return purpose !== 'user' && purpose !== 'list';
 }
 
+/** Shorter waits are the ordinary pace of a per-second limit, and not worth a message. */
+export const isLongWait = (ms: number) => ms > 2000;
+
 export function anySignal(...signals: (AbortSignal | undefined)[]): AbortSignal {
   return AbortSignal.any(signals.filter((signal) => signal !== undefined));
 }

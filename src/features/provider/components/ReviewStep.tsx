@@ -61,6 +61,7 @@ export function ReviewStep({ setup, draft, onSaved }: Props) {
         draft={draft}
         chosen={chosen}
         open={open}
+        limits={setup.limits}
         hasQuote={figures.preview !== null}
         onSkip={(field) => answer(field, null)}
         onSaved={onSaved}

@@ -5,7 +5,6 @@ import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { useDraft } from '@/components/ui/useDraft';
 import type { Limits } from '@/services/provider/allowance';
 import type { FieldName } from '@/services/provider/discovery/types';
 import type { ChosenFields } from '@/services/provider/draft/answers';
@@ -16,21 +15,22 @@ import { useAction } from '@/services/queries/useAction';
 import { causeOf, ExplainedError } from '@/utils/explainedError';
 
 import { nameInSentence, REQUIRED_FIGURES } from '../figureNames';
-import { allowanceText, LIMIT_LABELS, readLimits } from '../planLimits';
+import { allowanceText, LIMIT_LABELS } from '../planLimits';
+import type { GuidedSetup } from '../useGuidedSetup';
 import { useProviderSetup } from '../useProviderSetup';
 
 type Props = {
   draft: ProviderDraft;
   chosen: ChosenFields;
   open: FieldName[];
+  limits: GuidedSetup['limits'];
   hasQuote: boolean;
   onSkip: (field: FieldName) => void;
   onSaved: () => void;
 };
 
-export function SaveCard({ draft, chosen, open, hasQuote, onSkip, onSaved }: Props) {
+export function SaveCard({ draft, chosen, open, limits, hasQuote, onSkip, onSaved }: Props) {
   const { status } = useProviderSetup();
-  const limits = useDraft({ perDay: '', perMinute: '', perSecond: '' }, readLimits);
   const [tries, setTries] = useState(0);
   const save = useAction({
     meta: { shownInline: true },

@@ -1,4 +1,5 @@
 import type { FieldChoice, FieldName, Findings } from '../discovery/types';
+import type { ProviderDraft } from './draftProvider';
 
 /** What the user chose for a field, oldest first. Null leaves the field out. */
 export type Answers = Partial<Record<FieldName, FieldChoice | null>>;
@@ -8,6 +9,23 @@ export type ChosenFields = Partial<Record<FieldName, FieldChoice>>;
 export function withAnswer(answers: Answers, field: FieldName, choice: FieldChoice | null): Answers {
   const { [field]: _replaced, ...others } = answers;
   return { ...others, [field]: choice };
+}
+
+/** Answers stand while the replies behind them do. A figure that was left out gets another chance if more is found. */
+export function answersThatStand(
+  answers: Answers,
+  before: ProviderDraft | null,
+  after: ProviderDraft,
+): Answers {
+  if (before?.examples.origin !== after.examples.origin || before.examples.ticker !== after.examples.ticker)
+    return {};
+  const stands = (field: FieldName, choice: FieldChoice | null) =>
+    choice
+      ? choice.requests.every((name) => after.replies[name] === before.replies[name])
+      : JSON.stringify(after.findings[field]) === JSON.stringify(before.findings[field]);
+  return Object.fromEntries(
+    Object.entries(answers).filter(([field, choice]) => stands(field as FieldName, choice)),
+  );
 }
 
 /** The unit that each group was given, by the newest answer about another field. */

@@ -23,28 +23,25 @@ export type ProviderDraft = {
 };
 
 /** What earlier attempts learned, so that another attempt spends no request twice. */
-export type Attempts = { outcomes: Map<string, unknown>; metLimit: boolean };
+export type Attempts = Map<string, unknown>;
 
 export type Sending = {
   now: Date;
   attempts: Attempts;
+  /** The plan's, where they are known already. */
+  limits?: ProviderProfile['limits'];
   errand?: Errand;
   onProgress?: (answered: number, total: number) => void;
 };
 
-export const noAttempts = (): Attempts => ({ outcomes: new Map(), metLimit: false });
+export const noAttempts = (): Attempts => new Map();
 
+const SLOWEST_USUAL_PACE = { perSecond: 1 };
 const LASTING: (FailureKind | null)[] = ['notFound', 'notInPlan', 'badReply', 'badKey'];
 
-async function exampleReply(
-  { origin, key, keyPlace }: Examples,
-  path: string,
-  { attempts, errand }: Sending,
-) {
-  // The plan's limits are not known yet. Once one is met, go at the slowest usual pace.
-  const limits = attempts.metLimit ? { perSecond: 1 } : undefined;
+async function exampleReply({ origin, key, keyPlace }: Examples, path: string, { limits, errand }: Sending) {
   const body = await requestJson(
-    { baseUrl: origin, key: keyPlace, errors: NAMED_ERRORS, limits },
+    { baseUrl: origin, key: keyPlace, errors: NAMED_ERRORS, limits: { ...SLOWEST_USUAL_PACE, ...limits } },
     key,
     path,
     errand,
@@ -67,7 +64,6 @@ async function sendAll(examples: Examples, requests: { number: number; path: str
     const keepOrStop = (error: unknown) => {
       const kind = failureKindOf(error);
       if (kind === null || kind === 'cancelled') throw error;
-      attempts.metLimit ||= kind === 'rateLimit';
       const answered = outcomes.filter((outcome) => !(outcome instanceof MarketDataError)).length;
       // Some providers refuse a working key for data outside its plan.
       if (LASTING.includes(kind) && (kind !== 'badKey' || answered > 0)) return error;
@@ -77,9 +73,8 @@ async function sendAll(examples: Examples, requests: { number: number; path: str
           : '';
       throw new MarketDataError(kind, requestFault(`Address ${number}`, error) + kept);
     };
-    if (!attempts.outcomes.has(id))
-      attempts.outcomes.set(id, await exampleReply(examples, path, sending).catch(keepOrStop));
-    outcomes.push(attempts.outcomes.get(id));
+    if (!attempts.has(id)) attempts.set(id, await exampleReply(examples, path, sending).catch(keepOrStop));
+    outcomes.push(attempts.get(id));
   }
   onProgress?.(outcomes.length, requests.length);
   return outcomes;
@@ -117,7 +112,7 @@ export async function draftProvider(examples: Examples, sending: Sending): Promi
     else replies[name] = outcome;
   }
   if (faults.length === requests.length) {
-    sending.attempts.outcomes.clear();
+    sending.attempts.clear();
     throw new MarketDataError('badReply', faults.join('\n'));
   }
 
