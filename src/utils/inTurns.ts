@@ -1,4 +1,4 @@
-const AT_A_TIME = 4;
+export const AT_A_TIME = 4;
 
 /** Works through a list a few items at a time, in order. Each `retire` leaves one fewer at a time, down to none. */
 export async function inTurns<T>(

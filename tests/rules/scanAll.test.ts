@@ -118,6 +118,12 @@ test.each([
   },
 );
 
+test('a free user’s last places are not passed down the whole list of a failing provider', async () => {
+  TICKERS.slice(3).forEach((ticker) => provider.fail(ticker, 500));
+  const { state } = await scanAll(TICKERS, { isPremium: false });
+  expect([state, provider.requests.length]).toEqual(['failed', 7]);
+});
+
 test('Continue passes over the stocks that were removed meanwhile', async () => {
   const listed = [...TICKERS];
   TICKERS.forEach((ticker) => provider.fail(ticker, 429));

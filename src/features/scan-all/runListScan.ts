@@ -15,11 +15,12 @@ import { lineSignal } from '@/services/provider/providerLine';
 import { refreshStoredSoon } from '@/services/queries/queryClient';
 import { services } from '@/services/wiring';
 import { causeOf } from '@/utils/explainedError';
-import { inTurns } from '@/utils/inTurns';
+import { AT_A_TIME, inTurns } from '@/utils/inTurns';
 import { isSampleTicker } from '@/utils/ticker';
 import { localDay } from '@/utils/time';
 
 import { listReader, type ListScan } from './listScan';
+import { msLeftAt, type Pace } from './timeLeft';
 
 type Options = { isPremium: boolean; stop: AbortSignal; onProgress: (round: ListScan) => void };
 
@@ -45,21 +46,16 @@ export async function runListScan(
     halt.abort();
   };
 
-  const startedAt = services.now().getTime();
+  const pace: Pace = { startedAt: services.now().getTime(), mostToday: Infinity, leastMsFor: () => 0 };
   const saves: Promise<void>[] = [];
   const readList = listReader(start.list, services.now);
   const unanswered = new Map<string, ProviderDownError>();
-  let leastMsFor = (_scans: number) => 0;
-  let mostToday = Infinity;
   let finished = 0;
 
   function finish(ticker: string, changes: Partial<ListScan>): void {
     const left = without(ticker);
     finished += 1;
-    const toCome = Math.max(0, Math.min(left.length, mostToday - finished));
-    const atThisPace = ((services.now().getTime() - startedAt) / finished) * toCome;
-    // The plan is no longer unused, so the scan just made is counted again.
-    update({ ...changes, left, msLeft: Math.max(atThisPace, toCome > 0 ? leastMsFor(toCome + 1) : 0) });
+    update({ ...changes, left, msLeft: msLeftAt(services.now(), pace, finished, left.length) });
   }
 
   function fail(ticker: string, error: unknown): void {
@@ -99,6 +95,7 @@ export async function runListScan(
   try {
     const { listed, due } = await readList();
     const kept = round.left.filter((ticker) => listed.includes(ticker));
+    // A continued round keeps its own order.
     const [order, others] = start.state === 'running' ? [due, kept] : [kept, due];
     const left = order.filter((ticker) => others.includes(ticker));
     update({ left, skipped: round.skipped + kept.length - left.length });
@@ -107,23 +104,21 @@ export async function runListScan(
     let room = isPremium ? Infinity : await freeScansLeft(localDay(services.now()));
     // A failure to connect is met again, and reported, by the first real ticker.
     const provider = left.every(isSampleTicker) ? null : await sources.connectProvider().catch(() => null);
-    leastMsFor = provider?.leastMsFor ?? leastMsFor;
-    mostToday = Math.min(room, provider?.scansADay ?? Infinity);
-    update({ msLeft: leastMsFor(Math.min(left.length, mostToday)) || undefined });
+    if (provider) pace.leastMsFor = provider.leastMsFor;
+    pace.mostToday = Math.min(room, provider?.scansADay ?? Infinity);
+    update({ msLeft: msLeftAt(services.now(), pace, 0, left.length) || undefined });
 
     const isOver = () => signal.aborted || halt.signal.aborted;
     for (let waiting = left; room > 0 && waiting.length > 0 && !isOver();) {
       const batch = waiting.slice(0, room);
       waiting = waiting.slice(batch.length);
-      let untried = batch.length;
       await inTurns(batch, async (ticker) => {
-        untried -= 1;
         if (!isOver() && (await scanOne(ticker))) room -= 1;
-        // A 5xx may be this ticker's own. If it is the provider's, the round has soon no turns left.
+        // A 5xx may be this ticker's own. If it is the provider's, every turn soon ends at one.
         return unanswered.has(ticker) ? 'retire' : undefined;
       });
       const [outage] = unanswered.values();
-      if (outage && (untried > 0 || saves.length === 0)) haltAt(outage);
+      if (outage && (unanswered.size >= AT_A_TIME || saves.length === 0)) haltAt(outage);
     }
   } catch (error) {
     haltAt(error);
