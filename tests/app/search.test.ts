@@ -58,8 +58,13 @@ test.each([
   ['that cannot be a ticker', 'Falcon Kite', 0],
   ['of one word', 'Falcon', 0],
   ['in capitals', 'FALCON', 0],
+  ['with a dash', 'Sky-High', 0],
   ['that looks like a ticker', 'FALC', 1],
 ])('a name %s, submitted at once, offers its matches and scans none', async (_what, name, tries) => {
+  provider.route('/search', [
+    { code: 'KITE', title: 'Falcon Kite Makers' },
+    { code: 'SKY', title: 'Sky-High Inc' },
+  ]);
   await open();
   await submit(name);
   await sees(`Choose the stock that you mean by “${name}”.`);

@@ -26,7 +26,8 @@ const wordsOf = (text: string) =>
     .join(' ')} `;
 
 /** "Ford" or "NVIDIA": a possible ticker, but written as a name is, or longer than most tickers. */
-export const looksLikeName = (query: string) => /^(?:[A-Z][a-z]{2,}|[A-Za-z]{6,})$/.test(query);
+export const looksLikeName = (query: string) =>
+  /^(?:[A-Z][a-z]{2,}(?:-[A-Za-z]{3,})?|[A-Za-z]{6,})$/.test(query);
 
 /** True for text that cannot be a ticker, or that is in another stock's name and is not plainly a listed ticker. */
 export function isCompanyName(query: string, provided: SymbolMatch[] = []): boolean {
