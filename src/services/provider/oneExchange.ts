@@ -8,7 +8,7 @@ export function refuseOtherExchange({ exchangeSuffix }: ProviderProfile, ticker:
   if (exchangeSuffix === undefined || exchangeSuffix === exchangeSuffixOf(ticker)) return;
   const covered = exchangeSuffix ? `ending in ${exchangeSuffix}` : 'with no exchange suffix';
   throw new MarketDataError(
-    'badReply',
+    'notInPlan',
     `The price’s currency is not known: your provider is set up only for tickers ${covered}`,
   );
 }
