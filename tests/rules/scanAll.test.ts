@@ -141,7 +141,7 @@ test('a stock that is scanned or removed during the round is not asked for at it
   await until(() => provider.requests.length === 4);
   await givenScan('T05');
   listed.pop();
-  clock.pass(1000);
+  clock.pass(5000);
   releases.forEach((release) => release());
   expect(await outcomeOf(await running)).toBe('5 scanned: 1 skipped as scanned in the last 15 minutes.');
   expect(provider.requests).toHaveLength(5);

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@/utils/time';
 export const FRESH_MINUTES = 15;
 
 // Reading the list at every turn would make a quick provider wait for the disk.
-const READ_AGAIN_MS = 1000;
+const READ_AGAIN_MS = 5000;
 
 export type StockList = { name: 'watchlist' | 'portfolio'; readTickers: () => Promise<string[]> };
 
