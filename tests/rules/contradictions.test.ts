@@ -98,6 +98,7 @@ test.each([
 test.each([
   [{ debt: 0, cashAndSecurities: 0, impureIncome: 0 }, 3, /Cash is given as exactly 0/],
   [{ marketCap: 200_000, debt: 1600 }, 2, /in pence or in millions/],
+  [{ marketCap: 200_000, debt: 1600, eps: -1 }, 2, /in pence or in millions/],
   [{ marketCap: 200_000, statementCurrency: 'JPY' }, 2, /price’s currency/],
 ])('%j is not compliant but unknown, with the reason', (figures, count, reason) => {
   expect(scanOf('ACME', figures).halal).toMatchObject({

@@ -43,7 +43,7 @@ function marketValueIsOff({ marketCap, peRatio, profitMarginPct, revenue }: Figu
 }
 
 /** In order: a figure that one rule sets aside is missing to the rules after it. */
-const RULES: { reason: string; fields: (figures: Figures) => Field[] | false }[] = [
+const RULES: { reason: string; fields: (figures: Figures, reported: Figures) => Field[] | false }[] = [
   {
     reason:
       'Growth, margin and return on equity are all exactly 0, which usually means that none was reported',
@@ -76,7 +76,8 @@ const RULES: { reason: string; fields: (figures: Figures) => Field[] | false }[]
   },
   {
     reason: `The market value is over ${marketValueTimes} times off what the P/E, margin and sales imply, as when it is in pence or in millions`,
-    fields: (figures) => marketValueIsOff(figures) && ['marketCap'],
+    // By the P/E as reported, or a second flaw would let a market value in pence pass the Halal screen.
+    fields: (figures, { peRatio }) => marketValueIsOff({ ...figures, peRatio }) && ['marketCap'],
   },
 ];
 
@@ -85,10 +86,11 @@ export function withoutContradictions<Data extends Partial<Fundamentals> & { pri
   data: Data,
 ): Data & Figures & { setAside: SetAside } {
   const numbers = NUMBER_FUNDAMENTALS.map((field) => [field, finiteOrNull(data[field])]);
-  const figures: Figures = { ...Object.fromEntries(numbers), price: data.price };
+  const reported: Figures = { ...Object.fromEntries(numbers), price: data.price };
+  const figures = { ...reported };
   const setAside: SetAside = data.seriesFault ? { momentum6mPct: SERIES_FAULTS[data.seriesFault] } : {};
   for (const { reason, fields } of RULES) {
-    for (const field of fields(figures) || []) {
+    for (const field of fields(figures, reported) || []) {
       if (figures[field] !== null) setAside[field] = reason;
       figures[field] = null;
     }
