@@ -28,7 +28,8 @@ describe.each([
      Beverages | Budget Hotels | Consumer Lending | Gold Loans | Auto Leasing | Security Dealers | Fire & Marine
      Health Maintenance Organizations | Food, Beverage & Tobacco | Food and Tobacco | Islamic Banking
      Rolling Papers | Medical Cannabis | Cable & Satellite | Adult Products | Real Estate Investment Trusts
-     Medical Aid | Online Trading Technology | Hard Tea | Marine & Aviation | Marine, Aviation and Transport`,
+     Medical Aid | Online Trading Technology | Hard Tea | Marine & Aviation | Marine, Aviation and Transport
+     Vehicle Service Contracts | Appliance Warranties`,
   ],
   [
     'allowed',
@@ -48,7 +49,7 @@ describe.each([
      Consumer Products, Chemicals | Services (except software) | Non-Technology | Technology Holdings | Steel Holdings
      銀行 | Табак | تأمين | 酒 Technology | Tabac | Brauereien | Seguros de Auto | Industrie du Tabac
      Transport et Armement | Bier & Water | Télécommunications | Auto Title Services | Leaf Processing
-     Motor | Commercial Motor | constructor | __proto__`,
+     Motor | Commercial Motor | Home & Auto | constructor | __proto__`,
   ],
 ])('industries that are %s', (expected, labels) => {
   test('as providers write them', () => {

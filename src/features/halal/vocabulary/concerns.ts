@@ -82,7 +82,8 @@ export const AMBIGUOUS: Concern[] = [
     business: 'conventional insurance',
     phrases: `health/healthcare/medical/dental plan/benefit/cover/scheme, health care plan,
       medical service plan, managed care/health/healthcare, health maintenance, hmo, fire & marine,
-      marine & fire/aviation, aviation & marine, personal/commercial lines, medical aid, health protection`,
+      marine & fire/aviation, aviation & marine, personal/commercial lines, medical aid, health protection,
+      service contract, warranty`,
   },
   DEFENCE,
   {

@@ -140,4 +140,5 @@ export const BROAD: Phrases = `consumer, industrials, manufacturing, retail, ret
   general/specialty/diversified retail/retailer,
   consumer goods/product/service/discretionary/cyclical/noncyclical/durable/nondurable, industrial goods,
   general/diversified industrial, other industry/business/product/manufacturing, communication service,
-  information & communication, personal & household goods, electronic technology, auto/motor & home`;
+  information & communication, personal & household goods, electronic technology, auto/motor/car & home,
+  home & auto/motor/car`;
