@@ -49,6 +49,7 @@ test.each([
   ['avgCost', '1,234', /1234 or 1\.234/],
   ['boughtOn', '2027-03-11', /future/],
   ['boughtOn', '2027-02-30', /whole date/],
+  ['boughtOn', '0026-01-01', /four digits/],
   ['boughtOn', '', /whole date/],
 ])('%s %p is refused', (field, typed, message) =>
   expect(read({ [field]: typed })[field].problem).toMatch(message),
