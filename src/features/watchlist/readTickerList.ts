@@ -13,7 +13,6 @@ const OTHER_HEADING =
 const LEADING_LABEL = /^\s*(?:tickers?|symbols?)\b:?/i;
 // A list's numbers and bullets, and a sentence's joining words.
 const NOT_AN_ITEM = /^(?:\d{1,3}[.)]|[-*•·&]|and)$/;
-const NAME_THEN_TICKER = /[A-Z][a-z][^()]{0,60}\(([A-Z\d.-]{1,10})\)/g;
 
 export type TickerList = { tickers: string[]; invalid: string[]; heading?: string };
 
@@ -63,6 +62,12 @@ function columnOf(lines: string[]): Reading<Column> {
       problem:
         'This has several columns, and none is headed Ticker or Symbol. Paste only the tickers’ column.',
     };
+  // In "HP Inc. (HPQ)" the ticker is inside them, and in "HPQ (NYSE)" outside.
+  if (lines.some((line) => /\w\.? \(\w/.test(line)))
+    return {
+      problem:
+        'This has words in brackets, so the tickers cannot be told from the rest. Paste only the tickers.',
+    };
   const [first = '', ...rest] = lines.map(tidyTyping);
   // A word above a column of capitals is its heading, in any language.
   const isHeaded =
@@ -72,7 +77,7 @@ function columnOf(lines: string[]): Reading<Column> {
 }
 
 function piecesOf(cell: string): string[] {
-  const words = cell.replace(NAME_THEN_TICKER, ' $1').trim().split(/\s+/).map(unquoted);
+  const words = cell.split(/\s+/).map(unquoted);
   const items = words.filter((word) => word !== '' && !NOT_AN_ITEM.test(word));
   // "Acme Widgets" is a name, and must not become the stocks ACME and WIDGETS. A keyboard capitalises only the first.
   return items.slice(1).some(isCapitalised) ? [cell] : items;
