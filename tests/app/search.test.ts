@@ -59,6 +59,8 @@ test.each([
   ['of one word', 'Falcon', 0],
   ['in capitals', 'FALCON', 0],
   ['with a dash', 'Sky-High', 0],
+  ['with a dot', 'Falcon.com', 0],
+  ['that is cut short', 'Falc', 0],
   ['that looks like a ticker', 'FALC', 1],
 ])('a name %s, submitted at once, offers its matches and scans none', async (_what, name, tries) => {
   provider.route('/search', [
@@ -73,26 +75,56 @@ test.each([
   expect([searches(), provider.requests.length, await rowCount('scans')]).toEqual([[name], 1 + tries, 0]);
 });
 
-test('a name that is also another company’s ticker is not scanned as that', async () => {
+test.each(['Kite', 'KITE'])('%s, another company’s ticker too, is not scanned as that', async (name) => {
   provider.route('/search', [
     { code: 'KITE', title: 'Kitchen Tech' },
     { code: 'KM', title: 'Kite Motor' },
   ]);
   await open();
-  await submit('Kite');
-  await sees('Choose the stock that you mean by “Kite”.');
+  await type('Ticker', name);
+  if (name === 'KITE') await sees('Kite Motor');
+  await press('Scan');
+  await sees(`Choose the stock that you mean by “${name}”.`);
   expect(provider.requests).toHaveLength(1);
 });
 
 test.each([
   ['the search lists no other', () => undefined],
-  ['the search fails', () => provider.route('/search', (response) => response.writeHead(500).end())],
   ['there is no search', () => provider.connect({ search: undefined })],
 ])('a ticker written like a name is scanned, once, when %s', async (_when, arrange) => {
   await arrange();
   await open();
   await scan('Kite');
   expect([provider.asked('/stock/KITE'), await rowCount('scans')]).toEqual([1, 1]);
+});
+
+test('a name whose search fails says so after one request, and can be tried as a ticker', async () => {
+  provider.route('/search', (response) => response.writeHead(500).end());
+  await open();
+  await submit('Kite');
+  await sees(/^The search by name failed/);
+  await press('Try KITE as a ticker');
+  await sees('The six factors');
+  expect(provider.requests.map(({ path }) => path)).toEqual(['/search', '/stock/KITE']);
+});
+
+test.each([
+  ['shares the search that is on its way', true],
+  ['sends no more once it is cancelled', false],
+])('a submitted name %s', async (_what, waits) => {
+  const held = deferred();
+  provider.route('/search', held.resolve);
+  await open();
+  await type('Ticker', 'Falcon');
+  if (waits) await held.promise;
+  await press('Scan');
+  await sees('Cancel');
+  const response = await held.promise;
+  if (!waits) await press('Cancel');
+  await pause(1200);
+  response.end('[{"code":"KITE","title":"Falcon Kite Makers"}]');
+  await gone('Cancel');
+  expect(provider.requests).toHaveLength(1);
 });
 
 test('a name whose matches are showing costs no request, and can still be tried as a ticker', async () => {

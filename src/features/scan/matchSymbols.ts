@@ -1,6 +1,6 @@
 import { SAMPLE_SYMBOLS } from '@/services/market-data/sampleCompanies';
 import type { SymbolMatch } from '@/services/market-data/types';
-import { readTicker } from '@/utils/ticker';
+import { isSampleTicker, readTicker } from '@/utils/ticker';
 
 export const MATCHES_SHOWN = 8;
 const SAMPLES_SHOWN = 3;
@@ -25,15 +25,16 @@ const wordsOf = (text: string) =>
     .split(/[\s,.]+/)
     .join(' ')} `;
 
-/** "Ford" or "NVIDIA": a possible ticker, but written as a name is, or longer than most tickers. */
+/** "Ford", "Coca-Cola" or "NVIDIA": a possible ticker, but written as a name is, or longer than most tickers. */
 export const looksLikeName = (query: string) =>
-  /^(?:[A-Z][a-z]{2,}(?:-[A-Za-z]{3,})?|[A-Za-z]{6,})$/.test(query);
+  /^(?:[A-Z][a-z]{2,}(?:[.-][A-Za-z]{3,})?|[A-Za-z]{6,})$/.test(query) && !isSampleTicker(query);
 
-/** True for text that cannot be a ticker, or that is in another stock's name and is not plainly a listed ticker. */
+/** True for text that cannot be a ticker, or that the provider's matches show to be some other stock's name. */
 export function isCompanyName(query: string, provided: SymbolMatch[] = []): boolean {
   const ticker = readTicker(query).value;
   if (!ticker) return query.replace(/[\s.-]/g, '') !== '';
-  const others = provided.filter((match) => match.ticker !== ticker);
-  if (others.length < provided.length && !looksLikeName(query)) return false;
-  return others.some(({ name }) => wordsOf(name).includes(wordsOf(query)));
+  const isNamedSo = ({ name }: SymbolMatch) => wordsOf(name).startsWith(wordsOf(query));
+  const own = provided.find((match) => match.ticker === ticker);
+  if (own) return !isNamedSo(own) && provided.some(isNamedSo);
+  return provided.some(({ name }) => looksLikeName(query) || wordsOf(name).includes(wordsOf(query)));
 }

@@ -16,7 +16,8 @@ export type ScanOutcome =
   | { kind: 'stale'; id: string; isProviderDown: boolean }
   | { kind: 'limit' | 'left' };
 
-export type NameCheck = (errand: Errand) => Promise<boolean>;
+/** Runs once a scan is allowed and before its requests, and may call it off. */
+export type FirstCheck = (errand: Errand) => Promise<void>;
 
 export function loadScanRules() {
   return loadLateCode(() => import('./lookUpStock'));
@@ -43,12 +44,12 @@ export async function runScan(
   typed: string,
   isPremium: boolean,
   errand: Errand = {},
-  isName?: NameCheck,
+  checkFirst?: FirstCheck,
 ): Promise<ScanOutcome> {
   const ticker = readTicker(typed).value;
   if (!ticker) throw new MarketDataError('badTicker');
   if (!isPremium && (await freeScansLeft(localDay(services.now()))) === 0) return { kind: 'limit' };
-  if (await isName?.(errand)) throw new MarketDataError('notFound');
+  await checkFirst?.(errand);
 
   const [lookUp] = await Promise.allSettled([fetchScan(ticker, sourcesFor(errand))]);
   if (errand.signal?.aborted) return { kind: 'left' };

@@ -6,9 +6,9 @@ import { Keyboard } from 'react-native';
 import { planQuery } from '@/features/premium/usePlan';
 
 import { savedScanQuery } from '@/features/saved-scans/savedScanQuery';
-import { runScan, type NameCheck, type ScanOutcome } from './runScan';
+import { runScan, type FirstCheck, type ScanOutcome } from './runScan';
 
-type Attempt = { typed: string; isName?: NameCheck; leaving: AbortController };
+type Attempt = { typed: string; checkFirst?: FirstCheck; leaving: AbortController };
 
 export type Scanner = ReturnType<typeof useScanner>;
 
@@ -29,10 +29,10 @@ export function useScanner(open: 'push' | 'replace', onScanned?: () => void) {
 
   const { mutate, reset, isPending, error, variables } = useMutation({
     meta: { shownInline: true },
-    mutationFn: async ({ typed, isName, leaving }: Attempt) => {
+    mutationFn: async ({ typed, checkFirst, leaving }: Attempt) => {
       const { isPremium } = await client.ensureQueryData(planQuery);
       const onWait = (ms: number) => setWaitSeconds(Math.ceil(ms / 1000));
-      const outcome = await runScan(typed, isPremium, { signal: leaving.signal, onWait }, isName);
+      const outcome = await runScan(typed, isPremium, { signal: leaving.signal, onWait }, checkFirst);
       // Read now, ahead of the lists that the save makes stale, so that Result opens whole.
       if ('id' in outcome) await client.prefetchQuery(savedScanQuery(outcome.id));
       return outcome;
@@ -46,9 +46,9 @@ export function useScanner(open: 'push' | 'replace', onScanned?: () => void) {
   }, [reset]);
   useFocusEffect(useCallback(() => cancel, [cancel]));
 
-  const start = (typed: string, isName?: NameCheck) => {
+  const start = (typed: string, checkFirst?: FirstCheck) => {
     if (current.current) return;
-    current.current = { typed, isName, leaving: new AbortController() };
+    current.current = { typed, checkFirst, leaving: new AbortController() };
     setWaitSeconds(0);
     mutate(current.current, {
       onSuccess: (outcome) => {

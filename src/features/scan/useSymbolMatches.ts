@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { searchSavedStocks } from '@/features/saved-scans/scanStore';
+import { failureKindOf } from '@/services/market-data/failures';
 import type { Errand } from '@/services/provider/errand';
 import { onSetupChange } from '@/services/provider/providerSetup';
 import type { SearchResult } from '@/services/provider/searchProvider';
@@ -51,23 +52,28 @@ export function useSymbolMatches(typed: string, ask: 'afterPause' | 'now' | 'nev
     });
   const provided = useQuery({
     ...searchFor(isAsked ? 'user' : 'search'),
-    enabled: isFocused && isDue && query !== '' && !isSampleTicker(query),
+    // A search that has failed is sent again only by Retry.
+    enabled: ({ state }) =>
+      state.status !== 'error' && isFocused && isDue && query !== '' && !isSampleTicker(query),
     refetchOnWindowFocus: false,
     refetchOnReconnect: false,
   });
 
-  // One search costs less than the scan of a name. If it fails, the text is tried as a ticker.
-  const turnsOutAName = async (errand: Errand) => {
+  // One search costs less than the scan of a name. If it fails, the question stays open.
+  const mayBeName = async (errand: Errand) => {
     if (isKnown || !looksLikeName(query)) return false;
-    const found = await client.fetchQuery(searchFor('user', errand)).catch(() => null);
-    return isCompanyName(query, found?.matches);
+    const isOnItsWay = provided.isFetching && waitSeconds === 0;
+    return client.fetchQuery(searchFor(isOnItsWay ? 'search' : 'user', errand)).then(
+      (found) => isCompanyName(query, found?.matches),
+      (error) => failureKindOf(error) !== 'noProvider',
+    );
   };
 
   return {
     matches:
       query === '' ? [] : mergeMatches(matchSamples(query), saved.data ?? [], provided.data?.matches ?? []),
     provided: provided.data?.matches,
-    turnsOutAName,
+    mayBeName,
     isSearching: provided.isFetching,
     waitSeconds,
     error: provided.error,

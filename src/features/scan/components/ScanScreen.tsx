@@ -23,10 +23,11 @@ const MAX_QUERY_LENGTH = 60;
 
 export function ScanScreen() {
   const [typed, setTyped] = useState('');
-  const [isName, setIsName] = useState(false);
+  const [submittedAs, setSubmittedAs] = useState<'ticker' | 'name' | null>(null);
+  const isName = submittedAs === 'name';
   const type = (text: string) => {
     setTyped(text);
-    setIsName(false);
+    setSubmittedAs(null);
   };
   const scanner = useScanner('push', () => type(''));
 
@@ -35,17 +36,23 @@ export function ScanScreen() {
   const isNoTicker = failureKindOf(scanner.error) === 'notFound' && scanner.typed === typed;
   const search = useSymbolMatches(
     typed,
-    isName || isNoTicker ? 'now' : scanner.typed ? 'never' : 'afterPause',
+    isName || isNoTicker ? 'now' : scanner.typed || submittedAs ? 'never' : 'afterPause',
   );
   const offersMatches = isNoTicker
     ? search.isSearching || search.matches.length > 0
     : isName && !scanner.typed;
 
+  const offerMatches = () => {
+    scanner.cancel();
+    setSubmittedAs('name');
+  };
   const submit = () => {
     if (scanner.isPending) return;
-    if (!isCompanyName(query, search.provided)) return scanner.start(typed, search.turnsOutAName);
-    scanner.cancel();
-    setIsName(true);
+    if (isCompanyName(query, search.provided)) return offerMatches();
+    setSubmittedAs('ticker');
+    scanner.start(typed, async (errand) => {
+      if ((await search.mayBeName(errand)) && !errand.signal?.aborted) offerMatches();
+    });
   };
   const edit = (text: string) => {
     type(text);
