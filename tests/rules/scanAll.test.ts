@@ -124,6 +124,31 @@ test('a free user’s last places are not passed down the whole list of a failin
   expect([state, provider.requests.length]).toEqual(['failed', 7]);
 });
 
+test('a free user’s last place is passed on by a ticker that answers 500', async () => {
+  await Promise.all(['A', 'B', 'C', 'D'].map((ticker) => givenScan(ticker)));
+  provider.fail('T00', 500);
+  expect(await outcomeOf(await scanAll(TICKERS, { isPremium: false }))).toBe(
+    '1 scanned: 1 failed, 10 not reached.',
+  );
+});
+
+test('a stock that is removed while it waits for the plan is not asked for', async () => {
+  await provider.connect({ limits: { perMinute: 2 } });
+  const listed = TICKERS.slice(0, 4);
+  let latest;
+  const running = scanAll(listed, { onProgress: (round) => (latest = round) });
+  await until(() => latest?.savedIds.length === 2);
+  listed.pop();
+  expect(await outcomeOf(await withTimePassing(running, 20_000))).toBe('3 scanned.');
+  expect(provider.requests).toHaveLength(3);
+});
+
+test('the time left is never less than the wait in hand', () => {
+  expect(progressText({ ...NEW_LIST_SCAN, left: ['A'], msLeft: 21_000, waitSeconds: 52 })).toMatch(
+    /52 s left$/,
+  );
+});
+
 test('Continue passes over the stocks that were removed meanwhile', async () => {
   const listed = [...TICKERS];
   TICKERS.forEach((ticker) => provider.fail(ticker, 429));

@@ -4,14 +4,12 @@ import { MINUTE_MS } from '@/utils/time';
 
 import { FRESH_MINUTES, type ListScan } from './listScan';
 
-export function progressText({ left, savedIds, failures, msLeft }: ListScan): string {
+export function progressText({ left, savedIds, failures, msLeft, waitSeconds = 0 }: ListScan): string {
   const done = savedIds.length + failures.length;
   const progress = `Scanning: ${done} of ${done + left.length} done`;
   if (msLeft === undefined) return progress;
-  const time =
-    msLeft < MINUTE_MS
-      ? `${Math.max(1, Math.ceil(msLeft / 1000))} s`
-      : `${Math.round(msLeft / MINUTE_MS)} min`;
+  const ms = Math.max(msLeft, waitSeconds * 1000, 1);
+  const time = ms < MINUTE_MS ? `${Math.ceil(ms / 1000)} s` : `${Math.round(ms / MINUTE_MS)} min`;
   return `${progress}, about ${time} left`;
 }
 

@@ -35,11 +35,6 @@ export async function runListScan(
 
   const signal = anySignal(await lineSignal(), stop);
   const halt = new AbortController();
-  const onWait = (ms: number) => {
-    const waitSeconds = isLongWait(ms) ? Math.ceil(ms / 1000) : 0;
-    if (waitSeconds !== round.waitSeconds) update({ waitSeconds });
-  };
-  const sources = sourcesFor({ purpose: 'list', signal, dropWaiting: halt.signal, onWait });
   const haltAt = (error: unknown) => {
     logFailure(error);
     round = { ...round, error: round.error ?? error };
@@ -68,15 +63,26 @@ export async function runListScan(
     refreshStoredSoon();
   }
 
+  async function dropUnlessDue(ticker: string, dropped: AbortController): Promise<void> {
+    const { listed, due } = await readList();
+    if (due.includes(ticker) || !round.left.includes(ticker)) return;
+    dropped.abort();
+    update({ left: without(ticker), skipped: round.skipped + Number(listed.includes(ticker)) });
+  }
+
   /** True when it gave a scan. */
   async function scanOne(ticker: string): Promise<boolean> {
+    const dropped = new AbortController();
+    const onWait = (ms: number) => {
+      const waitSeconds = isLongWait(ms) ? Math.ceil(ms / 1000) : 0;
+      if (waitSeconds !== round.waitSeconds) update({ waitSeconds });
+      if (waitSeconds > 0) dropUnlessDue(ticker, dropped).catch(haltAt);
+    };
     try {
-      const { listed, due } = await readList();
-      if (!due.includes(ticker)) {
-        update({ left: without(ticker), skipped: round.skipped + Number(listed.includes(ticker)) });
-        return false;
-      }
-      const scan = await fetchScan(ticker, sources);
+      await dropUnlessDue(ticker, dropped);
+      if (dropped.signal.aborted) return false;
+      const dropWaiting = anySignal(halt.signal, dropped.signal);
+      const scan = await fetchScan(ticker, sourcesFor({ purpose: 'list', signal, dropWaiting, onWait }));
       // The next request does not wait for the disk.
       if (!signal.aborted) saves.push(save(scan).catch(haltAt));
       return true;
@@ -103,7 +109,7 @@ export async function runListScan(
     // A free user's requests stop at the day's remainder, and a ticker that fails passes its place on.
     let room = isPremium ? Infinity : await freeScansLeft(localDay(services.now()));
     // A failure to connect is met again, and reported, by the first real ticker.
-    const provider = left.every(isSampleTicker) ? null : await sources.connectProvider().catch(() => null);
+    const provider = left.every(isSampleTicker) ? null : await services.connectProvider().catch(() => null);
     if (provider) pace.leastMsFor = provider.leastMsFor;
     pace.mostToday = Math.min(room, provider?.scansADay ?? Infinity);
     update({ msLeft: msLeftAt(services.now(), pace, 0, left.length) || undefined });
@@ -118,7 +124,7 @@ export async function runListScan(
         return unanswered.has(ticker) ? 'retire' : undefined;
       });
       const [outage] = unanswered.values();
-      if (outage && (unanswered.size >= AT_A_TIME || saves.length === 0)) haltAt(outage);
+      if (unanswered.size >= (saves.length > 0 ? AT_A_TIME : 2)) haltAt(outage);
     }
   } catch (error) {
     haltAt(error);
