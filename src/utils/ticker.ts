@@ -17,9 +17,9 @@ export function respellShareClass(symbol: string, from: string, to: string): str
   );
 }
 
-/** The “.L” of VOD.L, or nothing. A share class is no exchange. */
+/** The “.L” of VOD.L or the “-LN” of VOD-LN, or nothing. A share class is no exchange. */
 export function exchangeSuffixOf(ticker: string): string {
-  return /\.(?![ABC]$)[A-Z]+$/.exec(ticker)?.[0] ?? '';
+  return /[.-](?![ABC]$)[A-Z]+$/.exec(ticker)?.[0] ?? '';
 }
 
 export function isSampleTicker(ticker: string): boolean {

@@ -72,7 +72,8 @@ describe('a drafted profile', () => {
     };
     const given = await quotesWith({ price: 10 });
     expect(await given('ACME.B')).toMatchObject({ currency: 'USD' });
-    await expect(given('0992.HK')).rejects.toThrow(/^The price’s currency is not known/);
+    for (const ticker of ['0992.HK', 'ACME-LN'])
+      await expect(given(ticker)).rejects.toThrow(/^The price’s currency is not known/);
     expect(provider.asked('/v2/ticks/0992.HK')).toBe(0);
 
     const stated = await quotesWith({ price: 10, currency: 'HKD' });

@@ -40,8 +40,8 @@ export function useGuidedSetup() {
         answered < total ? `Asking ${host}: ${answered + 1} of ${total}…` : 'Looking for the figures…',
       );
     const key = examples.key || (examples.keyPlace ? await savedKeyFor(examples.origin) : '');
-    // The saved key is on the saved plan. A typed one may be on another.
-    const known = key === examples.key ? undefined : status?.limits;
+    // Not the day's limit: someone who has bought a larger plan comes here to raise it.
+    const known = status?.host === host ? { ...status.limits, perDay: undefined } : undefined;
     return draftProvider(
       { ...examples, key },
       { now: services.now(), attempts, limits: known, errand, onProgress },

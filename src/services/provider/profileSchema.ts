@@ -74,7 +74,7 @@ export const profileSchema = z
       .string()
       .trim()
       .toUpperCase()
-      .regex(/^(?:\.[A-Z]+)?$/, 'must be empty, or a suffix such as “.L”')
+      .regex(/^(?:[.-][A-Z]+)?$/, 'must be empty, or a suffix such as “.L”')
       .optional(),
     requests,
     quoteRequests: z.array(filled).min(1, 'must name a request').optional(),
