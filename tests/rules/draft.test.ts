@@ -15,11 +15,13 @@ import { eraseKey } from '@/services/provider/draft/keyEchoes';
 import { readExamples } from '@/services/provider/draft/readExamples';
 import { ProfileMarketDataSource } from '@/services/provider/ProfileMarketDataSource';
 import { readProfile } from '@/services/provider/readProfile';
+import { services } from '@/services/wiring';
 
 import { clock, withRunningClock } from '../support/clock';
 import { serveExamples } from '../support/exampleProvider';
 import { KEY } from '../support/loopbackProvider';
 import { withProvider } from '../support/records';
+import { aMoment, until } from '../support/waiting';
 
 const provider = withProvider({ connected: false });
 withRunningClock();
@@ -130,10 +132,15 @@ describe('sending the examples', () => {
     expect(provider.requests).toHaveLength(1);
   });
 
-  test('the first try works on a plan of one request a second', async () => {
-    provider.limit(1, 1000, clock.now);
-    const { replies } = await draftOf(addresses('ticks', 'facts', 'views'));
-    expect([Object.keys(replies), provider.requests.length]).toEqual([['ticks', 'facts', 'views'], 3]);
+  test('they go one a second, which the slowest usual plan allows', async () => {
+    const standing = clock.now();
+    services.now = () => standing;
+    const drafting = draftOf(addresses('ticks', 'facts'));
+    await until(() => provider.requests.length > 0);
+    await aMoment();
+    expect(provider.requests).toHaveLength(1);
+    services.now = () => new Date(standing.getTime() + 1000);
+    expect(Object.keys((await drafting).replies)).toEqual(['ticks', 'facts']);
   });
 
   test('after a rate limit, only the missing replies are asked for', async () => {
