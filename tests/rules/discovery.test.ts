@@ -366,6 +366,26 @@ describe('figures from their parts', () => {
   });
 });
 
+test('a grid with a date over each column is read by date, for any company', async () => {
+  const books = (dates, sales) => ({
+    head: { c1: 'Year ended', c2: dates[0], c3: dates[1] },
+    lines: [
+      { c1: 'Total Revenue', c2: sales[0], c3: sales[1] },
+      { c1: 'Net Income', c2: '$900', c3: '$900' },
+      { c1: 'Interest Expense', c2: '--', c3: '--' },
+    ],
+  });
+  const found = await find({ books: books(['9/29/2029', '10/1/2028'], ['$9,000', '$7,500']) });
+  expect([found.revenueGrowthPct, found.profitMarginPct].map(valuesOf)).toEqual([[20], [10]]);
+  const other = books(['12/31/2028', '1/2/2030'], ['$200', '$300']);
+  expect(evaluate(found.revenueGrowthPct.choices[0].expression, { books: other })).toBe(50);
+});
+
+test('the name of a service in the path says nothing about its figures', async () => {
+  expect(await shown('price', {}, { quote: '/next-api/quote/{symbol}' })).toBe(40);
+  expect(await shown('price', {}, { quote: '/api/forecast/{symbol}' })).toBeUndefined();
+});
+
 describe('momentum from prices', () => {
   test('a price of six months ago is offered, since it may be from before a split', async () => {
     expect(await shown('momentum6mPct', { past: { priceSixMonthsAgo: 32 } })).toEqual([25]);

@@ -7,11 +7,15 @@ export type Naming = { own: string[]; parent: string[]; around: string[]; hints:
 const WRAPPER_WORDS = wordSet('value v trailing year quarter fiscal last percent millions');
 // In a path these name a service ("/prev", "/index.php", "/products"), and say nothing against its figures.
 const IDLE_IN_PATH = wordSet('previous peer segment holder');
+const SERVICE_NAME = /\/[\w-]*api(?=\/\w)/gi;
 
 /** Reads the names in the reply to one request, whose path counts as their outermost name. */
 export function namingFor(path: string): (trail: string[]) => Naming {
   const [route = '', query = ''] = path.replace(/\{\w+\}/g, '').split('?');
-  const parts = route.split('/').flatMap((part) => (/^v?\d/.test(part) ? [] : [wordsOf(part)]));
+  const parts = route
+    .replace(SERVICE_NAME, '')
+    .split('/')
+    .flatMap((part) => (/^v?\d/.test(part) ? [] : [wordsOf(part)]));
   const routeWords = parts.flat().filter((word) => !IDLE_IN_PATH.has(word));
   const lastPart =
     parts.filter((words) => words.some((word) => word !== 'value' && word !== 'count')).at(-1) ?? [];

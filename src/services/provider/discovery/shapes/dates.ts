@@ -1,4 +1,4 @@
-import { MONTH_FIRST, timeOf } from '../../rowDates';
+import { MONTH_FIRST, timeOf, yearFirst } from '../../rowDates';
 import { wordSet, wordsOf } from '../meaning/words';
 import { fromHere, isRecord, keyStep, type Row } from './syntax';
 
@@ -7,12 +7,13 @@ const PERIOD_NAME_WORDS = new Set([...DATE_WORDS, ...wordSet('reporting fiscal c
 
 /** A date in the form that sorts, in code and as an expression. */
 export function sortable(value: unknown): string | number {
-  return typeof value === 'number' ? value : String(value).replace(MONTH_FIRST, '$3-$1-$2');
+  return typeof value === 'number' ? value : yearFirst(String(value));
 }
 
 export function sortableExpression(steps: string, sample: unknown): string {
   const date = fromHere(steps);
-  return MONTH_FIRST.test(String(sample)) ? `join('-', [${date}[6:10], ${date}[0:2], ${date}[3:5]])` : date;
+  if (!MONTH_FIRST.test(String(sample))) return date;
+  return `join('-', map(&pad_left(@, \`2\`, '0'), split(${date}, '/') | [@[2], @[0], @[1]]))`;
 }
 
 export type DateColumn = { steps: string; read: (row: unknown) => unknown; incidental?: boolean };

@@ -3,11 +3,12 @@ import { wordSet, wordsOf } from '../meaning/words';
 import { isAnotherCompany, underTicker } from './companyKeys';
 import { periodOfRecord } from './periods';
 import { stepInto, type Place } from './place';
-import { filterStep, isRecord, keyStep, quoted, type Row } from './syntax';
+import { filterStep, identifier, isRecord, keyStep, quoted, type Row } from './syntax';
 import { FIRST_CELL, newestRow } from './tables';
 
 const MOST_KEYS = 1000;
 const MOST_ODD_KEYS = 3;
+const MOST_GRID_COLUMNS = 20;
 const AXIS_WORDS = wordSet('date time t period year day');
 
 function openDated(place: Place, record: Row, keys: string[]): Place[] {
@@ -41,6 +42,26 @@ function withColumnNames(child: Place, siblings: Place[]): Place {
   return child;
 }
 
+/** Rows keyed by column, as objects keyed by what a heading row beside them calls those columns: a label and dates. */
+function withHeadingRow(child: Place, siblings: Place[]): Place {
+  const [row] = Array.isArray(child.value) ? child.value : [];
+  const columns = isRecord(row) ? Object.keys(row) : [];
+  if (columns.length < 3 || columns.length > MOST_GRID_COLUMNS) return child;
+  const cellsOf = (record: unknown) => columns.map((column) => (record as Row | null)?.[column]);
+  const heading = siblings.find(({ value }) => {
+    const names = cellsOf(value);
+    const isText = names.every((name) => typeof name === 'string');
+    return isText && names.filter((name) => timeOf(name) === null).length === 1;
+  });
+  if (!heading) return child;
+  const cells = `[${columns.map(identifier).join(', ')}]`;
+  const names = cellsOf(heading.value);
+  const rows = (child.value as unknown[]).map((one) =>
+    Object.fromEntries(cellsOf(one).map((cell, at) => [names[at], cell])),
+  );
+  return stepInto(child, ` | map(&from_items(zip(($ | ${heading.path} | ${cells}), ${cells})), @)`, rows);
+}
+
 function axisAmong(children: Place[]): Place['axis'] {
   const dates = children.find(
     ({ value, trail }) =>
@@ -71,6 +92,9 @@ export function openRecord(place: Place, ticker: string): Place[] {
     .filter((key) => !/(?:19|20)\d\d/.test(key))
     .map((key) => stepInto(holder, keyStep(key), record[key], key));
   const axis = axisAmong(children) ?? place.axis;
-  const opened = children.map((child) => ({ ...withColumnNames(child, children), axis }));
+  const opened = children.map((child) => ({
+    ...withHeadingRow(withColumnNames(child, children), children),
+    axis,
+  }));
   return keyed ? [keyed.company, ...opened] : opened;
 }
