@@ -381,6 +381,20 @@ test('a grid with a date over each column is read by date, for any company', asy
   expect(evaluate(found.revenueGrowthPct.choices[0].expression, { books: other })).toBe(50);
 });
 
+test('a P/E worked out from totals allows for their different units', async () => {
+  const books = [{ date: '2029-12-31', period: 'FY', revenue: 9e6, netIncome: 1.5e6 }];
+  expect((await shown('peRatio', { facts: { marketCap: 30 * B }, books }))[0]).toBe(20);
+});
+
+test('short-term debt counts under a name that joins it to the long-term debt now due', async () => {
+  const books = {
+    'Short-Term Debt / Current Portion of Long-Term Debt': 20 * B,
+    'Long-Term Debt': 70 * B,
+    totalAssets: 300 * B,
+  };
+  expect(await shown('debt', { books })).toEqual([90 * B]);
+});
+
 test('the name of a service in the path says nothing about its figures', async () => {
   expect(await shown('price', {}, { quote: '/next-api/quote/{symbol}' })).toBe(40);
   expect(await shown('price', {}, { quote: '/api/forecast/{symbol}' })).toBeUndefined();

@@ -1,4 +1,4 @@
-import { byKeys, distinctBy, isNear } from '../compare';
+import { distinctBy, isNear } from '../compare';
 import type { Figure } from '../figures';
 import type { ConceptName } from '../meaning/concepts';
 import {
@@ -10,9 +10,8 @@ import {
   operandBeside,
   percentOf,
   type Proposal,
-  type Scale,
 } from '../proposals';
-import { isTotal, statementScale } from '../units/amounts';
+import { isTotal, quotientScale, statementScale } from '../units/amounts';
 import type { Market } from '../units/market';
 import { percentScale, type Ratio } from '../units/percents';
 import { coversYear, earlierOperand, fourQuarters, rowsToYearBefore } from './years';
@@ -76,18 +75,6 @@ export function marginProposals(market: Market): Proposal[] {
   return [...stated('margin', market, (margin) => coversYear(margin) && isBorneOut(margin)), ...worked];
 }
 
-/** Two replies can differ in their units. Where those are open, the two that give the most usual ROE are offered. */
-function roeScale(profit: Figure, equity: Figure, market: Market): Scale {
-  const [tops = [], bottoms = []] = [profit, equity].map((figure) => statementScale(figure, market).factors);
-  const possible =
-    profit.scope === equity.scope ? [1] : tops.flatMap((top) => bottoms.map((bottom) => top / bottom));
-  const fraction = Math.abs((profit.number ?? NaN) / (equity.number ?? NaN));
-  const factors = [...new Set(possible)].sort(
-    byKeys((factor) => [Math.abs(Math.log((fraction * factor) / USUAL_ROE))]),
-  );
-  return { group: `${profit.request} over ${equity.request}`, factors: factors.slice(0, 2) };
-}
-
 /** Always a question when worked out: it can be on closing or average equity, which differ by a lot. */
 function workedRoe(profit: Figure, market: Market): Proposal[] {
   const profits = profit.period === 'quarter' ? fourQuarters(profit) : operand(profit);
@@ -97,7 +84,7 @@ function workedRoe(profit: Figure, market: Market): Proposal[] {
     totals.find(({ period }) => period === profit.period) ??
     totals[0];
   if (!profits || !equity) return [];
-  const scale = roeScale(profit, equity, market);
+  const scale = quotientScale(profit, equity, (figure) => statementScale(figure, market), USUAL_ROE);
   const how = `${nameText(profit)} over ${nameText(equity)}`;
   const closing = derived(percentOf(profits, operand(equity)), how, [profit, equity], false, scale);
   const back = rowsToYearBefore(equity);

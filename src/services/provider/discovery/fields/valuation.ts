@@ -2,12 +2,13 @@ import { byKeys, isNear } from '../compare';
 import type { Figure } from '../figures';
 import type { ConceptName } from '../meaning/concepts';
 import { asStated, derived, nameText, operand, type Proposal } from '../proposals';
-import { marketCapScale } from '../units/amounts';
+import { marketCapScale, quotientScale, statementScale } from '../units/amounts';
 import type { Market } from '../units/market';
 import { coversYear, fourQuarters } from './years';
 
 const MOST_OF_A_KIND = 3;
 const FEW_SHARES = 1e5;
+const USUAL_PE = 20;
 
 /** A figure that moves with the price is out of date in a yearly or quarterly statement. */
 function isCurrent({ table, period }: Figure): boolean {
@@ -74,10 +75,12 @@ export function epsProposals({ figures }: Market): Proposal[] {
 function workedPe(market: Market): Proposal[] {
   const { figures, quote } = market;
   const [cap] = figures.firm('marketCap');
+  const scaleOf = (figure: Figure) => (figure === cap ? marketCapScale : statementScale)(figure, market);
   const over = (top: string, words: string, from: Figure) => (figure: Figure) => {
     const bottom = figure.period === 'quarter' ? fourQuarters(figure) : operand(figure);
     const how = `${words} over ${figure.period === 'quarter' ? 'four quarters of ' : ''}${nameText(figure)}`;
-    return bottom ? [derived(`${top} / ${bottom}`, how, [figure, from], false)] : [];
+    const scale = from === cap ? quotientScale(cap, figure, scaleOf, USUAL_PE) : undefined;
+    return bottom ? [derived(`${top} / ${bottom}`, how, [figure, from], false, scale)] : [];
   };
   const perShare = quote
     ? figures.firm('eps').flatMap(over(priceOperand(quote, market), 'The price', quote))

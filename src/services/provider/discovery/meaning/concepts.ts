@@ -176,7 +176,8 @@ export const CONCEPTS = {
     notUnder: `${NOT_BALANCES} current longterm shortterm`,
   },
   shortDebt: {
-    names: 'shortterm debt, current debt, current longterm debt, shortlongterm debt',
+    names:
+      'shortterm debt, current debt, current longterm debt, shortlongterm debt, shortterm current longterm debt',
     may: `${AMOUNT} portion lease obligations capital`,
     notUnder: NOT_BALANCES,
   },

@@ -141,3 +141,20 @@ export function statementScale(figure: Figure, market: Market): Scale {
     : cap;
   return { group, factors: byLikelihood(whole, likelyCap > 0 ? likelyCap / 2 : TYPICAL_AMOUNT) };
 }
+
+/** Two amounts can differ in their units. Where those are open, the two nearest to a usual quotient are offered. */
+export function quotientScale(
+  top: Figure,
+  bottom: Figure,
+  scaleOf: (figure: Figure) => Scale,
+  usual: number,
+): Scale {
+  const [above, below] = [scaleOf(top), scaleOf(bottom)];
+  const areAlike = top.scope === bottom.scope && above.group === below.group;
+  const possible = areAlike ? [1] : above.factors.flatMap((one) => below.factors.map((other) => one / other));
+  const quotient = Math.abs((top.number ?? NaN) / (bottom.number ?? NaN));
+  const factors = [...new Set(possible)].sort(
+    byKeys((factor) => [Math.abs(Math.log((quotient * factor) / usual))]),
+  );
+  return { group: `${above.group} over ${below.group}`, factors: factors.slice(0, 2) };
+}
