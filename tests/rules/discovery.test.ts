@@ -381,6 +381,15 @@ test('a grid with a date over each column is read by date, for any company', asy
   expect(evaluate(found.revenueGrowthPct.choices[0].expression, { books: other })).toBe(50);
 });
 
+test('amounts that could be Unix times are not the headings of the list beside them', async () => {
+  const row = (year, revenue) => ({ year, revenue, netIncome: '900000000' });
+  const books = {
+    latest: row('now', '1900000000'),
+    years: [row('2029', '1800000000'), row('2028', '1500000000')],
+  };
+  expect(await shown('revenueGrowthPct', { books })).toBe(20);
+});
+
 test('a P/E worked out from totals allows for their different units', async () => {
   const books = [{ date: '2029-12-31', period: 'FY', revenue: 9e6, netIncome: 1.5e6 }];
   expect((await shown('peRatio', { facts: { marketCap: 30 * B }, books }))[0]).toBe(20);

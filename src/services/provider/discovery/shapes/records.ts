@@ -51,7 +51,9 @@ function withHeadingRow(child: Place, siblings: Place[]): Place {
   const heading = siblings.find(({ value }) => {
     const names = cellsOf(value);
     const isText = names.every((name) => typeof name === 'string');
-    return isText && names.filter((name) => timeOf(name) === null).length === 1;
+    // A long number is an amount, though it may also read as a Unix time.
+    const holdsAmount = isText && names.some((name) => /^\d{9}/.test(name));
+    return isText && !holdsAmount && names.filter((name) => timeOf(name) === null).length === 1;
   });
   if (!heading) return child;
   const cells = `[${columns.map(identifier).join(', ')}]`;
