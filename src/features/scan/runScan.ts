@@ -50,6 +50,7 @@ export async function runScan(
   if (!ticker) throw new MarketDataError('badTicker');
   if (!isPremium && (await freeScansLeft(localDay(services.now()))) === 0) return { kind: 'limit' };
   await checkFirst?.(errand);
+  if (errand.signal?.aborted) return { kind: 'left' };
 
   const [lookUp] = await Promise.allSettled([fetchScan(ticker, sourcesFor(errand))]);
   if (errand.signal?.aborted) return { kind: 'left' };

@@ -98,9 +98,10 @@ export class RequestQueue {
     if (this.waiting.size === 0) return lanes.forEach((lane) => lane.clear());
 
     lanes.forEach((lane) => lane.pause());
+    const [ownMs, automaticMs] = [this.allowance.waitMs(false), this.allowance.waitMs(true)];
     const waits = [...this.waiting]
       .sort((a, b) => b.priority - a.priority)
-      .map((request) => ({ request, ms: this.allowance.waitMs(request.automatic) }));
+      .map((request) => ({ request, ms: request.automatic ? automaticMs : ownMs }));
     const next = waits.find(({ ms }) => ms === 0);
     if (next) return void this.laneOf(next.request).start();
     this.timer = setTimeout(() => this.regulate(), Math.min(LOOK_AGAIN_MS, ...waits.map(({ ms }) => ms)));
