@@ -1,4 +1,4 @@
-import type { Limits } from '@/services/provider/allowance';
+import { scansADay, type Limits } from '@/services/provider/allowance';
 import { countText } from '@/utils/numberText';
 import { tidyTyping, type Reading, type Readings } from '@/utils/reading';
 
@@ -37,7 +37,7 @@ export function allowanceText({ perDay, perMinute }: Limits, requests: number): 
   const waits =
     perMinute && perMinute < requests ? ' Each scan will wait a minute or more for its turn.' : '';
   if (!perDay) return `${each}.${waits}`;
-  const scans = Math.floor(perDay / requests);
+  const scans = scansADay({ perDay }, requests);
   return scans === 0
     ? `${each}, which is more than your plan allows in a day. Leave some figures out.`
     : `${each}, so your plan allows ${countText(scans, 'scan')} a day.${waits}`;

@@ -101,6 +101,10 @@ export class Allowance {
   }
 }
 
+export function scansADay({ perDay = Infinity }: Limits, requestsAScan: number): number {
+  return Math.floor(perDay / requestsAScan);
+}
+
 /** The least time that `requests` take on an unused plan. */
 export function forcedMs({ perSecond = Infinity, perMinute = Infinity }: Limits, requests: number): number {
   const turns = (most: number) => Math.max(0, Math.ceil(requests / most) - 1);

@@ -17,7 +17,7 @@ export async function connectProvider(now: () => Date, asked: Errand = {}): Prom
   const errand = { ...asked, signal: anySignal(await lineSignal(), asked.signal) };
   const setup = await readSetup();
   if (!setup || (setup.profile.key && setup.key === null)) throw new MarketDataError('noProvider');
-  const { ProfileMarketDataSource, searchProvider, forcedMs } = await loadProviderKit();
+  const { ProfileMarketDataSource, searchProvider, forcedMs, scansADay } = await loadProviderKit();
   const { profile } = setup;
   const key = setup.key ?? '';
   const requestsAScan = Object.keys(profile.requests).length;
@@ -26,6 +26,6 @@ export async function connectProvider(now: () => Date, asked: Errand = {}): Prom
     source: new ProfileMarketDataSource(profile, key, now, errand),
     search: (query) => searchProvider(profile, key, query, errand),
     leastMsFor: (scans) => forcedMs(profile.limits ?? {}, scans * requestsAScan),
-    scansADay: Math.floor((profile.limits?.perDay ?? Infinity) / requestsAScan),
+    scansADay: scansADay(profile.limits ?? {}, requestsAScan),
   };
 }

@@ -2,4 +2,4 @@
 export { ProfileMarketDataSource } from './ProfileMarketDataSource';
 export { readProfile } from './readProfile';
 export { searchProvider } from './searchProvider';
-export { forcedMs } from './allowance';
+export { forcedMs, scansADay } from './allowance';

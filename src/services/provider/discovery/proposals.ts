@@ -60,6 +60,9 @@ export function operandBeside(anchor: Figure, figure: Figure): string {
 // The brackets matter: this JMESPath multiplies before it divides.
 export const percentOf = (top: string, bottom: string) => `(${top} / ${bottom}) * \`100\``;
 
+export const percentChangeOf = (later: string, earlier: string) =>
+  `(${later} / ${earlier} - \`1\`) * \`100\``;
+
 export function earlierNumber(figure: Figure, back: number): number {
   return numberIn(evaluate(fromHere(cellOf(figure)), figure.table?.recent[back] ?? null)) ?? NaN;
 }

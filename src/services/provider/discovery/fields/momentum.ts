@@ -1,7 +1,7 @@
 import { byKeys } from '../compare';
 import type { Figure } from '../figures';
 import { spokenName } from '../meaning/words';
-import { asStated, cellOf, derived, nameText, operand, type Proposal } from '../proposals';
+import { asStated, cellOf, derived, nameText, operand, percentChangeOf, type Proposal } from '../proposals';
 import { undressed } from '../shapes/numberForms';
 import { fromHere, isRecord } from '../shapes/syntax';
 import type { Replies } from '../types';
@@ -35,7 +35,7 @@ function fromSeries(close: Figure, replies: Replies): Proposal {
 function fromStartPrice({ figures, quote }: Market): Proposal[] {
   const [start] = figures.all('startPrice');
   if (!start || !quote) return [];
-  const expression = `(${operand(quote)} / ${operand(start)} - \`1\`) * \`100\``;
+  const expression = percentChangeOf(operand(quote), operand(start));
   return [derived(expression, `The price against ${nameText(start)}`, [start, quote], false)];
 }
 

@@ -8,6 +8,7 @@ import {
   nameText,
   operand,
   operandBeside,
+  percentChangeOf,
   percentOf,
   type Proposal,
 } from '../proposals';
@@ -32,7 +33,7 @@ export function growthProposals(market: Market): Proposal[] {
   const worked = market.figures.all('revenue').flatMap((revenue) => {
     const back = rowsToYearBefore(revenue);
     if (!back) return [];
-    const expression = `(${operand(revenue)} / ${earlierOperand(revenue, back)} - \`1\`) * \`100\``;
+    const expression = percentChangeOf(operand(revenue), earlierOperand(revenue, back));
     return [
       derived(
         expression,
