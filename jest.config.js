@@ -5,7 +5,8 @@ const standIn = (name) => `<rootDir>/tests/support/standIns/${name}`;
 
 const shared = {
   moduleNameMapper: {
-    '^@/services/provider/bundledProfile$|^\\./bundledProfile$': standIn('bundledProfile'),
+    '^@/services/provider/profile/bundledProfile$|^\\.\\.?/(profile/)?bundledProfile$':
+      standIn('bundledProfile'),
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@react-native-async-storage/async-storage$': standIn('asyncStorage'),
     '^@react-native-community/datetimepicker$': standIn('datePicker'),
@@ -23,7 +24,7 @@ const shared = {
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|uuid|p-queue|p-timeout))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@exodus/bytes|standard-navigation|uuid|p-queue|p-timeout))',
   ],
 
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],

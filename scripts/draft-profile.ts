@@ -2,9 +2,9 @@
 import { parseArgs } from 'node:util';
 
 import { MarketDataError } from '@/services/market-data/failures';
-import { assembleProfile } from '@/services/provider/draft/assembleProfile';
-import { draftProvider, noAttempts } from '@/services/provider/draft/draftProvider';
-import { readExamples } from '@/services/provider/draft/readExamples';
+import { assembleProfile } from '@/services/provider/set-up/assembleProfile';
+import { draftProvider, noAttempts } from '@/services/provider/set-up/draftProvider';
+import { readExamples } from '@/services/provider/set-up/readExamples';
 import { ExplainedError, explainFailure } from '@/utils/explainedError';
 
 const USAGE = 'Usage: npm run -s draft-profile -- --ticker TICKER ADDRESS...   (key in PROVIDER_KEY)';

@@ -8,11 +8,11 @@ import { SHORT_NOTICE } from '@/features/disclaimer/wording';
 import { lookUpStock } from '@/features/scan/lookUpStock';
 import { MarketDataError } from '@/services/market-data/failures';
 import { FakeMarketDataSource } from '@/services/market-data/FakeMarketDataSource';
-import { ProfileMarketDataSource, readProfile } from '@/services/provider/providerKit';
-import { profileFileText } from '@/services/provider/profileFileText';
-import { readKey } from '@/services/provider/readKey';
+import { ProfileMarketDataSource, readProfile } from '@/services/provider/gateway/providerKit';
+import { fileText } from '@/services/files/fileText';
+import { readKey } from '@/services/provider/gateway/readKey';
 import type { NamedSource } from '@/services/market-data/types';
-import { BUNDLED_PROFILE } from '@/services/provider/bundledProfile';
+import { BUNDLED_PROFILE } from '@/services/provider/profile/bundledProfile';
 import { ExplainedError, explainFailure } from '@/utils/explainedError';
 import type { Reading } from '@/utils/reading';
 import { readTicker } from '@/utils/ticker';
@@ -31,7 +31,7 @@ function required<T>({ value, problem }: Reading<T>, place: string): T {
 async function openProvider(file: string | undefined): Promise<NamedSource | null> {
   // npm runs scripts from the project's root; INIT_CWD is where the command was typed.
   const readText = async (path: string) =>
-    profileFileText(await readFile(resolve(process.env.INIT_CWD ?? '.', path)));
+    fileText(await readFile(resolve(process.env.INIT_CWD ?? '.', path)));
   const text = file
     ? await explainFailure(`${file}: the file could not be read.`, () => readText(file))
     : BUNDLED_PROFILE;

@@ -2,10 +2,10 @@ import { FakeBilling } from './billing/FakeBilling';
 import type { Billing } from './billing/types';
 import { FakeMarketDataSource } from './market-data/FakeMarketDataSource';
 import type { MarketDataSource } from './market-data/types';
-import { connectProvider, type ProviderConnection } from './provider/connection';
-import type { Errand } from './provider/errand';
-import { line } from './provider/providerLine';
-import { storedLedger } from './provider/storedLedger';
+import { connectProvider, type ProviderConnection } from './provider/gateway/connection';
+import type { Errand } from './provider/gateway/errand';
+import { line } from './provider/gateway/providerLine';
+import { storedLedger } from './provider/gateway/storedLedger';
 import { randomId } from './randomId';
 
 type Services = {

@@ -1,4 +1,4 @@
-import { readSetup, saveSetup } from '@/services/provider/providerSetup';
+import { readSetup, saveSetup } from '@/services/provider/gateway/providerSetup';
 
 import { eventually, everythingShown, gone, open, press, screen, sees, type } from '../support/app';
 import { withRunningClock } from '../support/clock';

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { saveAcceptance } from '@/features/disclaimer/acceptance';
-import { readSetup, saveSetup } from '@/services/provider/providerSetup';
+import { readSetup, saveSetup } from '@/services/provider/gateway/providerSetup';
 
 import { eventually, launch, open, press, screen, sees } from '../support/app';
 import { device } from '../support/device';

@@ -1,4 +1,4 @@
-import { readSetup, saveSetup } from '@/services/provider/providerSetup';
+import { readSetup, saveSetup } from '@/services/provider/gateway/providerSetup';
 
 import { gone, open, press, screen, sees, type } from '../support/app';
 import { device } from '../support/device';

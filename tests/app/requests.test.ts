@@ -1,6 +1,6 @@
 // What the app sends of its own accord, with ten holdings, alerts on five, and one request a quote.
 import { deleteHolding, readHoldings } from '@/features/portfolio/holdingStore';
-import { removeKey } from '@/services/provider/providerSetup';
+import { removeKey } from '@/services/provider/gateway/providerSetup';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
 
 import {

@@ -1,6 +1,6 @@
 import { within } from '@testing-library/react-native';
 
-import { removeKey } from '@/services/provider/providerSetup';
+import { removeKey } from '@/services/provider/gateway/providerSetup';
 import { services } from '@/services/wiring';
 import { DAY_MS } from '@/utils/time';
 

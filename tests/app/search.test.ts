@@ -1,6 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
-import { removeProvider } from '@/services/provider/providerSetup';
+import { removeProvider } from '@/services/provider/gateway/providerSetup';
 
 import {
   eventually,

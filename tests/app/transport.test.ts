@@ -2,7 +2,7 @@
 import * as fc from 'fast-check';
 import { Platform } from 'react-native';
 
-import { sendGet } from '@/services/provider/transport';
+import { sendGet } from '@/services/provider/gateway/transport';
 
 import { device } from '../support/device';
 import { deferred } from '../support/loopbackProvider';

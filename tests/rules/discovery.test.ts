@@ -1,8 +1,8 @@
-import { findFields } from '@/services/provider/discovery/findFields';
-import { findSearchRows } from '@/services/provider/discovery/findSearchRows';
-import { wordsOf } from '@/services/provider/discovery/meaning/words';
-import { pickableValues, unitVariants } from '@/services/provider/discovery/pickableValues';
-import { evaluate } from '@/services/provider/expressions';
+import { findFields } from '@/services/provider/set-up/findings/findFields';
+import { findSearchRows } from '@/services/provider/set-up/findings/findSearchRows';
+import { wordsOf } from '@/services/figure-finder/meaning/words';
+import { pickableValues, unitVariants } from '@/services/provider/set-up/findings/pickableValues';
+import { evaluate } from '@/services/provider/profile/expressions';
 
 const EXAMPLE = { ticker: 'QZX', now: new Date('2030-05-20'), paths: {} };
 const QUOTE = { price: 40, currency: 'USD' };

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { findFields } from '@/services/provider/discovery/findFields';
-import { findSearchRows } from '@/services/provider/discovery/findSearchRows';
-import { pickableValues } from '@/services/provider/discovery/pickableValues';
-import { evaluate, expressionFault } from '@/services/provider/expressions';
-import { fundamentalsFrom, quoteFrom } from '@/services/provider/readFields';
+import { findFields } from '@/services/provider/set-up/findings/findFields';
+import { findSearchRows } from '@/services/provider/set-up/findings/findSearchRows';
+import { pickableValues } from '@/services/provider/set-up/findings/pickableValues';
+import { evaluate, expressionFault } from '@/services/provider/profile/expressions';
+import { fundamentalsFrom, quoteFrom } from '@/services/provider/profile/readFields';
 
 import { companies, PLAIN_STYLE, repliesOf, styles, truthOf } from '../support/madeUpReplies';
 

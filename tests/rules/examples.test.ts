@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { readExamples } from '@/services/provider/draft/readExamples';
-import { filledPath } from '@/services/provider/requestPath';
+import { readExamples } from '@/services/provider/set-up/readExamples';
+import { filledPath } from '@/services/provider/profile/requestPath';
 
 const HOST = 'https://api.example.com';
 const KEY = 'p9Zr4Lq7Tn2Vb8Xc';

@@ -2,9 +2,10 @@ import { readFileSync } from 'node:fs';
 
 import * as fc from 'fast-check';
 
-import { profileFileText } from '@/services/provider/profileFileText';
-import { readProfile } from '@/services/provider/readProfile';
-import { momentOf, sixMonthChange, strictNumber } from '@/services/provider/replyValues';
+import { fileText } from '@/services/files/fileText';
+import { readProfile } from '@/services/provider/profile/readProfile';
+import { sixMonthChange } from '@/services/provider/profile/priceSeries';
+import { momentOf, strictNumber } from '@/utils/reportedValues';
 
 import { profileFor } from '../support/loopbackProvider';
 
@@ -77,7 +78,7 @@ test('property: a file reads the same in UTF-8 and in UTF-16 of either byte orde
         Buffer.from(marked, 'utf16le'),
         Buffer.from(marked, 'utf16le').swap16(),
       ];
-      expect(files.map(profileFileText)).toEqual([text, text, text]);
+      expect(files.map(fileText)).toEqual([text, text, text]);
     }),
   );
 });

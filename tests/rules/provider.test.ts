@@ -2,9 +2,13 @@ import { readFileSync } from 'node:fs';
 
 import { FakeMarketDataSource } from '@/services/market-data/FakeMarketDataSource';
 import { emptyFieldsOf, fetchStock } from '@/services/market-data/fetchStock';
-import { ProfileMarketDataSource, readProfile, searchProvider } from '@/services/provider/providerKit';
+import {
+  ProfileMarketDataSource,
+  readProfile,
+  searchProvider,
+} from '@/services/provider/gateway/providerKit';
 import { sourceFor } from '@/services/market-data/sourceFor';
-import { readSetup, removeKey, saveSetup } from '@/services/provider/providerSetup';
+import { readSetup, removeKey, saveSetup } from '@/services/provider/gateway/providerSetup';
 import { services } from '@/services/wiring';
 
 import { clock } from '../support/clock';

@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 
 import { runScan } from '@/features/scan/runScan';
 import { deleteAllData } from '@/features/settings/deleteAllData';
-import { Allowance } from '@/services/provider/allowance';
-import { line } from '@/services/provider/providerLine';
-import { removeKey, removeProvider, saveSetup } from '@/services/provider/providerSetup';
+import { Allowance } from '@/services/provider/gateway/allowance';
+import { line } from '@/services/provider/gateway/providerLine';
+import { removeKey, removeProvider, saveSetup } from '@/services/provider/gateway/providerSetup';
 import { services } from '@/services/wiring';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
 

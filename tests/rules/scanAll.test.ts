@@ -1,8 +1,8 @@
 import { freeScansLeft } from '@/features/premium/freeTier';
 import { readSummaries } from '@/features/saved-scans/scanStore';
-import { NEW_LIST_SCAN } from '@/features/scan-all/listScan';
-import { failureLines, outcomeText, progressText } from '@/features/scan-all/listScanText';
-import { runListScan } from '@/features/scan-all/runListScan';
+import { NEW_LIST_SCAN } from '@/features/rounds/listScan';
+import { failureLines, outcomeText, progressText } from '@/features/rounds/listScanText';
+import { runListScan } from '@/features/rounds/runListScan';
 import { deleteAllData } from '@/features/settings/deleteAllData';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
 

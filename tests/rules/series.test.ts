@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { fundamentalsFrom } from '@/services/provider/readFields';
-import { momentOf } from '@/services/provider/replyValues';
+import { fundamentalsFrom } from '@/services/provider/profile/readFields';
+import { momentOf } from '@/utils/reportedValues';
 
 const read = (series, momentum6mPct = 'change_6m(series)') => {
   const { seriesFault, momentum6mPct: change } = fundamentalsFrom({ momentum6mPct }, { series, spare: 7 });

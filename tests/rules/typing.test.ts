@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { readKey } from '@/services/provider/readKey';
+import { readKey } from '@/services/provider/gateway/readKey';
 import { Decimal } from '@/utils/decimal';
 import { amountText, priceText, readCurrency, toMainUnits, toMinorUnits } from '@/utils/money';
 import { readTicker, TICKER_RULE } from '@/utils/ticker';

@@ -4,8 +4,8 @@ import { saveHolding } from '@/features/portfolio/holdingStore';
 import { buildScan } from '@/features/saved-scans/scanRecord';
 import { saveScan } from '@/features/saved-scans/scanStore';
 import { selectFirst } from '@/services/database/database';
-import { cutLine, line } from '@/services/provider/providerLine';
-import { saveSetup } from '@/services/provider/providerSetup';
+import { cutLine, line } from '@/services/provider/gateway/providerLine';
+import { saveSetup } from '@/services/provider/gateway/providerSetup';
 import { services } from '@/services/wiring';
 
 import { KEY, startProvider, STRONG } from './loopbackProvider';

@@ -8,7 +8,7 @@ import { forgetPriceFailures } from '@/features/prices/priceChecks';
 import { backgroundTask } from '@/services/background/backgroundTask';
 import { logFailure } from '@/services/failureLog';
 import { notifications } from '@/services/notifications/notifications';
-import { onSetupChange } from '@/services/provider/providerSetup';
+import { onSetupChange } from '@/services/provider/gateway/providerSetup';
 import { useStored } from '@/services/queries/useStored';
 
 import { readAlertedTickers } from './alertStore';

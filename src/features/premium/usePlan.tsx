@@ -1,7 +1,7 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { createContext, use, useEffect, type PropsWithChildren } from 'react';
 
-import { cutLine } from '@/services/provider/providerLine';
+import { cutLine } from '@/services/provider/gateway/providerLine';
 import { services } from '@/services/wiring';
 import { HOUR_MS } from '@/utils/time';
 

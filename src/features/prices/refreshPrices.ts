@@ -1,8 +1,8 @@
 import { transaction } from '@/services/database/database';
 import { failureKindOf, stopsEveryTicker } from '@/services/market-data/failures';
 import { sourceFor } from '@/services/market-data/sourceFor';
-import { anySignal, type Errand } from '@/services/provider/errand';
-import { lineSignal } from '@/services/provider/providerLine';
+import { anySignal, type Errand } from '@/services/provider/gateway/errand';
+import { lineSignal } from '@/services/provider/gateway/providerLine';
 import { refreshStoredSoon } from '@/services/queries/queryClient';
 import { services } from '@/services/wiring';
 import { causeOf } from '@/utils/explainedError';

@@ -1,7 +1,7 @@
 import { logFailure } from '@/services/failureLog';
 import type { MarketDataSource } from '@/services/market-data/types';
-import type { ProviderConnection } from '@/services/provider/connection';
-import type { Errand } from '@/services/provider/errand';
+import type { ProviderConnection } from '@/services/provider/gateway/connection';
+import type { Errand } from '@/services/provider/gateway/errand';
 import { services } from '@/services/wiring';
 
 import { recordQuote } from './recordQuote';

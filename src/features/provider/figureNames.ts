@@ -1,4 +1,4 @@
-import type { FieldName } from '@/services/provider/discovery/types';
+import type { FieldName } from '@/services/provider/set-up/findings/types';
 
 type FigureFacts = {
   name: string;
@@ -31,6 +31,7 @@ export const FIGURES: Record<FieldName, FigureFacts> = {
   cashAndSecurities: { name: 'Cash and securities' },
   revenue: { name: 'Revenue' },
   impureIncome: { name: 'Interest income' },
+  statementsAt: { name: 'Date of the statements' },
   statementCurrency: { name: 'Currency of the statements' },
   beta: { name: 'Beta' },
   eps: { name: 'Earnings per share' },

@@ -1,4 +1,4 @@
-import type { FieldChoice, FieldName } from '@/services/provider/discovery/types';
+import type { FieldChoice, FieldName } from '@/services/provider/set-up/findings/types';
 import { Decimal } from '@/utils/decimal';
 import { numberText, percentText } from '@/utils/numberText';
 import { momentText } from '@/utils/time';

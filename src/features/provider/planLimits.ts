@@ -1,10 +1,10 @@
-import { scansADay, type Limits } from '@/services/provider/allowance';
+import { scansADay, type Limits } from '@/services/provider/gateway/allowance';
 import { countText } from '@/utils/numberText';
 import { tidyTyping, type Reading, type Readings } from '@/utils/reading';
 
-type EachLimit = Record<keyof Limits, number | undefined>;
+type EachLimit = Record<'perDay' | 'perMinute' | 'perSecond', number | undefined>;
 
-export const LIMIT_LABELS: Record<keyof Limits, string> = {
+export const LIMIT_LABELS: Record<'perDay' | 'perMinute' | 'perSecond', string> = {
   perDay: 'Requests a day',
   perMinute: 'Requests a minute',
   perSecond: 'Requests a second',
@@ -19,11 +19,14 @@ function readLimit(typed: string): Reading<number | undefined> {
     : { problem: 'Enter a whole number above 0, or leave it empty.' };
 }
 
-export function typedLimits({ perDay, perMinute, perSecond }: Limits = {}): Record<keyof Limits, string> {
+export function typedLimits({ perDay, perMinute, perSecond }: Limits = {}): Record<
+  'perDay' | 'perMinute' | 'perSecond',
+  string
+> {
   return { perDay: `${perDay ?? ''}`, perMinute: `${perMinute ?? ''}`, perSecond: `${perSecond ?? ''}` };
 }
 
-export function readLimits(typed: Record<keyof Limits, string>): Readings<EachLimit> {
+export function readLimits(typed: Record<'perDay' | 'perMinute' | 'perSecond', string>): Readings<EachLimit> {
   return {
     perDay: readLimit(typed.perDay),
     perMinute: readLimit(typed.perMinute),

@@ -1,11 +1,9 @@
-import { getDocumentAsync } from 'expo-document-picker';
-
 import { exportFiles } from '@/services/files/exportFiles';
-import { takePickedBytes } from '@/services/files/pickedFile';
-import { holdsKey } from '@/services/provider/draft/keyEchoes';
-import { profileFileText } from '@/services/provider/profileFileText';
-import { readProfileText, readSetup } from '@/services/provider/providerSetup';
-import { MAX_PROFILE_BYTES, readProfile, TOO_LARGE } from '@/services/provider/readProfile';
+import { fileText } from '@/services/files/fileText';
+import { pickFile } from '@/services/files/pickFile';
+import { holdsKey } from '@/services/provider/gateway/keyEchoes';
+import { readProfileText, readSetup } from '@/services/provider/gateway/providerSetup';
+import { MAX_PROFILE_BYTES, readProfile, TOO_LARGE } from '@/services/provider/profile/readProfile';
 import { ExplainedError, explainFailure } from '@/utils/explainedError';
 
 // UTF-16 takes two bytes a letter, and two more for its mark.
@@ -28,17 +26,9 @@ export async function shareProfile(): Promise<void> {
 
 /** The text of a valid profile that the user picks, or null if they pick none. */
 export async function pickProfile(): Promise<string | null> {
-  // Any type, since chat and mail apps often drop a JSON file's own.
-  const { assets } = await explainFailure('Files could not be opened.', () =>
-    getDocumentAsync({ base64: false }),
-  );
-  if (!assets?.[0]) return null;
-  const [asset] = assets;
-  const bytes = await explainFailure('The file could not be read.', () =>
-    takePickedBytes(asset, MAX_FILE_BYTES),
-  );
-  if (!bytes) throw new ExplainedError(TOO_LARGE);
-  const text = profileFileText(bytes);
+  const file = await pickFile(MAX_FILE_BYTES, TOO_LARGE);
+  if (!file) return null;
+  const text = fileText(file.bytes);
   const { problem } = readProfile(text);
   if (problem !== undefined) throw new ExplainedError(`That file cannot be used. ${problem}`);
   return text;

@@ -1,5 +1,5 @@
-import type { FieldChoice, FieldName, Findings } from '@/services/provider/discovery/types';
-import { choicesLeft, openFields, type Answers } from '@/services/provider/draft/answers';
+import { choicesLeft, openFields, type Answers } from '@/services/provider/set-up/answers';
+import type { FieldChoice, FieldName, Findings } from '@/services/provider/set-up/findings/types';
 
 import { FIGURE_ORDER } from './figureNames';
 

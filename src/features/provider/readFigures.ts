@@ -2,11 +2,11 @@ import { withoutContradictions } from '@/features/rating/contradictions';
 import { buildScan, type Scan } from '@/features/saved-scans/scanRecord';
 import { failureKindOf } from '@/services/market-data/failures';
 import type { Quote } from '@/services/market-data/types';
-import type { FieldName, Replies } from '@/services/provider/discovery/types';
-import { evaluate } from '@/services/provider/expressions';
-import type { ProviderProfile } from '@/services/provider/profileSchema';
-import { fundamentalsFrom, quoteFrom } from '@/services/provider/readFields';
-import { strictNumber } from '@/services/provider/replyValues';
+import { evaluate } from '@/services/provider/profile/expressions';
+import type { ProviderProfile } from '@/services/provider/profile/profileSchema';
+import { fundamentalsFrom, quoteFrom } from '@/services/provider/profile/readFields';
+import type { FieldName, Replies } from '@/services/provider/set-up/findings/types';
+import { strictNumber } from '@/utils/reportedValues';
 
 export type Figures = {
   values: Partial<Record<FieldName, number | string | null>>;

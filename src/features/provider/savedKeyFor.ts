@@ -1,4 +1,4 @@
-import { readSetup } from '@/services/provider/providerSetup';
+import { readSetup } from '@/services/provider/gateway/providerSetup';
 import { ExplainedError } from '@/utils/explainedError';
 
 /** The saved key goes only to the host that it was saved for. */

@@ -1,7 +1,7 @@
-import { tryProfile } from '@/services/provider/draft/tryProfile';
-import type { Errand } from '@/services/provider/errand';
-import { readKey } from '@/services/provider/readKey';
-import { readProfile } from '@/services/provider/readProfile';
+import type { Errand } from '@/services/provider/gateway/errand';
+import { readKey } from '@/services/provider/gateway/readKey';
+import { readProfile } from '@/services/provider/profile/readProfile';
+import { tryProfile } from '@/services/provider/set-up/tryProfile';
 import { services } from '@/services/wiring';
 import { ExplainedError } from '@/utils/explainedError';
 import type { Reading } from '@/utils/reading';

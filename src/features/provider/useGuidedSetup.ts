@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useDraft } from '@/components/ui/useDraft';
-import type { FieldChoice, FieldName } from '@/services/provider/discovery/types';
-import { answersThatStand, withAnswer, type Answers } from '@/services/provider/draft/answers';
-import { draftProvider, noAttempts, type ProviderDraft } from '@/services/provider/draft/draftProvider';
-import { readExamples, type TypedExamples } from '@/services/provider/draft/readExamples';
-import type { Errand } from '@/services/provider/errand';
+import type { Errand } from '@/services/provider/gateway/errand';
+import { answersThatStand, withAnswer, type Answers } from '@/services/provider/set-up/answers';
+import { draftProvider, noAttempts, type ProviderDraft } from '@/services/provider/set-up/draftProvider';
+import type { FieldChoice, FieldName } from '@/services/provider/set-up/findings/types';
+import { readExamples, type TypedExamples } from '@/services/provider/set-up/readExamples';
 import { services } from '@/services/wiring';
 
 import { readLimits, typedLimits } from './planLimits';

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { isLongWait, type Errand } from '@/services/provider/errand';
+import { isLongWait, type Errand } from '@/services/provider/gateway/errand';
 import { useAction } from '@/services/queries/useAction';
 
 export type ProviderCall = { isPending: boolean; isWaiting: boolean; error: unknown; cancel: () => void };

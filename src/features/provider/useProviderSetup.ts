@@ -1,5 +1,5 @@
-import type { Limits } from '@/services/provider/allowance';
-import { readSetup, type ProviderSetup } from '@/services/provider/providerSetup';
+import type { Limits } from '@/services/provider/gateway/allowance';
+import { readSetup, type ProviderSetup } from '@/services/provider/gateway/providerSetup';
 import { useStored } from '@/services/queries/useStored';
 import { causeOf } from '@/utils/explainedError';
 

@@ -6,7 +6,7 @@ import { lateCodeFaultOf } from '@/services/lateCode/lateCodeError';
 import { loadLateCode } from '@/services/lateCode/loadLateCode';
 import { failureKindOf, MarketDataError, ProviderDownError } from '@/services/market-data/failures';
 import type { Sources } from '@/services/market-data/sourceFor';
-import type { Errand } from '@/services/provider/errand';
+import type { Errand } from '@/services/provider/gateway/errand';
 import { services } from '@/services/wiring';
 import { readTicker } from '@/utils/ticker';
 import { localDay } from '@/utils/time';

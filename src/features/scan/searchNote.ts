@@ -1,5 +1,5 @@
 import { failureKindOf } from '@/services/market-data/failures';
-import type { SearchResult } from '@/services/provider/searchProvider';
+import type { SearchResult } from '@/services/provider/gateway/searchProvider';
 import { causeOf } from '@/utils/explainedError';
 import { countText } from '@/utils/numberText';
 

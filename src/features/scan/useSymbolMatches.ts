@@ -5,9 +5,9 @@ import { useDebounce } from 'use-debounce';
 
 import { searchSavedStocks } from '@/features/saved-scans/scanStore';
 import { failureKindOf } from '@/services/market-data/failures';
-import type { Errand } from '@/services/provider/errand';
-import { onSetupChange } from '@/services/provider/providerSetup';
-import type { SearchResult } from '@/services/provider/searchProvider';
+import type { Errand } from '@/services/provider/gateway/errand';
+import { onSetupChange } from '@/services/provider/gateway/providerSetup';
+import type { SearchResult } from '@/services/provider/gateway/searchProvider';
 import { useStored } from '@/services/queries/useStored';
 import { services } from '@/services/wiring';
 import { isSampleTicker, readTicker } from '@/utils/ticker';

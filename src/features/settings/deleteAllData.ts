@@ -3,7 +3,7 @@ import { eraseDatabase } from '@/services/database/database';
 import { exportFiles } from '@/services/files/exportFiles';
 import { notifications } from '@/services/notifications/notifications';
 import { clearPreferences } from '@/services/preferences';
-import { cutLine, line } from '@/services/provider/providerLine';
+import { cutLine, line } from '@/services/provider/gateway/providerLine';
 import { clearSecrets } from '@/services/secrets/secrets';
 import { causeOf, ExplainedError } from '@/utils/explainedError';
 

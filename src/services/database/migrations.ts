@@ -1,3 +1,8 @@
+import { FIGURES } from './version3/figures';
+import { ROUNDS } from './version3/rounds';
+import { SCAN_LISTS } from './version3/scanLists';
+import { TRACKING } from './version3/tracking';
+
 /** Migration N is item N − 1. Released ones are never edited: add a new one. */
 export const MIGRATIONS: readonly string[] = [
   `
@@ -116,4 +121,5 @@ export const MIGRATIONS: readonly string[] = [
       ON CONFLICT (ticker) DO UPDATE SET newestSeq = NEW.seq, scanCount = scanCount + 1;
   END;
   `,
+  [SCAN_LISTS, ROUNDS, FIGURES, TRACKING].join('\n'),
 ];

@@ -35,7 +35,13 @@ export type SeriesFault = 'noStart' | 'unitChange';
 export const SERIES_EDGES = { maxDaysEarly: 35, unitChangeTimes: 20 };
 
 export type Fundamentals = Record<(typeof NUMBER_FUNDAMENTALS)[number], number | null> &
-  Record<(typeof TEXT_FUNDAMENTALS)[number], string | null> & { seriesFault?: SeriesFault };
+  Record<(typeof TEXT_FUNDAMENTALS)[number], string | null> & {
+    /** The newest statement's date, as an ISO time. */
+    statementsAt?: string | null;
+    seriesFault?: SeriesFault;
+    /** Figures that are missing because the user's plan refused the request that holds them. */
+    notInPlan?: (typeof NUMBER_FUNDAMENTALS)[number][];
+  };
 
 export type StockData = Quote & Fundamentals;
 

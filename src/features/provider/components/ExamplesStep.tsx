@@ -8,7 +8,7 @@ import { Field } from '@/components/ui/Field';
 import { LinkRow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { readExamples, type TypedExamples } from '@/services/provider/draft/readExamples';
+import { readExamples, type TypedExamples } from '@/services/provider/set-up/readExamples';
 import { countText } from '@/utils/numberText';
 
 import type { GuidedSetup } from '../useGuidedSetup';

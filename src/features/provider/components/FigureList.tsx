@@ -7,7 +7,7 @@ import { Column, Wrap } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Heading, Text } from '@/components/ui/Text';
 import { palette, space } from '@/constants/theme';
-import type { FieldName } from '@/services/provider/discovery/types';
+import type { FieldName } from '@/services/provider/set-up/findings/types';
 
 import { FIGURE_GROUPS, FIGURES } from '../figureNames';
 import { figureText } from '../figureText';

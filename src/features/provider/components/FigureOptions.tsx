@@ -5,7 +5,7 @@ import { Column } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { palette, radius, space, tones } from '@/constants/theme';
-import type { FieldChoice, FieldName } from '@/services/provider/discovery/types';
+import type { FieldChoice, FieldName } from '@/services/provider/set-up/findings/types';
 import { numberText } from '@/utils/numberText';
 
 import { FIGURES, REQUIRED_FIGURES } from '../figureNames';

@@ -3,9 +3,9 @@ import { useMemo, useState } from 'react';
 import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
 import { Heading, Text } from '@/components/ui/Text';
-import { pickableValues, unitVariants } from '@/services/provider/discovery/pickableValues';
-import type { FieldChoice, FieldName } from '@/services/provider/discovery/types';
-import type { ProviderDraft } from '@/services/provider/draft/draftProvider';
+import type { ProviderDraft } from '@/services/provider/set-up/draftProvider';
+import { pickableValues, unitVariants } from '@/services/provider/set-up/findings/pickableValues';
+import type { FieldChoice, FieldName } from '@/services/provider/set-up/findings/types';
 import { isCurrencyCode } from '@/utils/money';
 import { numberText } from '@/utils/numberText';
 

@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { Bullets } from '@/components/ui/Bullets';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { FieldName } from '@/services/provider/discovery/types';
+import type { FieldName } from '@/services/provider/set-up/findings/types';
 
 import { costsOf, FIGURE_ORDER } from '../figureNames';
 import type { Figures } from '../readFigures';

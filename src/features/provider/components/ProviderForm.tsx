@@ -7,8 +7,8 @@ import { Field } from '@/components/ui/Field';
 import { showToast } from '@/components/ui/Toasts';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
-import { saveSetup } from '@/services/provider/providerSetup';
-import { readProfile } from '@/services/provider/readProfile';
+import { saveSetup } from '@/services/provider/gateway/providerSetup';
+import { readProfile } from '@/services/provider/profile/readProfile';
 import { useAction } from '@/services/queries/useAction';
 import { causeOf } from '@/utils/explainedError';
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Loaded } from '@/components/ui/Loaded';
 import { LinkRow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { readProfileText } from '@/services/provider/providerSetup';
+import { readProfileText } from '@/services/provider/gateway/providerSetup';
 import { useStored } from '@/services/queries/useStored';
 
 import { ProviderForm } from './ProviderForm';

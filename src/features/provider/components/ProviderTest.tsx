@@ -6,7 +6,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { onSetupChange } from '@/services/provider/providerSetup';
+import { onSetupChange } from '@/services/provider/gateway/providerSetup';
 
 import { testProvider, type TestInput } from '../testProvider';
 import { useProviderCall } from '../useProviderCall';

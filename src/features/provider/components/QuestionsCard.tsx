@@ -1,7 +1,7 @@
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { Heading, Text } from '@/components/ui/Text';
-import type { Findings } from '@/services/provider/discovery/types';
+import type { Findings } from '@/services/provider/set-up/findings/types';
 
 import { questionText } from '../figureText';
 import { questionsOf } from '../questions';

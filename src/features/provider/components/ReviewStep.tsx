@@ -1,9 +1,9 @@
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { literal } from '@/services/provider/discovery/shapes/syntax';
-import { chosenFields, openFields } from '@/services/provider/draft/answers';
-import { expressionsOf } from '@/services/provider/draft/assembleProfile';
-import type { ProviderDraft } from '@/services/provider/draft/draftProvider';
+import { chosenFields, openFields } from '@/services/provider/set-up/answers';
+import { expressionsOf } from '@/services/provider/set-up/assembleProfile';
+import type { ProviderDraft } from '@/services/provider/set-up/draftProvider';
+import { literal } from '@/services/provider/set-up/shapes/syntax';
 
 import { readFigures } from '../readFigures';
 import type { GuidedSetup } from '../useGuidedSetup';

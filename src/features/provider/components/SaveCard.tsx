@@ -5,12 +5,12 @@ import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import type { Limits } from '@/services/provider/allowance';
-import type { FieldName } from '@/services/provider/discovery/types';
-import type { ChosenFields } from '@/services/provider/draft/answers';
-import { assembleProfile, requestsUsed } from '@/services/provider/draft/assembleProfile';
-import type { ProviderDraft } from '@/services/provider/draft/draftProvider';
-import { saveSetup } from '@/services/provider/providerSetup';
+import type { Limits } from '@/services/provider/gateway/allowance';
+import { saveSetup } from '@/services/provider/gateway/providerSetup';
+import type { ChosenFields } from '@/services/provider/set-up/answers';
+import { assembleProfile, requestsUsed } from '@/services/provider/set-up/assembleProfile';
+import type { ProviderDraft } from '@/services/provider/set-up/draftProvider';
+import type { FieldName } from '@/services/provider/set-up/findings/types';
 import { useAction } from '@/services/queries/useAction';
 import { causeOf, ExplainedError } from '@/utils/explainedError';
 
@@ -62,7 +62,7 @@ export function SaveCard({ draft, chosen, open, limits, hasQuote, onSkip, onSave
   return (
     <Card title="Your plan’s limits">
       <Text muted>Optional. They are on the provider’s pricing page, and the app stays within them.</Text>
-      {(Object.keys(LIMIT_LABELS) as (keyof Limits)[]).map((limit) => (
+      {(Object.keys(LIMIT_LABELS) as (keyof typeof LIMIT_LABELS)[]).map((limit) => (
         <Field
           key={limit}
           {...limits.field(limit)}

@@ -4,8 +4,8 @@ import { Wrap } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toasts';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { BUNDLED_PROFILE } from '@/services/provider/bundledProfile';
-import { removeKey, removeProvider } from '@/services/provider/providerSetup';
+import { removeKey, removeProvider } from '@/services/provider/gateway/providerSetup';
+import { BUNDLED_PROFILE } from '@/services/provider/profile/bundledProfile';
 import { useAction } from '@/services/queries/useAction';
 
 import { useProviderSetup } from '../useProviderSetup';

@@ -8,7 +8,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Heading, Text } from '@/components/ui/Text';
 import { space, surface } from '@/constants/theme';
 import { SAMPLE_SYMBOLS } from '@/services/market-data/sampleCompanies';
-import { hasProvider } from '@/services/provider/providerSetup';
+import { hasProvider } from '@/services/provider/gateway/providerSetup';
 import { useStored } from '@/services/queries/useStored';
 import { SAMPLE_LABEL } from '@/utils/ticker';
 

@@ -1,0 +1,85 @@
+import { ExplainedError } from '@/utils/explainedError';
+import type { Reading } from '@/utils/reading';
+
+import { hideFromLog } from '../../failureLog';
+import { loadLateCode } from '../../lateCode/loadLateCode';
+import { readPreference, removePreference, writePreference } from '../../preferences';
+import { readSecret, removeSecret, writeSecret } from '../../secrets/secrets';
+import { BUNDLED_PROFILE } from '../profile/bundledProfile';
+import type { ProviderProfile } from '../profile/profileSchema';
+import { cutLine } from './providerLine';
+import { readKey } from './readKey';
+
+/** A key is stored with the host it was given for, and is used for no other. */
+type StoredKey = { origin: string; key: string };
+
+export type ProviderSetup = { profile: ProviderProfile; key: string | null };
+type SetupProblems = { profile?: string; key?: string };
+
+const originOf = (profile: ProviderProfile) => new URL(profile.baseUrl).origin;
+
+const listeners = new Set<() => void>();
+
+/** Reports each change of the key or profile, after which what the old one answered no longer holds. */
+export function onSetupChange(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+function changeSetup(work: () => Promise<void>): Promise<void> {
+  return cutLine(work).finally(() => listeners.forEach((listener) => listener()));
+}
+
+export function loadProviderKit() {
+  return loadLateCode(() => import('./providerKit'));
+}
+
+export async function readProfileText(): Promise<string | null> {
+  return (await readPreference('providerProfile')) ?? BUNDLED_PROFILE;
+}
+
+/** Whether the user has connected one. It reads no profile, so it loads none of the provider's libraries. */
+export async function hasProvider(): Promise<boolean> {
+  return (await readPreference('providerProfile')) !== null || (await readSecret('providerKey')) !== null;
+}
+
+export async function readSetup(): Promise<ProviderSetup | null> {
+  const text = await readProfileText();
+  if (text === null) return null;
+  const { value: profile, problem } = (await loadProviderKit()).readProfile(text);
+  if (!profile) throw new ExplainedError(`The saved provider profile cannot be used. ${problem}`);
+  const stored = await readSecret<StoredKey>('providerKey');
+  hideFromLog(stored?.key ?? '');
+  return { profile, key: stored?.origin === originOf(profile) ? stored.key : null };
+}
+
+/** Saves nothing unless both are valid. A blank key keeps the stored one while the host is the same. */
+export async function saveSetup(profileText: string, typedKey: string): Promise<SetupProblems | null> {
+  const profile = (await loadProviderKit()).readProfile(profileText);
+  const key: Reading<string | null> = typedKey.trim() === '' ? { value: null } : readKey(typedKey);
+  if (!profile.value || key.problem) return { profile: profile.problem, key: key.problem };
+
+  const origin = originOf(profile.value);
+  hideFromLog(key.value ?? '');
+  await changeSetup(async () => {
+    const stored = await readSecret<StoredKey>('providerKey');
+    // An untouched built-in profile is not copied, so that a later build's version replaces it.
+    if (profileText === BUNDLED_PROFILE) await removePreference('providerProfile');
+    else await writePreference('providerProfile', profileText);
+    if (key.value) await writeSecret('providerKey', { origin, key: key.value });
+    else if (stored && stored.origin !== origin) await removeSecret('providerKey');
+  });
+  return null;
+}
+
+export function removeKey(): Promise<void> {
+  return changeSetup(() => removeSecret('providerKey'));
+}
+
+/** A built-in profile comes back in place of a pasted one, with no key. */
+export function removeProvider(): Promise<void> {
+  return changeSetup(async () => {
+    await removeSecret('providerKey');
+    await removePreference('providerProfile');
+  });
+}

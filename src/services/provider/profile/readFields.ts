@@ -1,0 +1,70 @@
+import { Decimal } from '@/utils/decimal';
+import { isCurrencyCode, quotedUnit } from '@/utils/money';
+
+import { momentOf, plainText, strictNumber } from '@/utils/reportedValues';
+import { MarketDataError } from '../../market-data/failures';
+import { NUMBER_FUNDAMENTALS, type Fundamentals, type Quote } from '../../market-data/types';
+import { evaluate, seriesFaultIn } from './expressions';
+import type { ProviderProfile } from './profileSchema';
+
+type FieldExpressions = ProviderProfile['fields'];
+type Unit = ReturnType<typeof quotedUnit>;
+
+// Drops floating-point error, so that (85 / 100 - 1) * 100 is −15 and not just under it.
+const PERCENT_PLACES = 9;
+
+function fieldReader(fields: FieldExpressions, replies: object) {
+  const raw = (field: keyof FieldExpressions) => evaluate(fields[field], replies);
+  const text = (field: keyof FieldExpressions) => plainText(raw(field));
+  const number = (field: keyof FieldExpressions) => {
+    const value = strictNumber(raw(field));
+    return value !== null && field.endsWith('Pct') ? Decimal(value).round(PERCENT_PLACES).toNumber() : value;
+  };
+  const unit = (field: keyof FieldExpressions) => {
+    const code = text(field);
+    return code === null ? null : quotedUnit(code);
+  };
+  return { raw, text, number, unit };
+}
+
+function inMainUnit(amount: number | null, unit: Unit | null): number | null {
+  return amount === null
+    ? null
+    : Decimal(amount)
+        .div(unit?.perMainUnit ?? 1)
+        .toNumber();
+}
+
+export function quoteFrom(fields: FieldExpressions, replies: object): Quote {
+  const read = fieldReader(fields, replies);
+  const unit = read.unit('currency');
+  const price = inMainUnit(read.number('price'), unit);
+  if (price === null || price <= 0) throw new MarketDataError('notFound');
+  if (!unit || !isCurrencyCode(unit.currency)) throw new MarketDataError('badReply');
+  return { price, currency: unit.currency, quotedAt: momentOf(read.raw('quotedAt'))?.toISOString() ?? null };
+}
+
+export function fundamentalsFrom(fields: FieldExpressions, replies: object): Fundamentals {
+  const read = fieldReader(fields, replies);
+  const numbers = Object.fromEntries(NUMBER_FUNDAMENTALS.map((field) => [field, read.number(field)])) as Pick<
+    Fundamentals,
+    (typeof NUMBER_FUNDAMENTALS)[number]
+  >;
+  const priceUnit = read.unit('currency');
+  const targetUnit = read.unit('targetCurrency') ?? priceUnit;
+  // Cash earns some interest, so an exact 0 beside it is a provider's way of saying "not reported".
+  const impureUnreported = numbers.impureIncome === 0 && (numbers.cashAndSecurities ?? 0) > 0;
+  return {
+    companyName: read.text('companyName'),
+    sector: read.text('sector'),
+    industry: read.text('industry'),
+    ...numbers,
+    analystTarget: inMainUnit(numbers.analystTarget, targetUnit),
+    low52: inMainUnit(numbers.low52, priceUnit),
+    high52: inMainUnit(numbers.high52, priceUnit),
+    impureIncome: impureUnreported ? null : numbers.impureIncome,
+    targetCurrency: targetUnit?.currency ?? null,
+    statementCurrency: read.unit('statementCurrency')?.currency ?? null,
+    seriesFault: numbers.momentum6mPct === null ? seriesFaultIn(fields.momentum6mPct, replies) : undefined,
+  };
+}
