@@ -1,6 +1,5 @@
 import { Decimal, type Exact, type Numeric } from './decimal';
 import { numberText } from './numberText';
-import { tidyTyping, type Reading } from './reading';
 
 // ISO 4217, fixed here because stored minor units must not shift with a platform's locale data.
 const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
@@ -38,15 +37,6 @@ export function quotedUnit(code: string): { currency: string; perMainUnit: numbe
 
 export function isCurrencyCode(text: string): boolean {
   return /^[A-Za-z]{3}$/.test(text);
-}
-
-export function readCurrency(typed: string): Reading<string> {
-  const code = tidyTyping(typed);
-  if (!isCurrencyCode(code)) return { problem: 'Enter a three-letter code, such as USD.' };
-  const { currency, perMainUnit } = quotedUnit(code);
-  return perMainUnit === 1
-    ? { value: currency }
-    : { problem: `Enter ${currency}, and the amount in its main unit, not in pence, cents or fils.` };
 }
 
 function withCurrency(digits: string, currency: string): string {

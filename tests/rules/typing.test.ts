@@ -2,10 +2,11 @@ import * as fc from 'fast-check';
 
 import { readKey } from '@/services/provider/gateway/readKey';
 import { Decimal } from '@/utils/decimal';
-import { amountText, priceText, readCurrency, toMainUnits, toMinorUnits } from '@/utils/money';
+import { amountText, priceText, toMainUnits, toMinorUnits } from '@/utils/money';
 import { readTicker, TICKER_RULE } from '@/utils/ticker';
 import { ageText, DAY_MS, HOUR_MS } from '@/utils/time';
-import { readNonNegative, readNumber, readPositive } from '@/utils/typedNumber';
+import { readCurrency } from '@/utils/typedCurrency';
+import { readNonNegative, readNumber, readPercent, readPositive } from '@/utils/typedNumber';
 
 describe('numbers', () => {
   test.each([
@@ -27,13 +28,45 @@ describe('numbers', () => {
     ["1'250.5", '1250.5'],
     ['1.234', '1.234'],
     ['-0', '0'],
+    ['12 500', '12500'],
+    ['1\u202F234\u202F567', '1234567'],
+    ['12 34 567.8', '1234567.8'],
+    ['1 234,567', '1234.567'],
+    ['- 12 . 5', '-12.5'],
+    ['1, 234.56', '1234.56'],
+    ['0.123 456', '0.123456'],
+    ['(1,234.50)', '-1234.5'],
+    ['( 7 )', '-7'],
   ])('%p is %s', (typed, value) => {
     expect(readNumber(typed)).toEqual({ value });
   });
 
-  test('"1,234" asks, naming both readings', () => {
-    expect(readNumber('1,234').problem).toBe('Does 1,234 mean 1234 or 1.234? Type the one you mean.');
+  test.each([
+    ['1,234', '1234 or 1.234'],
+    ['12 50', '1250 or 12.50'],
+    ['0 500', '500 or 0.500'],
+    ['-1234 5', '-12345 or -1234.5'],
+    ['(1,234)', '-1234 or -1.234'],
+  ])('%p asks, naming both readings', (typed, readings) => {
+    expect(readNumber(typed).problem).toBe(`Does ${typed} mean ${readings}? Type the one you mean.`);
   });
+
+  test.each([
+    ['(5.82%)', '-5.82'],
+    ['(5,82) %', '-5.82'],
+    ['+12 %', '12'],
+    ['%7,5', '7.5'],
+    ['٥٪', '5'],
+    ['3', '3'],
+  ])('the percent %p is %s', (typed, value) => expect(readPercent(typed)).toEqual({ value }));
+
+  test.each(['%', '5%5', '5%%', '(-5%)'])('the percent %p is refused', (typed) =>
+    expect(readPercent(typed)).toEqual({ problem: expect.any(String) }),
+  );
+
+  test.each(['1 2 3', '12 50.5', '1,234 56.7', '(5', '(-5)', '5%'])('%p is not guessed at', (typed) =>
+    expect(readNumber(typed)).toEqual({ problem: expect.any(String) }),
+  );
 
   test.each(['', '.', '-', 'abc', '1e5', '1.2.3', '1,23,4', '12,34.5', '--1', '$5', '9'.repeat(31)])(
     '%p is refused',
@@ -127,7 +160,7 @@ describe('money', () => {
     ]).toEqual(['3.502', '150', '0.03502']);
   });
 
-  test('a currency is three letters, in its main unit', () => {
+  test('a currency is an ISO 4217 code, in its main unit', () => {
     expect(readCurrency(' gbp ')).toEqual({ value: 'GBP' });
     expect(['GBp', 'gbx', 'ZAc'].map((code) => readCurrency(code).problem.slice(0, 9))).toEqual([
       'Enter GBP',
@@ -135,6 +168,8 @@ describe('money', () => {
       'Enter ZAR',
     ]);
     expect(readCurrency('$').problem).toMatch(/three-letter/);
+    expect(readCurrency('yen').problem).toMatch(/^YEN is not a currency code/);
+    expect(['jpy', 'SAR', 'MYR'].map((code) => readCurrency(code).value)).toEqual(['JPY', 'SAR', 'MYR']);
   });
 });
 

@@ -1,7 +1,7 @@
 import type { AlertTerms } from '@/features/alert-triggers/priceAlert';
-import { readCurrency } from '@/utils/money';
 import type { Readings } from '@/utils/reading';
 import { readTicker } from '@/utils/ticker';
+import { readCurrency } from '@/utils/typedCurrency';
 import { readPositive } from '@/utils/typedNumber';
 
 export function readAlertTerms(typed: Record<keyof AlertTerms, string>): Readings<AlertTerms> {

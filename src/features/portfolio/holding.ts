@@ -1,9 +1,10 @@
 import { isValid } from 'date-fns/isValid';
 
-import { readCurrency, toMainUnits, toMinorUnits } from '@/utils/money';
+import { toMainUnits, toMinorUnits } from '@/utils/money';
 import type { Reading, Readings } from '@/utils/reading';
 import { readTicker } from '@/utils/ticker';
 import { localDay, noonOf } from '@/utils/time';
+import { readCurrency } from '@/utils/typedCurrency';
 import { readNonNegative, readPositive } from '@/utils/typedNumber';
 
 const MAX_NOTE_LENGTH = 500;
