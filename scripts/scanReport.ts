@@ -1,9 +1,10 @@
 import { TOPIC_NOTICES } from '@/features/disclaimer/wording';
+import { halalAbove } from '@/features/halal/halalAbove';
 import { factorValueText } from '@/features/rating/factors';
 import { oldQuoteAge } from '@/features/rating/quoteAge';
 import { ratingSteps, type RatingPath } from '@/features/rating/ratingSteps';
 import { stepsAnswers, stepsLine } from '@/features/rating/stepsText';
-import { undervaluedText } from '@/features/rating/undervalued';
+import { undervaluedBelow, undervaluedText } from '@/features/rating/undervalued';
 import { subScoresText, summaryOf, sumText, verdictLine } from '@/features/rating/whyText';
 import { scanEntity } from '@/features/saved-scans/scanCodec';
 import type { Scan } from '@/features/saved-scans/scanRecord';
@@ -46,5 +47,7 @@ export function scanJson(scan: Scan) {
     ...scanEntity(scan),
     summary: summaryOf(scan),
     steps: { up: outcomeOf(up), down: outcomeOf(down) },
+    undervaluedBelow: undervaluedBelow(scan),
+    halalAbove: halalAbove(scan),
   };
 }

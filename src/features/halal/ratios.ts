@@ -1,3 +1,4 @@
+import { MARKET_VALUE_LIMIT_PCT } from '@/features/rating/bands';
 import { Decimal } from '@/utils/decimal';
 import { MISSING, percentText, placesClearOf } from '@/utils/numberText';
 
@@ -9,7 +10,7 @@ export const HALAL_RATIOS = [
     whole: 'marketCap',
     name: 'Interest-bearing debt',
     base: 'market value',
-    limitPct: 30,
+    limitPct: MARKET_VALUE_LIMIT_PCT,
   },
   {
     key: 'cashInterestRatio',
@@ -17,7 +18,7 @@ export const HALAL_RATIOS = [
     whole: 'marketCap',
     name: 'Cash and interest-bearing securities',
     base: 'market value',
-    limitPct: 30,
+    limitPct: MARKET_VALUE_LIMIT_PCT,
   },
   {
     key: 'impureIncomeRatio',

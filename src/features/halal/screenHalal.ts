@@ -1,4 +1,5 @@
 import type { SetAside } from '@/features/rating/contradictions';
+import type { NumberFundamental } from '@/services/market-data/types';
 
 import { activityReason, judgeActivity, type Activity, type CompanyLabels } from './activity';
 import { fractionOf, HALAL_RATIOS, outcomeOf, ratioText, type HalalRatio, type HalalRatios } from './ratios';
@@ -17,12 +18,17 @@ type HalalInput = CompanyLabels &
     currency: string;
     statementCurrency: string | null;
     setAside?: SetAside;
+    notInPlan?: NumberFundamental[];
   };
 
 const sameCurrency = (company: HalalInput) => company.statementCurrency === company.currency;
 
 function gapReason({ part, whole, base }: HalalRatio, company: HalalInput): string {
-  if (whole === 'marketCap' && !sameCurrency(company))
+  if (company.notInPlan?.some((field) => field === part || field === whole))
+    return `Your plan with the provider did not give that figure or the ${base}`;
+  // A ratio that lacks a part is missing whatever the currency, which is then beside the point.
+  const isGiven = (field: typeof part | typeof whole) => company[field] !== null || company.setAside?.[field];
+  if (whole === 'marketCap' && !sameCurrency(company) && isGiven(part) && isGiven(whole))
     return 'The statements are not known to be in the price’s currency';
   return (
     company.setAside?.[part] ??
@@ -45,7 +51,7 @@ function ratioReason(ratio: HalalRatio, ratios: HalalRatios, company: HalalInput
   }
 }
 
-function statusOf({ finding }: Activity, ratios: HalalRatios): HalalStatus {
+export function statusOf({ finding }: Activity, ratios: HalalRatios): HalalStatus {
   const outcomes = HALAL_RATIOS.map((ratio) => outcomeOf(ratio, ratios));
   // A known failure wins over a gap: no missing figure could undo it.
   if (finding === 'excluded' || outcomes.includes('fail')) return 'NON_COMPLIANT';

@@ -76,7 +76,12 @@ export const SCORE_PER_POINT = 50;
 export const MIN_FACTORS = 3;
 export const MISSING_PE_POINTS = -1;
 export const UNDERVALUED = { upsideAbove: 20, peBelow: 20, maxTargetMultiple: 4 };
-export const CAUTION_EDGES = { targetMultiple: 2, priceMultiple: 4, sellUpside: 25, roe: 100 };
+export const CAUTION_EDGES = { targetMultiple: 2, priceMultiple: 4, sellUpside: 25, oneOffPct: 100 };
+/** The Halal screen's limit on debt and on cash. It stands here because the check of a market value needs it too. */
+export const MARKET_VALUE_LIMIT_PCT = 30;
+
+/** Raised whenever the same figures could get another rating or Halal verdict. Each scan records it. */
+export const RULES_VERSION = 3;
 
 export function bandOf(factor: FactorKey, value: number): FactorBand {
   // The last floor is −Infinity, so every finite value has a band.

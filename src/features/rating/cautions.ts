@@ -1,14 +1,14 @@
-import { Decimal } from '@/utils/decimal';
 import { wordList } from '@/utils/words';
 
 import { CAUTION_EDGES, FACTOR_KEYS, RATINGS, type FactorKey } from './bands';
+import { farTargetSide } from './doubt';
 import { FACTORS, type FactorValues } from './factors';
 import type { Scoring } from './score';
 
 type Stock = FactorValues &
   Scoring & { price: number; analystTarget: number | null; factorsSetAside: FactorKey[] };
 
-const { targetMultiple, priceMultiple, sellUpside, roe } = CAUTION_EDGES;
+const { sellUpside, oneOffPct } = CAUTION_EDGES;
 const POSSIBLE_SLIP =
   'It may be from before a share split, or in another currency, so the upside may be wrong.';
 
@@ -21,8 +21,8 @@ function evidenceText({ factorsReported, factorsSetAside }: Stock): string {
 /** Warnings that stand beside a rating and never change it. */
 export function cautionsFor(stock: Stock, oldQuote: string | null): string[] {
   const { word } = RATINGS[stock.rating];
-  const { price } = stock;
-  const target = stock.analystTarget ?? price;
+  const farSide = farTargetSide(stock);
+  const margin = stock.profitMarginPct ?? 0;
   const upside = stock.upsidePct ?? 0;
   const cautions: [boolean, string][] = [
     [
@@ -34,14 +34,19 @@ export function cautionsFor(stock: Stock, oldQuote: string | null): string[] {
       word === 'sell' && upside > sellUpside,
       `The rating is in a sell band, yet analysts’ target is more than ${sellUpside}% above the price.`,
     ],
-    [Decimal(price).times(targetMultiple).lt(target), `The target is over twice the price. ${POSSIBLE_SLIP}`],
+    [farSide === 'above', `The target is over twice the price. ${POSSIBLE_SLIP}`],
+    [farSide === 'below', `The target is under a quarter of the price. ${POSSIBLE_SLIP}`],
     [
-      Decimal(target).times(priceMultiple).lt(price),
-      `The target is under a quarter of the price. ${POSSIBLE_SLIP}`,
+      (stock.roePct ?? 0) > oneOffPct,
+      `Return on equity is over ${oneOffPct}%, which often reflects very little equity or a one-off gain rather than lasting profit.`,
     ],
     [
-      (stock.roePct ?? 0) > roe,
-      `Return on equity is over ${roe}%, which often reflects very little equity rather than unusual profit.`,
+      margin > oneOffPct,
+      `The profit margin is over ${oneOffPct}%, which often comes from a one-off gain. That would flatter the P/E too.`,
+    ],
+    [
+      (stock.peRatio ?? 0) > 0 && margin < 0,
+      'The P/E implies a profit while the margin shows a loss. They may cover different periods, so one may be out of date.',
     ],
     [stock.factorsReported < FACTOR_KEYS.length, evidenceText(stock)],
   ];

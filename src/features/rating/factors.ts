@@ -36,6 +36,7 @@ export const FACTORS: Record<FactorKey, FactorFacts> = {
     tag: 'Margin',
     field: 'profitMarginPct',
     measures: 'The share of sales left as profit after all costs.',
+    otherEdges: [CAUTION_EDGES.oneOffPct],
   },
   peRatio: {
     name: 'P/E ratio',
@@ -52,7 +53,7 @@ export const FACTORS: Record<FactorKey, FactorFacts> = {
     tag: 'ROE',
     field: 'roePct',
     measures: 'A year’s profit as a share of the money that shareholders have in the company.',
-    otherEdges: [CAUTION_EDGES.roe],
+    otherEdges: [CAUTION_EDGES.oneOffPct],
   },
   upside: {
     name: 'Upside to target',

@@ -37,7 +37,7 @@ export const METHOD_TEXT = {
     `A price over ${OLD_QUOTE_DAYS} days old, which may be a delisted or suspended stock’s.`,
     `A buy rating with the target below the price, or a sell rating with an upside over ${CAUTION_EDGES.sellUpside}%.`,
     'A target over twice or under a quarter of the price.',
-    `A return on equity over ${CAUTION_EDGES.roe}%.`,
+    `A return on equity over ${CAUTION_EDGES.oneOffPct}%.`,
     'Fewer than six factors.',
   ],
   limits: [

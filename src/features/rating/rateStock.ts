@@ -1,3 +1,4 @@
+import type { NumberFundamental } from '@/services/market-data/types';
 import { finiteOrNull, percentChange } from '@/utils/finite';
 import { DEFAULT_CURRENCY } from '@/utils/money';
 
@@ -5,8 +6,9 @@ import { FACTOR_KEYS, type FactorKey } from './bands';
 import { cautionsFor } from './cautions';
 import type { SetAside } from './contradictions';
 import type { FactorValues } from './factors';
+import { oldQuoteAge, UNRATED_QUOTE_DAYS } from './quoteAge';
 import { scoreFactors, type Scoring } from './score';
-import { explain, type Explained } from './sentences';
+import { explain, notInPlanText, type Explained } from './sentences';
 import { isUndervalued } from './undervalued';
 
 export type RatingFigures = Omit<FactorValues, 'upsidePct'> & { price: number; analystTarget: number | null };
@@ -16,8 +18,9 @@ type RatingInput = RatingFigures & {
   targetCurrency?: string | null;
   equity?: number | null;
   setAside?: SetAside;
-  /** Such as "17 months old", when the quote is too old to trust. */
-  oldQuote?: string | null;
+  notInPlan?: NumberFundamental[];
+  quotedAt?: string | null;
+  scannedAt?: string;
 };
 
 export type Appraisal = FactorValues &
@@ -46,37 +49,56 @@ function equityFault({ equity }: RatingInput): string | undefined {
     : undefined;
 }
 
+/** The figure that each factor is made from. */
+const FIGURE_OF = {
+  revenueGrowth: 'revenueGrowthPct',
+  profitMargin: 'profitMarginPct',
+  peRatio: 'peRatio',
+  roe: 'roePct',
+  upside: 'analystTarget',
+  momentum: 'momentum6mPct',
+} as const satisfies Record<FactorKey, NumberFundamental>;
+
 /** The whole rating for one stock whose price is above zero. */
 export function rateStock(input: RatingInput): Appraisal {
-  const { price, currency = DEFAULT_CURRENCY, setAside = {}, oldQuote = null } = input;
-  const faults = {
-    revenueGrowth: setAside.revenueGrowthPct,
-    profitMargin: setAside.profitMarginPct,
-    peRatio: setAside.peRatio,
-    roe: setAside.roePct ?? equityFault(input),
+  const {
+    price,
+    currency = DEFAULT_CURRENCY,
+    setAside = {},
+    notInPlan = [],
+    quotedAt,
+    scannedAt = '',
+  } = input;
+  const ownFaults: Partial<Record<FactorKey, string>> = {
+    roe: equityFault(input),
     upside: targetFault(input),
-    momentum: setAside.momentum6mPct,
   };
-  const analystTarget = faults.upside ? null : finiteOrNull(input.analystTarget);
+  const faultOf = (factor: FactorKey) => setAside[FIGURE_OF[factor]] ?? ownFaults[factor];
+  const usable = (factor: FactorKey) => (faultOf(factor) ? null : finiteOrNull(input[FIGURE_OF[factor]]));
+  const analystTarget = usable('upside');
   const figures = {
     price,
     analystTarget,
     upsidePct: analystTarget === null ? null : percentChange(price, analystTarget),
-    revenueGrowthPct: finiteOrNull(input.revenueGrowthPct),
-    profitMarginPct: finiteOrNull(input.profitMarginPct),
-    peRatio: finiteOrNull(input.peRatio),
-    roePct: faults.roe ? null : finiteOrNull(input.roePct),
-    momentum6mPct: finiteOrNull(input.momentum6mPct),
+    revenueGrowthPct: usable('revenueGrowth'),
+    profitMarginPct: usable('profitMargin'),
+    peRatio: usable('peRatio'),
+    roePct: usable('roe'),
+    momentum6mPct: usable('momentum'),
   };
+  const oldQuote = oldQuoteAge(quotedAt, scannedAt);
+  const isTooOld = oldQuoteAge(quotedAt, scannedAt, UNRATED_QUOTE_DAYS) !== null;
   const scored = {
     ...figures,
-    ...scoreFactors(figures),
-    factorsSetAside: FACTOR_KEYS.filter((factor) => faults[factor]),
+    ...scoreFactors(figures, isTooOld),
+    factorsSetAside: FACTOR_KEYS.filter(faultOf),
   };
+  const gapOf = (factor: FactorKey) =>
+    faultOf(factor) ?? (notInPlan.includes(FIGURE_OF[factor]) ? notInPlanText(factor) : undefined);
   return {
     ...scored,
     undervalued: isUndervalued(scored, oldQuote),
-    ...explain(scored, faults, currency),
+    ...explain(scored, gapOf, currency, isTooOld ? oldQuote : null),
     cautions: cautionsFor(scored, oldQuote),
   };
 }

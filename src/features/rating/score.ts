@@ -39,13 +39,14 @@ export function ratingOf(score: number): Rating {
   return RATING_BANDS.find((band) => score >= band.floor)?.rating ?? 'STRONG_SELL';
 }
 
-export function scoreFactors(values: FactorValues): Scoring {
+/** With `isTooOld`, the figures are scored but give no rating. */
+export function scoreFactors(values: FactorValues, isTooOld = false): Scoring {
   const factorScores = Object.fromEntries(
     FACTOR_KEYS.map((factor) => [factor, subScoreOf(factor, valueOf(factor, values))]),
   ) as FactorScores;
   const score = scoreOf(factorScores);
   const factorsReported = FACTOR_KEYS.filter((factor) => valueOf(factor, values) !== null).length;
-  const insufficientData = factorsReported < MIN_FACTORS;
+  const insufficientData = isTooOld || factorsReported < MIN_FACTORS;
   return {
     factorScores,
     score,

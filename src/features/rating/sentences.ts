@@ -4,6 +4,7 @@ import { numberText, signedText } from '@/utils/numberText';
 
 import { bandOf, FACTOR_KEYS, MIN_FACTORS, MISSING_PE_POINTS, type FactorKey } from './bands';
 import { placesFor, valueOf, type FactorValues } from './factors';
+import { UNRATED_QUOTE_DAYS } from './quoteAge';
 import type { Scoring } from './score';
 
 export type Explained = {
@@ -20,6 +21,19 @@ const NOT_REPORTED: Record<FactorKey, string> = {
   upside: 'No analyst price target was reported',
   momentum: 'The price change over six months was not reported',
 };
+
+const FIGURE_NAMES: Record<FactorKey, string> = {
+  revenueGrowth: 'the change in sales',
+  profitMargin: 'the profit margin',
+  peRatio: 'the P/E',
+  roe: 'the return on equity',
+  upside: 'an analyst price target',
+  momentum: 'the price change over six months',
+};
+
+export function notInPlanText(factor: FactorKey): string {
+  return `Your plan with the provider did not give ${FIGURE_NAMES[factor]}`;
+}
 
 /** `size` is the value's digits without a sign, and `amount` the same as money out of a `hundred`. */
 type Figure = { size: string; amount: string; hundred: string; isNegative: boolean };
@@ -69,22 +83,32 @@ function absenceOf(factor: FactorKey, fault: string | undefined): string {
     : `${NOT_REPORTED.peRatio}, so it ${effect}.`;
 }
 
-/** `faults` says why a figure that was reported is not used. */
+function prefaceOf({ factorsReported }: Scoring, tooOld: string | null): string {
+  const cause = tooOld
+    ? `it needs a price from the last ${UNRATED_QUOTE_DAYS} days and this one is ${tooOld}`
+    : `it needs ${MIN_FACTORS} of the ${FACTOR_KEYS.length} factors and has ${factorsReported}`;
+  return `There is insufficient data for a rating: ${cause}, so Hold is a default and says nothing about the stock.`;
+}
+
+/** `gapOf` says why a factor has no figure, where more is known than that. `tooOld` is the age of a price too old to rate. */
 export function explain(
   stock: FactorValues & Scoring,
-  faults: Record<FactorKey, string | undefined>,
+  gapOf: (factor: FactorKey) => string | undefined,
   currency: string,
+  tooOld: string | null,
 ): Explained {
   const entries = FACTOR_KEYS.map((factor) => {
     const value = valueOf(factor, stock);
     return [
       factor,
-      value === null ? absenceOf(factor, faults[factor]) : meaningOf(factor, value, currency),
+      value === null ? absenceOf(factor, gapOf(factor)) : meaningOf(factor, value, currency),
     ] as const;
   });
-  const preface = `There is insufficient data for a rating: it needs ${MIN_FACTORS} of the ${FACTOR_KEYS.length} factors and has ${stock.factorsReported}, so Hold is a default and says nothing about the stock.`;
   return {
     sentences: Object.fromEntries(entries) as Explained['sentences'],
-    explanation: [...(stock.insufficientData ? [preface] : []), ...entries.map(([, sentence]) => sentence)],
+    explanation: [
+      ...(stock.insufficientData ? [prefaceOf(stock, tooOld)] : []),
+      ...entries.map(([, sentence]) => sentence),
+    ],
   };
 }

@@ -11,7 +11,7 @@ type Priced = Appraisal & { currency: string };
 
 function ratingLine(before: Appraisal, after: Appraisal): string {
   if (before.insufficientData || after.insufficientData) {
-    return `The ratings are not compared, because ${after.insufficientData ? 'this' : 'that'} scan had too few factors.`;
+    return `The ratings are not compared, because ${after.insufficientData ? 'this' : 'that'} scan had insufficient data.`;
   }
   const rating =
     before.rating === after.rating

@@ -2,6 +2,7 @@ import { capitalised, countWord } from '@/utils/words';
 
 import { MIN_FACTORS, RATINGS } from './bands';
 import { edgeText, FACTORS, factorValueText, type FactorValues } from './factors';
+import { UNRATED_QUOTE_DAYS } from './quoteAge';
 import { ratingSteps, type Direction, type FactorMove } from './ratingSteps';
 import type { Scoring } from './score';
 
@@ -23,7 +24,10 @@ function moveText({ factor, value, steps, edge, rises, reachingIsEnough }: Facto
 /** What would change the rating: up, then down. */
 export function stepsAnswers(stock: FactorValues & Scoring): StepsAnswer[] {
   if (stock.insufficientData) {
-    const lead = `Only more data would change it: a rating needs ${MIN_FACTORS} factors with a figure.`;
+    const lead =
+      stock.factorsReported < MIN_FACTORS
+        ? `Only more data would change it: a rating needs ${MIN_FACTORS} factors with a figure.`
+        : `Only newer data would change it: a rating needs a price from the last ${UNRATED_QUOTE_DAYS} days.`;
     return [{ lead, moves: [] }];
   }
   const paths = ratingSteps(stock);

@@ -43,6 +43,16 @@ export function isUndervalued(stock: Stock, oldQuote: string | null): boolean {
   return conditionsOf(stock).every(({ passes }) => passes) && !doubtAbout(stock, oldQuote);
 }
 
+/** The price under which upside and P/E both pass, if the target and earnings hold. Null without either. */
+export function undervaluedBelow({ price, analystTarget, peRatio }: Stock): number | null {
+  if (analystTarget === null || peRatio === null || peRatio <= 0) return null;
+  const byUpside = Decimal(analystTarget)
+    .times(100)
+    .div(100 + upsideAbove);
+  const byPe = Decimal(price).times(peBelow).div(peRatio);
+  return (byUpside.lt(byPe) ? byUpside : byPe).toNumber();
+}
+
 function reasonFor(stock: Stock & { undervalued: boolean }, oldQuote: string | null): string {
   const [upside, pe] = conditionsOf(stock);
   const shortfall = ({ gap, shown, needs }: typeof upside) => `(${gap || `${shown}; needs ${needs}`})`;

@@ -1,26 +1,20 @@
-import { FACTOR_KEYS, RATINGS, type FactorKey } from '@/features/rating/bands';
+import { FACTOR_KEYS, RATINGS } from '@/features/rating/bands';
+import { ADVANCED_FUNDAMENTALS, type StockData } from '@/services/market-data/types';
 import { isFlag, isMoment, isNumber, isText, listOf, oneOf, orNull, shaped, type Check } from '@/utils/shape';
 
-import type { AdvancedMetrics, Scan } from './scanRecord';
+import type { Scan } from './scanRecord';
 
-const RECORD_VERSION = 2;
+const RECORD_VERSION = 3;
 
 /** Each sentence is kept under its factor's key. `preface` is the one that says the data is insufficient. */
 type StoredScan = Omit<Scan, 'explanation'> & { version: typeof RECORD_VERSION; preface: string | null };
 
-const NO_METRICS: AdvancedMetrics = {
-  beta: null,
-  eps: null,
-  low52: null,
-  high52: null,
-  dividendYieldPct: null,
-};
+const each = <Key extends string, Value>(keys: readonly Key[], value: Value) =>
+  Object.fromEntries(keys.map((key) => [key, value])) as Record<Key, Value>;
 
 const figure = orNull(isNumber);
 const isPositive: Check = (value) => isNumber(value) && (value as number) > 0;
 const subScore = oneOf([-2, -1, 0, 1, 2]);
-const eachFactor = (check: Check) =>
-  Object.fromEntries(FACTOR_KEYS.map((factor) => [factor, check])) as Record<FactorKey, Check>;
 
 const isStoredScan = shaped<StoredScan>({
   version: oneOf([RECORD_VERSION]),
@@ -29,17 +23,13 @@ const isStoredScan = shaped<StoredScan>({
   ...{ price: isPositive, currency: isText, quotedAt: orNull(isMoment), analystTarget: orNull(isPositive) },
   ...{ revenueGrowthPct: figure, profitMarginPct: figure, peRatio: figure, roePct: figure },
   ...{ upsidePct: figure, momentum6mPct: figure },
-  factorScores: shaped({ ...eachFactor(orNull(subScore)), peRatio: subScore }),
+  factorScores: shaped({ ...each(FACTOR_KEYS, orNull(subScore)), peRatio: subScore }),
   ...{ score: isNumber, rating: oneOf(Object.keys(RATINGS)), undervalued: isFlag },
   ...{ factorsReported: isNumber, factorsSetAside: listOf(oneOf(FACTOR_KEYS)), insufficientData: isFlag },
-  ...{ preface: orNull(isText), sentences: shaped(eachFactor(isText)), cautions: listOf(isText) },
-  advanced: shaped<AdvancedMetrics>({
-    beta: figure,
-    eps: figure,
-    low52: figure,
-    high52: figure,
-    dividendYieldPct: figure,
-  }),
+  ...{ preface: orNull(isText), sentences: shaped(each(FACTOR_KEYS, isText)), cautions: listOf(isText) },
+  ...{ rulesVersion: isPositive, statementsAt: orNull(isMoment) },
+  entered: orNull(shaped<Pick<StockData, 'price' | 'currency'>>({ price: isPositive, currency: isText })),
+  advanced: shaped(each(ADVANCED_FUNDAMENTALS, figure)),
   halal: shaped<Scan['halal']>({
     status: oneOf(['COMPLIANT', 'NON_COMPLIANT', 'DOUBTFUL', 'UNKNOWN']),
     ...{ debtRatio: figure, cashInterestRatio: figure, impureIncomeRatio: figure },
@@ -55,15 +45,21 @@ function fromVersion1({ explanation, ...rest }: { explanation: string[]; insuffi
     ? explanation
     : [null, ...explanation];
   const sentences = { revenueGrowth, profitMargin, peRatio, roe, upside, momentum };
-  return { ...rest, version: 2, preface, sentences, factorsSetAside: [] };
+  return fromVersion2({ ...rest, preface, sentences, factorsSetAside: [] }, 1);
+}
+
+/** Versions 1 and 2 were each written by the rules of the same number. */
+function fromVersion2(record: object, rulesVersion = 2) {
+  return { ...record, version: 3, rulesVersion, statementsAt: null, entered: null };
 }
 
 function parse(record: string): unknown {
   try {
     const found = JSON.parse(record);
-    const current = 'version' in found ? found : fromVersion1(found);
+    const current =
+      found.version === 2 ? fromVersion2(found) : 'version' in found ? found : fromVersion1(found);
     // No verdict rests on these, so one that is absent is only missing.
-    return { ...current, advanced: { ...NO_METRICS, ...current.advanced } };
+    return { ...current, advanced: { ...each(ADVANCED_FUNDAMENTALS, null), ...current.advanced } };
   } catch {
     return null;
   }

@@ -1,3 +1,6 @@
+/** The Premium metrics. No verdict rests on them, though they help to find figures that contradict each other. */
+export const ADVANCED_FUNDAMENTALS = ['beta', 'eps', 'low52', 'high52', 'dividendYieldPct'] as const;
+
 export const NUMBER_FUNDAMENTALS = [
   'analystTarget',
   'revenueGrowthPct',
@@ -11,12 +14,10 @@ export const NUMBER_FUNDAMENTALS = [
   'cashAndSecurities',
   'impureIncome',
   'revenue',
-  'beta',
-  'eps',
-  'low52',
-  'high52',
-  'dividendYieldPct',
+  ...ADVANCED_FUNDAMENTALS,
 ] as const;
+
+export type NumberFundamental = (typeof NUMBER_FUNDAMENTALS)[number];
 
 export const TEXT_FUNDAMENTALS = [
   'companyName',
@@ -34,13 +35,13 @@ export type SeriesFault = 'noStart' | 'unitChange';
 
 export const SERIES_EDGES = { maxDaysEarly: 35, unitChangeTimes: 20 };
 
-export type Fundamentals = Record<(typeof NUMBER_FUNDAMENTALS)[number], number | null> &
+export type Fundamentals = Record<NumberFundamental, number | null> &
   Record<(typeof TEXT_FUNDAMENTALS)[number], string | null> & {
     /** The newest statement's date, as an ISO time. */
     statementsAt?: string | null;
     seriesFault?: SeriesFault;
     /** Figures that are missing because the user's plan refused the request that holds them. */
-    notInPlan?: (typeof NUMBER_FUNDAMENTALS)[number][];
+    notInPlan?: NumberFundamental[];
   };
 
 export type StockData = Quote & Fundamentals;

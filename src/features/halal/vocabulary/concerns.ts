@@ -72,7 +72,9 @@ export const DEFENCE: Concern = {
   business: 'weapons',
   phrases: `aerospace, aeronautical, aeronautics, aircraft, avionics, defence, defense, military, naval,
     warfare, combat, tactical, armor, armour, armored, armoured, ballistic, explosive, drone, radar,
-    space vehicle, national/homeland security`,
+    space vehicle, national/homeland security, shipbuilding, shipbuilder, shipyard, dockyard, submarine builder,
+    ship/ships/vessel building/builder/construction/manufacturing/manufacturer, ship & boat, ships & boats,
+    building of ships`,
 };
 
 /** Lines of business that commonly hide an excluded one. */

@@ -1,7 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type PropsWithChildren } from 'react';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import type { PropsWithChildren } from 'react';
 
-import { Answer } from '@/components/ui/Answer';
 import { Badge } from '@/components/ui/Badge';
 import { Bullets } from '@/components/ui/Bullets';
 import { Button } from '@/components/ui/Button';
@@ -16,17 +15,16 @@ import { FACTOR_KEYS, RATING_BANDS, topScoreOf } from '../bands';
 import { FACTORS } from '../factors';
 import { METHOD_TEXT } from '../methodText';
 import { BandTable } from './BandTable';
-import { TryFormula } from './TryFormula';
 
 /** `children` are more rules, shown after the rating's own. */
 export function MethodPage({ children }: PropsWithChildren) {
-  // Someone sent here to try the formula finds the form first.
-  const formFirst = useLocalSearchParams<{ start?: string }>().start === 'try';
-  const [jumps, setJumps] = useState(0);
+  // Released versions link to the form for typed figures in this way.
+  if (useLocalSearchParams<{ start?: string }>().start === 'try')
+    return <Redirect href="/figures?way=type" />;
   return (
     <Screen title="How ratings work" subtitle="Six equal factors, and a sum you can check by hand.">
       <ShortNotice />
-      {formFirst ? <TryFormula /> : <Button label="Try the formula" onPress={() => setJumps(jumps + 1)} />}
+      <Button label="Rate your own figures" onPress={() => router.navigate('/figures')} />
       <Card title="The five ratings">
         <Text>{METHOD_TEXT.formula}</Text>
         {RATING_BANDS.map((band) => (
@@ -60,11 +58,6 @@ export function MethodPage({ children }: PropsWithChildren) {
         <Bullets lines={METHOD_TEXT.cautions} />
       </Card>
       {children}
-      {!formFirst && (
-        <Answer cue={jumps || null}>
-          <TryFormula />
-        </Answer>
-      )}
     </Screen>
   );
 }

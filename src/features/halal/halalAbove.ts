@@ -1,0 +1,13 @@
+import { MARKET_VALUE_LIMIT_PCT } from '@/features/rating/bands';
+import { Decimal } from '@/utils/decimal';
+import { withoutNoise } from '@/utils/floatNoise';
+
+import type { HalalResult } from './screenHalal';
+
+/** The price at or under which debt or cash reaches its limit, if the accounts hold. Null unless Compliant. */
+export function halalAbove({ price, halal }: { price: number; halal: HalalResult }): number | null {
+  if (halal.status !== 'COMPLIANT') return null;
+  const larger = Math.max(halal.debtRatio ?? 0, halal.cashInterestRatio ?? 0);
+  // A stored ratio is a rounded quotient, which would leave an edge of exactly 50 a hair to one side.
+  return withoutNoise(Decimal(price).times(larger).times(100).div(MARKET_VALUE_LIMIT_PCT).toNumber());
+}
