@@ -21,3 +21,15 @@ export function shortened(text: string, maxLength: number): string {
         .join('')
         .trimEnd()}…`;
 }
+
+const MOST_NAMED = 20;
+const MOST_CHARACTERS = 30;
+
+/** The first few different items, each on one line and cut short, and how many more there are. */
+export function namedList(items: readonly string[]): string {
+  const all = [...new Set(items)];
+  const shown = all
+    .slice(0, MOST_NAMED)
+    .map((item) => shortened(item.replace(/[\s\0-\x1F]+/g, ' '), MOST_CHARACTERS));
+  return shown.join(', ') + (all.length > MOST_NAMED ? ` and ${all.length - MOST_NAMED} more` : '');
+}
