@@ -7,7 +7,7 @@ import {
   type JSONValue,
 } from '@jmespath-community/jmespath';
 
-import { strictNumber } from '@/utils/reportedValues';
+import { plainText, strictNumber } from '@/utils/reportedValues';
 import type { SeriesFault } from '../../market-data/types';
 import { seriesFaultOf, sixMonthChange } from './priceSeries';
 import { daysBetween } from './rowDates';
@@ -23,6 +23,7 @@ function changeNotingFault(pairs: unknown): number | null {
 }
 
 register('num', ([value]) => strictNumber(value), [{ types: [TYPE_ANY] }]);
+register('text', ([value]) => plainText(value), [{ types: [TYPE_ANY] }]);
 register('change_6m', ([pairs]) => changeNotingFault(pairs), [{ types: [TYPE_ANY] }]);
 register('days_between', ([from, to]) => daysBetween(from, to), [
   { types: [TYPE_ANY] },

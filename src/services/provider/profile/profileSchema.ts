@@ -1,9 +1,11 @@
 import { z } from 'zod/v3';
 
+import { isCurrencyCode } from '@/utils/money';
 import { oneLine } from '@/utils/reportedValues';
 import { PROVIDER_FAILURES } from '../../market-data/failures';
 import { NUMBER_FUNDAMENTALS, TEXT_FUNDAMENTALS } from '../../market-data/types';
 import { expressionFault } from './expressions';
+import { inReadingOrder } from './operatorOrder';
 import { PATH_PLACEHOLDERS } from './requestPath';
 
 export const MAX_REQUESTS = 12;
@@ -38,10 +40,21 @@ function pathWith(...placeholders: string[]) {
   });
 }
 
-const expression = checked(expressionFault);
-const optionalFields = Object.fromEntries(
-  OPTIONAL_FIELDS.map((field) => [field, expression.optional()]),
-) as Record<(typeof OPTIONAL_FIELDS)[number], z.ZodOptional<typeof expression>>;
+type ExpressionSchema = z.ZodType<string, z.ZodTypeDef, string>;
+
+function fieldsOf(expression: ExpressionSchema) {
+  const optional = Object.fromEntries(
+    OPTIONAL_FIELDS.map((field) => [field, expression.optional()]),
+  ) as Record<(typeof OPTIONAL_FIELDS)[number], z.ZodOptional<ExpressionSchema>>;
+  return z.strictObject({ price: expression, currency: expression, ...optional });
+}
+
+function orderFault(expression: string): string | null {
+  const bracketed = inReadingOrder(expression);
+  return bracketed === expression
+    ? null
+    : `it would be worked out in another order than it reads; write ${bracketed}`;
+}
 
 const keyPlacement = z.strictObject({
   in: filled.toLowerCase().pipe(z.enum(['query', 'header'])),
@@ -80,34 +93,43 @@ const limits = z.strictObject({
     .optional(),
 });
 
-export const profileSchema = z
-  .strictObject({
-    // It is shown as each scan's source, on screens, in exports and at the terminal.
-    name: z.string().transform(oneLine).pipe(filled.max(60, 'may have at most 60 characters')),
-    baseUrl: checked(baseUrlFault),
-    key: keyPlacement.optional(),
-    classSeparator: z.string().max(1, 'must be one character, or empty').default('.'),
-    exchangeSuffix: z
-      .string()
-      .trim()
-      .toUpperCase()
-      .regex(/^(?:[.-][A-Z]+)?$/, 'must be empty, or a suffix such as “.L”')
-      .optional(),
-    requests,
-    quoteRequests: z.array(filled).min(1, 'must name a request').optional(),
-    errors: z.array(z.strictObject({ kind: z.enum(PROVIDER_FAILURES), when: expression })).default([]),
-    limits: limits.optional(),
-    search: z.strictObject({ path: pathWith('{query}'), rows: expression }).optional(),
-    fields: z.strictObject({ price: expression, currency: expression, ...optionalFields }),
-  })
-  .superRefine((profile, context) => {
-    const unknown = profile.quoteRequests?.find((name) => !Object.keys(profile.requests).includes(name));
-    if (unknown)
-      context.addIssue({
-        code: 'custom',
-        path: ['quoteRequests'],
-        message: `no request is named ${unknown}`,
-      });
-  });
+const profileOf = (expression: ExpressionSchema) =>
+  z
+    .strictObject({
+      // It is shown as each scan's source, on screens, in exports and at the terminal.
+      name: z.string().transform(oneLine).pipe(filled.max(60, 'may have at most 60 characters')),
+      baseUrl: checked(baseUrlFault),
+      key: keyPlacement.optional(),
+      classSeparator: z.string().max(1, 'must be one character, or empty').default('.'),
+      exchangeSuffix: z
+        .string()
+        .trim()
+        .toUpperCase()
+        .regex(/^(?:[.-][A-Z]+)?$/, 'must be empty, or a suffix such as “.L”')
+        .optional(),
+      fallbackCurrency: filled.refine(isCurrencyCode, 'must be a currency code such as “USD”').optional(),
+      requests,
+      quoteRequests: z.array(filled).min(1, 'must name a request').optional(),
+      errors: z.array(z.strictObject({ kind: z.enum(PROVIDER_FAILURES), when: expression })).default([]),
+      limits: limits.optional(),
+      search: z.strictObject({ path: pathWith('{query}'), rows: expression }).optional(),
+      fields: fieldsOf(expression),
+    })
+    .superRefine((profile, context) => {
+      const unknown = profile.quoteRequests?.find((name) => !Object.keys(profile.requests).includes(name));
+      if (unknown)
+        context.addIssue({
+          code: 'custom',
+          path: ['quoteRequests'],
+          message: `no request is named ${unknown}`,
+        });
+    });
+
+export const profileSchema = profileOf(checked((text) => expressionFault(text) ?? orderFault(text)));
+
+/** A profile that is already in use cannot be sent back to its author, so its arithmetic is put in reading order. */
+export const savedProfileSchema = profileOf(
+  checked(expressionFault).pipe(z.string().transform(inReadingOrder)),
+);
 
 export type ProviderProfile = z.infer<typeof profileSchema>;

@@ -6,6 +6,8 @@ import { MarketDataError } from '../../market-data/failures';
 import { NUMBER_FUNDAMENTALS, type Fundamentals, type Quote } from '../../market-data/types';
 import { evaluate, seriesFaultIn } from './expressions';
 import type { ProviderProfile } from './profileSchema';
+import { requestsReadBy } from './requestsRead';
+import { periodEndOf } from './rowDates';
 
 type FieldExpressions = ProviderProfile['fields'];
 type Unit = ReturnType<typeof quotedUnit>;
@@ -44,7 +46,12 @@ export function quoteFrom(fields: FieldExpressions, replies: object): Quote {
   return { price, currency: unit.currency, quotedAt: momentOf(read.raw('quotedAt'))?.toISOString() ?? null };
 }
 
-export function fundamentalsFrom(fields: FieldExpressions, replies: object): Fundamentals {
+/** `refused` names the requests that the user's plan turned down. */
+export function fundamentalsFrom(
+  fields: FieldExpressions,
+  replies: object,
+  refused: string[] = [],
+): Fundamentals {
   const read = fieldReader(fields, replies);
   const numbers = Object.fromEntries(NUMBER_FUNDAMENTALS.map((field) => [field, read.number(field)])) as Pick<
     Fundamentals,
@@ -54,6 +61,10 @@ export function fundamentalsFrom(fields: FieldExpressions, replies: object): Fun
   const targetUnit = read.unit('targetCurrency') ?? priceUnit;
   // Cash earns some interest, so an exact 0 beside it is a provider's way of saying "not reported".
   const impureUnreported = numbers.impureIncome === 0 && (numbers.cashAndSecurities ?? 0) > 0;
+  const notInPlan = NUMBER_FUNDAMENTALS.filter(
+    (field) =>
+      refused.length > 0 && numbers[field] === null && requestsReadBy(fields[field], refused).length > 0,
+  );
   return {
     companyName: read.text('companyName'),
     sector: read.text('sector'),
@@ -65,6 +76,8 @@ export function fundamentalsFrom(fields: FieldExpressions, replies: object): Fun
     impureIncome: impureUnreported ? null : numbers.impureIncome,
     targetCurrency: targetUnit?.currency ?? null,
     statementCurrency: read.unit('statementCurrency')?.currency ?? null,
+    statementsAt: periodEndOf(read.raw('statementsAt'))?.toISOString() ?? null,
+    ...(notInPlan.length > 0 && { notInPlan }),
     seriesFault: numbers.momentum6mPct === null ? seriesFaultIn(fields.momentum6mPct, replies) : undefined,
   };
 }

@@ -3,7 +3,7 @@ import type { ZodIssue } from 'zod/v3';
 
 import type { Reading } from '@/utils/reading';
 
-import { profileSchema, type ProviderProfile } from './profileSchema';
+import { profileSchema, savedProfileSchema, type ProviderProfile } from './profileSchema';
 import { straightQuotes } from './straightQuotes';
 
 export const MAX_PROFILE_BYTES = 64 * 1024;
@@ -34,16 +34,16 @@ function parseText(text: string): Reading<unknown> {
   }
 }
 
-function checkedProfile(text: string): Reading<ProviderProfile> {
+function checkedProfile(text: string, schema: typeof profileSchema): Reading<ProviderProfile> {
   const json = parseText(text);
   if (json.problem !== undefined) return json;
-  const parsed = profileSchema.safeParse(json.value);
+  const parsed = schema.safeParse(json.value);
   return parsed.success
     ? { value: parsed.data }
     : { problem: parsed.error.issues.slice(0, 3).map(issueText).join(' ') };
 }
 
-export function readProfile(pasted: string): Reading<ProviderProfile> {
+function profileIn(pasted: string, schema: typeof profileSchema): Reading<ProviderProfile> {
   // Composed, so that an accented name in an expression matches the reply's however the editor stored it.
   const text = pasted.replace(UTF16_REMAINS, '').normalize();
   if (text.length > MAX_PROFILE_BYTES || new TextEncoder().encode(text).length > MAX_PROFILE_BYTES) {
@@ -51,6 +51,16 @@ export function readProfile(pasted: string): Reading<ProviderProfile> {
   }
   if (text.trim() === '') return { problem: 'The profile is empty.' };
   // Curly quotes that are part of a name stay, so they are straightened only when they are in the way.
-  const asTyped = checkedProfile(text);
-  return asTyped.value ? asTyped : checkedProfile(straightQuotes(text));
+  const asTyped = checkedProfile(text, schema);
+  return asTyped.value ? asTyped : checkedProfile(straightQuotes(text), schema);
+}
+
+/** For text that a person enters, who can mend it. */
+export function readProfile(text: string): Reading<ProviderProfile> {
+  return profileIn(text, profileSchema);
+}
+
+/** For text that is stored, built in or restored from a backup. */
+export function readSavedProfile(text: string): Reading<ProviderProfile> {
+  return profileIn(text, savedProfileSchema);
 }

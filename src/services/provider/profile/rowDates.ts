@@ -20,6 +20,14 @@ export function timeOf(value: unknown): number | null {
   return Number(value) < EARLIEST_UNIX_SECOND ? null : (momentOf(value)?.getTime() ?? null);
 }
 
+/** The last day that a row's date covers: that of a year, a quarter or a month, or else the date itself. */
+export function periodEndOf(value: unknown): Date | null {
+  const time = timeOf(value);
+  if (time === null) return null;
+  const [, year, quarter, month, day] = YEAR_FIRST.exec(String(value)) ?? [];
+  return new Date(year && !day ? Date.UTC(+year, quarter ? +quarter * 3 : Number(month ?? 12), 0) : time);
+}
+
 export function daysBetween(earlier: unknown, later: unknown): number | null {
   const [from, to] = [timeOf(earlier), timeOf(later)];
   return from === null || to === null ? null : (to - from) / DAY_MS;
