@@ -54,6 +54,13 @@ export const CONCEPTS = {
     may: 'code',
   },
   statementCurrency: { kind: 'text', names: 'reporting currency, statement currency', may: 'code symbol' },
+  statementDate: {
+    kind: 'time',
+    names:
+      'last quarter, mrq, fiscal date end, fiscal period end, period end, reporting period, reporting date, statement date',
+    vague: 'year end',
+    may: 'date time fiscal end period quarter',
+  },
   companyName: {
     kind: 'text',
     names: 'company name, long name, security name, name, company, short name, display name',
@@ -139,8 +146,10 @@ export const CONCEPTS = {
   startPrice: { names: 'price halfyear ago, close halfyear ago', may: 'price adjusted' },
 
   marketCap: {
-    names: 'marketcap',
-    may: `${SCALE} last current total basic`,
+    names: 'marketcap, total marketcap',
+    // With "total" or "book", it is debt plus equity.
+    vague: 'capitalization',
+    may: `${SCALE} last current basic`,
     doubts: 'diluted span',
     notUnder: NOT_AMOUNTS,
   },
@@ -212,6 +221,11 @@ export const CONCEPTS = {
     notUnder: NOT_AMOUNTS,
   },
   assets: { names: 'total assets, assets', may: `year quarter ${SCALE}`, notUnder: NOT_BALANCES },
+  currentAssets: {
+    names: 'total current assets, current assets',
+    may: `year quarter ${SCALE}`,
+    notUnder: NOT_BALANCES,
+  },
   revenuePerShare: { names: 'revenue pershare', may: PERIOD, notUnder: 'growth change' },
   bookPerShare: {
     names: 'bookvalue pershare, bvps, equity pershare, bookvalue',

@@ -47,7 +47,8 @@ equity, equities
 shareholders, shareholder, stockholders, stockholder, owners, parent, attributable
 book value, book, bv, net assets
 bvps
-market cap, market capital, market capitalization, market capitalisation, market value, mkt cap, mcap, capitalization, capitalisation
+market cap, market capital, market capitalization, market capitalisation, market value, mkt cap, mcap, mar cap
+capitalization, capitalisation
 shares, share
 per share
 outstanding, out, issued
