@@ -110,8 +110,8 @@ describe('filters and sorts', () => {
     [{ halalOnly: true, undervaluedOnly: true }, 'OK'],
     [{ ratings: ['HOLD', 'SELL'] }, 'FLAT THIN'],
     [{ changedOnly: true }, 'DEBT FLAT'],
-    [{ sort: 'upside' }, 'OK DEBT GAP HOTEL FLAT NEW THIN'],
-    [{ sort: 'score' }, 'DEBT GAP OK HOTEL FLAT NEW THIN'],
+    [{ sort: 'upside' }, 'OK DEBT GAP HOTEL FLAT THIN NEW'],
+    [{ sort: 'score' }, 'DEBT GAP OK HOTEL FLAT THIN NEW'],
     [{ sort: 'name' }, 'DEBT FLAT GAP HOTEL NEW OK THIN'],
   ])('%j lists %s', async (choices, tickers) => expect(await listed(choices)).toBe(tickers));
 

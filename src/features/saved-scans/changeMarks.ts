@@ -2,8 +2,16 @@ import type { BadgeContent } from '@/components/ui/Badge';
 import { HALAL_BADGES } from '@/features/halal/halalText';
 
 import { ratingBadge, ratingChangeText, UNDERVALUED_BADGE } from '@/features/rating/verdictText';
+import { DAY_MS } from '@/utils/time';
 
 import type { ScanSummary } from './scanSummary';
+
+const MARK_DAYS = 7;
+
+/** A change at or before this moment is no longer marked. */
+export function marksBegin(now: Date): string {
+  return new Date(now.getTime() - MARK_DAYS * DAY_MS).toISOString();
+}
 
 /** The badges of a list row. Each says in words when its verdict differs from the scan before. */
 export function ratingMark(scan: ScanSummary): BadgeContent {

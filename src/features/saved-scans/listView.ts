@@ -1,11 +1,24 @@
-import type { Rating } from '@/features/rating/bands';
+import { FACTOR_KEYS, type FactorKey, type Rating } from '@/features/rating/bands';
+import { FACTORS } from '@/features/rating/factors';
 
-export const SORTS = { own: 'My order', upside: 'Upside', score: 'Score', name: 'A–Z' };
+export type Sort = 'own' | 'score' | 'name' | FactorKey;
 
-export type Sort = keyof typeof SORTS;
+export const SORTS = {
+  own: 'My order',
+  upside: FACTORS.upside.tag,
+  score: 'Score',
+  name: 'A–Z',
+  ...Object.fromEntries(FACTOR_KEYS.map((factor) => [factor, FACTORS[factor].tag])),
+} as Record<Sort, string>;
 
-/** With no rating chosen, every rating shows. */
+export const sortNamed = (name: unknown) => (Object.keys(SORTS) as Sort[]).find((sort) => sort === name);
+
+export const factorOf = (sort: Sort) => FACTOR_KEYS.find((factor) => factor === sort);
+
+/** With no rating chosen, every rating shows, and likewise for the search and the industry. */
 export type ListFilter = {
+  search: string;
+  industry: string;
   ratings: Rating[];
   changedOnly: boolean;
   undervaluedOnly: boolean;
@@ -16,6 +29,8 @@ export type ListFilter = {
 export type ListView = ListFilter & { sort: Sort; seesHalal: boolean };
 
 export const NO_FILTER: ListFilter = {
+  search: '',
+  industry: '',
   ratings: [],
   changedOnly: false,
   undervaluedOnly: false,
@@ -23,11 +38,24 @@ export const NO_FILTER: ListFilter = {
 };
 export const PLAIN_VIEW: ListView = { ...NO_FILTER, sort: 'own', seesHalal: false };
 
-export function isPlain({ sort, ratings, changedOnly, undervaluedOnly, halalOnly }: ListView): boolean {
-  return sort === 'own' && ratings.length === 0 && !changedOnly && !undervaluedOnly && !halalOnly;
+export function isFiltered({
+  search,
+  industry,
+  ratings,
+  changedOnly,
+  undervaluedOnly,
+  halalOnly,
+}: ListFilter) {
+  return Boolean(search.trim() || industry || ratings.length || changedOnly || undervaluedOnly || halalOnly);
+}
+
+export function isPlain(view: ListView): boolean {
+  return view.sort === 'own' && !isFiltered(view);
 }
 
 /** For the end of a list's subtitle. */
 export function sortText({ sort }: ListView): string {
-  return { own: '', upside: ', by upside', score: ', by score', name: ', A–Z' }[sort];
+  if (sort === 'own') return '';
+  if (sort === 'name') return `, ${SORTS.name}`;
+  return `, by ${sort === 'score' ? sort : FACTORS[sort].mention}`;
 }

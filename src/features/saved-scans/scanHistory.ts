@@ -1,6 +1,6 @@
-import { change, selectAll, selectFirst, transaction } from '@/services/database/database';
+import { change, selectAll, selectFirst, transaction, type Sql } from '@/services/database/database';
 import type { PageRange } from '@/services/queries/useStored';
-import { withFlags, type ScanSummary } from './scanSummary';
+import { selectSummaries, type ScanSummary } from './scanSummary';
 
 const CHART_SLICES = 50;
 
@@ -11,15 +11,9 @@ export async function countScans(): Promise<number> {
 }
 
 /** Newest first. */
-export async function readTickerHistory(
-  ticker: string,
-  { limit, offset }: PageRange,
-): Promise<ScanSummary[]> {
-  const rows = await selectAll<ScanSummary>(
-    'SELECT * FROM comparedScans WHERE ticker = ? ORDER BY seq DESC LIMIT ? OFFSET ?',
-    [ticker, limit, offset],
-  );
-  return rows.map(withFlags);
+export function readTickerHistory(ticker: string, { limit, offset }: PageRange): Promise<ScanSummary[]> {
+  const page = 'SELECT seq FROM scans WHERE ticker = ? ORDER BY seq DESC LIMIT ? OFFSET ?';
+  return selectSummaries('own', page, [ticker, limit, offset]);
 }
 
 /** Oldest first. A long history is thinned to each slice's lowest and highest score, plus its two ends. */
@@ -46,9 +40,13 @@ export async function deleteScan(id: string): Promise<void> {
   await change('DELETE FROM scans WHERE id = ?', [id]);
 }
 
-export function clearHistory(): Promise<void> {
+export function deleteAllScans(sql: Sql): Promise<void> {
   // Emptying the dependent tables first leaves the per-row trigger nothing to do.
-  return transaction((sql) =>
-    sql.execAsync('DELETE FROM stocks; DELETE FROM scanRecords; DELETE FROM scans'),
+  return sql.execAsync(
+    'DELETE FROM stocks; DELETE FROM verdictChanges; DELETE FROM scanRecords; DELETE FROM scans',
   );
+}
+
+export function clearHistory(): Promise<void> {
+  return transaction(deleteAllScans);
 }

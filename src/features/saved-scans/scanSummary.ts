@@ -1,39 +1,81 @@
 import type { HalalStatus } from '@/features/halal/screenHalal';
 import type { Rating } from '@/features/rating/bands';
+import type { Doubt } from '@/features/rating/doubt';
+import type { FactorValues } from '@/features/rating/factors';
+import { selectAll } from '@/services/database/database';
 
+import { holdLabelsToToday } from './labelCheck';
 import type { Scan } from './scanRecord';
 
 /** The parts of a scan that have columns of their own, so that lists never read a whole record. */
-export const SUMMARY_FIELDS = [
-  'id',
-  'ticker',
-  'companyName',
-  'scannedAt',
-  'quotedAt',
-  'price',
-  'currency',
-  'analystTarget',
-  'upsidePct',
-  'score',
-  'rating',
-  'insufficientData',
-  'undervalued',
-] as const;
+export type ScanColumns = FactorValues &
+  Pick<Scan, 'id' | 'ticker' | 'companyName' | 'sector' | 'industry' | 'source' | 'scannedAt' | 'quotedAt'> &
+  Pick<
+    Scan,
+    'price' | 'currency' | 'analystTarget' | 'score' | 'rating' | 'insufficientData' | 'undervalued'
+  > & {
+    isEntered: boolean;
+    /** Under today's label rules, whatever the record says. */
+    halalStatus: HalalStatus;
+    halalAbove: number | null;
+    doubt: Doubt | null;
+  };
 
-/** What a list row shows of a scan. The earlier verdicts are null where there is nothing to compare with. */
-export type ScanSummary = Pick<Scan, (typeof SUMMARY_FIELDS)[number]> & {
-  halalStatus: HalalStatus;
+type Change<Verdict> = { was: Verdict; at: string };
+
+export type Changes = { rating?: Change<Rating>; undervalued?: Change<0 | 1>; halal?: Change<HalalStatus> };
+
+/** What a list row shows of a scan. The earlier verdicts are those of the scan before, or null. */
+export type ScanSummary = ScanColumns & {
   previousRating: Rating | null;
   wasUndervalued: boolean | null;
   previousHalalStatus: HalalStatus | null;
+  /** For a stock's row, each verdict's latest change. For one scan among several, its own. */
+  changes: Changes;
+  /** The last price has been at or under `halalAbove` since this scan. */
+  needsRecheck: boolean;
+  scanCount: number;
 };
 
-/** SQLite gives booleans back as 0 and 1. */
-export function withFlags<Row extends ScanSummary>(row: Row): Row {
-  return {
+export function isCompliantNow(scan?: Pick<ScanSummary, 'halalStatus' | 'needsRecheck'> | null): boolean {
+  return scan?.halalStatus === 'COMPLIANT' && !scan.needsRecheck;
+}
+
+type Params = (string | number)[];
+
+/** For any query that reads a Halal verdict from the lists' tables. */
+export async function selectListed<Row>(query: string, params?: Params): Promise<Row[]> {
+  await holdLabelsToToday();
+  return selectAll<Row>(query, params);
+}
+
+const CHANGES = {
+  latest: 'standingChanges c WHERE c.ticker = scan.ticker',
+  own: "verdictChanges c WHERE c.ticker = scan.ticker AND kind IN ('rating', 'undervalued', 'halal') AND c.seq = scan.seq",
+};
+
+/** The scans whose seqs the query `chosen` gives, in its order. */
+export async function selectSummaries(
+  changes: keyof typeof CHANGES,
+  chosen: string,
+  params: Params,
+): Promise<ScanSummary[]> {
+  const rows = await selectListed<Omit<ScanSummary, 'changes'> & { changes: string }>(
+    `SELECT scan.*, scanCount, needsRecheck AND newestSeq = scan.seq AS needsRecheck,
+       (SELECT json_group_object(kind, json_object('was', was, 'at', changedAt))
+        FROM (SELECT kind, was, changedAt, MAX(c.seq) FROM ${CHANGES[changes]} GROUP BY kind)) AS changes
+     FROM json_each((WITH chosen (seq) AS (${chosen}) SELECT json_group_array(seq) FROM chosen)) place
+     CROSS JOIN comparedScans scan ON scan.seq = place.value CROSS JOIN stocks USING (ticker) ORDER BY place.key`,
+    params,
+  );
+  // SQLite gives booleans back as 0 and 1.
+  return rows.map((row) => ({
     ...row,
+    changes: JSON.parse(row.changes),
+    isEntered: Boolean(row.isEntered),
+    needsRecheck: Boolean(row.needsRecheck),
     insufficientData: Boolean(row.insufficientData),
     undervalued: Boolean(row.undervalued),
     wasUndervalued: row.wasUndervalued === null ? null : Boolean(row.wasUndervalued),
-  };
+  }));
 }

@@ -1,91 +1,123 @@
 // Every list is filtered and sorted here, so that they cannot disagree.
-import { selectAll, selectFirst } from '@/services/database/database';
+import { FACTORS } from '@/features/rating/factors';
+import { selectAll } from '@/services/database/database';
 import type { PageRange } from '@/services/queries/useStored';
+import { services } from '@/services/wiring';
+import { readTicker } from '@/utils/ticker';
 
-import type { ListView, Sort } from './listView';
-import { withFlags, type ScanSummary } from './scanSummary';
+import { marksBegin } from './changeMarks';
+import type { ListView } from './listView';
+import { selectListed, selectSummaries, type ScanSummary } from './scanSummary';
+import { SEARCHED, searchPatterns } from './searchPatterns';
 
-export type NewestScan = ScanSummary & { scanCount: number };
+export { readNewestOf } from './scanStore';
 
-/** Rows of `stocks` beside each one's newest `scan`, with what they are called and the order they come in. */
-type Source = { from: string; params: string[]; ticker: string; ownOrder: string };
+type Clause = [sql: string, ...params: string[]];
 
-const NEWEST_SCAN = 'comparedScans scan ON scan.seq = stocks.newestSeq';
-const ALL_SCANNED: Source = {
-  from: `stocks LEFT JOIN ${NEWEST_SCAN}`,
-  params: [],
-  ticker: 'stocks.ticker',
-  ownOrder: 'stocks.newestSeq DESC',
-};
+const IS_COMPLIANT = "(halalStatus IS 'COMPLIANT' AND NOT needsRecheck)";
+const NO_HALAL_CHANGE = "AND kind != 'halal'";
 
-const given = (tickers: string[]): Source => ({
-  from: `json_each(?) given LEFT JOIN stocks ON stocks.ticker = given.value LEFT JOIN ${NEWEST_SCAN}`,
-  params: [JSON.stringify(tickers)],
-  ticker: 'given.value',
-  ownOrder: 'given.key',
-});
+/** The tickers of the one parameter, each beside its row of `stocks` if it has one. */
+const GIVEN = '(SELECT value AS ticker, key AS place FROM json_each(?)) LEFT JOIN stocks USING (ticker)';
 
-const IS_COMPLIANT = "halalStatus IS 'COMPLIANT'";
+function conditionOf(view: ListView): Clause {
+  const { ratings, industry, seesHalal } = view;
+  const changed = `ticker IN (SELECT ticker FROM standingChanges WHERE changedAt > ? ${seesHalal ? '' : NO_HALAL_CHANGE})`;
+  const tests: [boolean, Clause][] = [
+    [true, ['TRUE']],
+    [industry !== '', ['industry = ?', industry]],
+    [ratings.length > 0, [`rating IN (${ratings.map(() => '?')})`, ...ratings]],
+    [view.undervaluedOnly, ['undervalued']],
+    [view.halalOnly && seesHalal, [IS_COMPLIANT]],
+    [view.changedOnly, [changed, marksBegin(services.now())]],
+  ];
+  const clauses = [
+    ...tests.filter(([applies]) => applies).map(([, clause]) => clause),
+    ...searchPatterns(view.search).map((pattern): Clause => [`${SEARCHED} GLOB ?`, pattern]),
+  ];
+  return [clauses.map(([sql]) => sql).join(' AND '), ...clauses.flatMap(([, ...params]) => params)];
+}
 
-function conditionOf({ ratings, changedOnly, undervaluedOnly, halalOnly, seesHalal }: ListView): string {
-  const halalChange = seesHalal ? 'OR previousHalalStatus != halalStatus' : '';
+/** The sound stocks, then the doubtful, then the unscanned; in each, the best first and a missing figure last. */
+function rankingBy(sort: Exclude<ListView['sort'], 'own' | 'name'>): string {
+  // A doubtful target says nothing against the other five factors.
+  const isDoubtful =
+    sort === 'upside' || sort === 'score' ? 'doubt IS NOT NULL' : "ifnull(doubt, 'target') != 'target'";
+  const best =
+    sort === 'score'
+      ? 'iif(insufficientData, NULL, score) DESC'
+      : sort === 'peRatio'
+        ? 'iif(peRatio > 0, -peRatio, NULL) DESC'
+        : `${FACTORS[sort].field} DESC`;
+  return `newestSeq IS NULL, ${isDoubtful}, ${best}, ticker`;
+}
+
+function orderOf({ sort }: ListView, ownOrder: string): string {
+  return sort === 'own' ? ownOrder : sort === 'name' ? 'ticker' : rankingBy(sort);
+}
+
+/** Selects `column` from the scanned stocks that the view shows. Their own order is the most recent first. */
+function matching(column: string, view: ListView): Clause {
+  const [condition, ...params] = conditionOf(view);
+  // A short ticker is part of many names, and its own stock must not be lost among them.
+  const sought = view.sort === 'own' ? readTicker(view.search).value : undefined;
+  const order = orderOf(view, `${sought ? 'ticker = ? DESC,' : ''} newestSeq DESC`);
   return [
-    'TRUE',
-    ratings.length > 0 && `rating IN (${ratings.map((rating) => `'${rating}'`)})`,
-    undervaluedOnly && 'undervalued',
-    halalOnly && seesHalal && IS_COMPLIANT,
-    changedOnly && `(previousRating != rating OR wasUndervalued != undervalued ${halalChange})`,
-  ]
-    .filter(Boolean)
-    .join(' AND ');
+    `SELECT ${column} FROM stocks WHERE ${condition} ORDER BY ${order}`,
+    ...params,
+    ...(sought ? [sought] : []),
+  ];
 }
 
-/** A missing figure is NULL, which a descending order puts last. */
-function orderOf(sort: Sort, { ticker, ownOrder }: Source): string {
-  return {
-    own: ownOrder,
-    upside: `upsidePct DESC, ${ticker}`,
-    score: `iif(insufficientData, NULL, score) DESC, ${ticker}`,
-    name: ticker,
-  }[sort];
+export function readNewestScans({ limit, offset }: PageRange, view: ListView): Promise<ScanSummary[]> {
+  const [query, ...params] = matching('newestSeq', view);
+  return selectSummaries('latest', `${query} LIMIT ? OFFSET ?`, [...params, limit, offset]);
 }
 
-/** Each ticker's newest scan. Its own order is the most recent first. */
-export async function readNewestScans({ limit, offset }: PageRange, view: ListView): Promise<NewestScan[]> {
-  const order = orderOf(view.sort, ALL_SCANNED);
-  // The page is chosen first, so that only its rows are compared with the scans before them.
-  const rows = await selectAll<NewestScan>(
-    `SELECT scan.*, scanCount FROM ${ALL_SCANNED.from} WHERE stocks.ticker IN (
-       SELECT stocks.ticker FROM ${ALL_SCANNED.from} WHERE ${conditionOf(view)} ORDER BY ${order} LIMIT ? OFFSET ?
-     ) ORDER BY ${order}`,
-    [limit, offset],
-  );
-  return rows.map(withFlags);
+async function selectValues([query, ...params]: Clause): Promise<string[]> {
+  return (await selectListed<{ value: string }>(query, params)).map(({ value }) => value);
+}
+
+export function readMatchingTickers(view: ListView): Promise<string[]> {
+  return selectValues(matching('ticker AS value', view));
+}
+
+/** The id of each matching stock's newest scan. */
+export function readMatchingIds(view: ListView): Promise<string[]> {
+  return selectValues(matching('(SELECT id FROM scans WHERE seq = newestSeq) AS value', view));
 }
 
 /** Those of `tickers` that the view shows, in its order. */
-export async function pickTickers(tickers: string[], view: ListView): Promise<string[]> {
-  const source = given(tickers);
-  const rows = await selectAll<{ picked: string }>(
-    `SELECT ${source.ticker} AS picked FROM ${source.from} WHERE ${conditionOf(view)} ORDER BY ${orderOf(view.sort, source)}`,
-    source.params,
-  );
-  return rows.map(({ picked }) => picked);
+export function pickTickers(tickers: string[], view: ListView): Promise<string[]> {
+  const [condition, ...params] = conditionOf(view);
+  return selectValues([
+    `SELECT ticker AS value FROM ${GIVEN} WHERE ${condition} ORDER BY ${orderOf(view, 'place')}`,
+    JSON.stringify(tickers),
+    ...params,
+  ]);
 }
 
-/** How many of `tickers`, or of all scanned stocks, pass every filter but "Halal only". */
-export async function countHiddenByHalal(view: ListView, tickers?: string[]): Promise<number> {
-  const { from, params } = tickers ? given(tickers) : ALL_SCANNED;
-  const row = await selectFirst<{ count: number }>(
-    `SELECT COUNT(*) AS count FROM ${from} WHERE ${conditionOf({ ...view, halalOnly: false })} AND NOT ${IS_COMPLIANT}`,
-    params,
+async function countWhere([condition, ...params]: Clause, tickers?: string[]): Promise<number> {
+  const [row] = await selectListed<{ count: number }>(
+    `SELECT COUNT(*) AS count FROM ${tickers ? GIVEN : 'stocks'} WHERE ${condition}`,
+    tickers ? [JSON.stringify(tickers), ...params] : params,
   );
   return row?.count ?? 0;
 }
 
-/** The newest scan of each of `tickers` that has one. */
-export async function readNewestOf(tickers: string[]): Promise<Record<string, ScanSummary | undefined>> {
-  const { from, params } = given(tickers);
-  const rows = await selectAll<ScanSummary>(`SELECT scan.* FROM ${from} WHERE scan.seq IS NOT NULL`, params);
-  return Object.fromEntries(rows.map((row) => [row.ticker, withFlags(row)]));
+export function countMatches(view: ListView): Promise<number> {
+  return countWhere(conditionOf(view));
+}
+
+/** How many of `tickers`, or of all scanned stocks, pass every filter but "Halal only". */
+export function countHiddenByHalal(view: ListView, tickers?: string[]): Promise<number> {
+  const [condition, ...params] = conditionOf({ ...view, halalOnly: false });
+  return countWhere([`${condition} AND NOT ${IS_COMPLIANT}`, ...params], tickers);
+}
+
+/** The industries of the scanned stocks, the largest first. */
+export function readIndustries(): Promise<{ industry: string; count: number }[]> {
+  return selectAll(
+    "SELECT industry, COUNT(*) AS count FROM stocks WHERE industry != '' GROUP BY industry ORDER BY count DESC, industry",
+  );
 }

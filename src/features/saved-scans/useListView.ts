@@ -5,7 +5,7 @@ import { logFailure } from '@/services/failureLog';
 import { readPreference, writePreference } from '@/services/preferences';
 import { useStored } from '@/services/queries/useStored';
 
-import { NO_FILTER, SORTS, type ListFilter, type ListView, type Sort } from './listView';
+import { NO_FILTER, sortNamed, type ListFilter, type ListView, type Sort } from './listView';
 
 type SortName = 'watchlistSort' | 'historySort';
 type Unfolding = 'sorts' | 'ratings';
@@ -14,7 +14,7 @@ export type ListControls = ReturnType<typeof useListView>;
 
 async function readSort(name: SortName | undefined): Promise<Sort> {
   const saved = name && (await readPreference(name));
-  return (Object.keys(SORTS) as Sort[]).find((sort) => sort === saved) ?? 'own';
+  return sortNamed(saved) ?? 'own';
 }
 
 /** A list's filters, and its sort, which is remembered under `sortName`. */

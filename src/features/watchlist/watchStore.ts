@@ -1,5 +1,6 @@
 import { withLastPrices, type LastPrice } from '@/features/prices/lastPrices';
-import { withFlags, type ScanSummary } from '@/features/saved-scans/scanSummary';
+import { readNewestOf } from '@/features/saved-scans/scanStore';
+import type { ScanSummary } from '@/features/saved-scans/scanSummary';
 import { change, selectAll, selectFirst, transaction, type Sql } from '@/services/database/database';
 import { services } from '@/services/wiring';
 import { ExplainedError } from '@/utils/explainedError';
@@ -11,15 +12,14 @@ export type WatchedStock = { item: WatchItem; scan: ScanSummary | null; lastPric
 
 /** The last scan is looked up, not stored, so deleting one can never leave a row pointing at nothing. */
 export async function readWatchlist(): Promise<WatchedStock[]> {
-  const rows = await selectAll<ScanSummary & Omit<WatchItem, 'lastScanId'>>(
-    `SELECT scans.*, watchItems.* FROM watchItems
-     LEFT JOIN stocks USING (ticker) LEFT JOIN comparedScans scans ON scans.seq = stocks.newestSeq ORDER BY sortOrder`,
+  const items = await selectAll<Omit<WatchItem, 'lastScanId'>>(
+    'SELECT ticker, addedAt, sortOrder FROM watchItems ORDER BY sortOrder',
   );
-  return (await withLastPrices(rows)).map(({ addedAt, sortOrder, lastPrice, ...scan }) => ({
-    item: { ticker: scan.ticker, addedAt, sortOrder, lastScanId: scan.id },
-    scan: scan.id ? withFlags(scan) : null,
-    lastPrice,
-  }));
+  const scans = await readNewestOf(items.map(({ ticker }) => ticker));
+  return (await withLastPrices(items)).map(({ lastPrice, ...item }) => {
+    const scan = scans[item.ticker] ?? null;
+    return { item: { ...item, lastScanId: scan?.id ?? null }, scan, lastPrice };
+  });
 }
 
 export async function isWatched(ticker: string): Promise<boolean> {
@@ -48,7 +48,7 @@ export function watchAll(tickers: string[]): Promise<Additions> {
   return transaction(async (sql) => {
     const additions = await sortOut(sql, tickers);
     await sql.runAsync(
-      `INSERT INTO watchItems
+      `INSERT INTO watchItems (ticker, addedAt, sortOrder)
        SELECT value, ?, key + (SELECT ifnull(MAX(sortOrder) + 1, 0) FROM watchItems) FROM json_each(?)`,
       [services.now().toISOString(), JSON.stringify(additions.added)],
     );
@@ -74,7 +74,11 @@ export function restoreWatched({ ticker, addedAt, sortOrder }: WatchItem): Promi
        WHERE sortOrder >= ?1 AND ?1 IN (SELECT sortOrder FROM watchItems)`,
       [sortOrder],
     );
-    await sql.runAsync('INSERT INTO watchItems VALUES (?, ?, ?)', [ticker, addedAt, sortOrder]);
+    await sql.runAsync('INSERT INTO watchItems (ticker, addedAt, sortOrder) VALUES (?, ?, ?)', [
+      ticker,
+      addedAt,
+      sortOrder,
+    ]);
   });
 }
 

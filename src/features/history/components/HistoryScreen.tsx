@@ -13,17 +13,18 @@ import { NothingScanned } from '@/features/saved-scans/components/NothingScanned
 import { ScanRow } from '@/features/saved-scans/components/ScanRow';
 import { sortText } from '@/features/saved-scans/listView';
 import { clearHistory, countScans } from '@/features/saved-scans/scanHistory';
-import { readNewestScans, type NewestScan } from '@/features/saved-scans/stockLists';
+import type { ScanSummary } from '@/features/saved-scans/scanSummary';
+import { readNewestScans } from '@/features/saved-scans/stockLists';
 import { useFirstRowsFirst } from '@/features/saved-scans/useFirstRowsFirst';
 import { useListView } from '@/features/saved-scans/useListView';
 import { useStored, useStoredPages } from '@/services/queries/useStored';
 import { countText, numberText } from '@/utils/numberText';
 
-function renderRow({ item }: { item: NewestScan }) {
+function renderRow({ item }: { item: ScanSummary }) {
   return <StockRow scan={item} />;
 }
 
-function StockRow({ scan }: { scan: NewestScan }) {
+function StockRow({ scan }: { scan: ScanSummary }) {
   return (
     <ScanRow
       scan={scan}
