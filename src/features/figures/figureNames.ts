@@ -8,7 +8,11 @@ type FigureFacts = {
 
 const unscored = (factor: string) => `No ${factor}, so that factor is left out of the score.`;
 
-export const FIGURES: Record<FieldName, FigureFacts> = {
+/** A profile has no field for the ticker, which a file does give. */
+export type NamedFigure = FieldName | 'ticker';
+
+export const FIGURES: Record<NamedFigure, FigureFacts> = {
+  ticker: { name: 'Ticker', cost: 'No ticker, so nothing can be rated.' },
   companyName: { name: 'Company name' },
   price: { name: 'Share price', cost: 'No share price, so nothing can be rated.' },
   currency: { name: 'Currency', cost: 'No currency for the price, so nothing can be rated.' },
@@ -37,12 +41,12 @@ export const FIGURES: Record<FieldName, FigureFacts> = {
   dividendYieldPct: { name: 'Dividend yield' },
 };
 
-export const FIGURE_ORDER = Object.keys(FIGURES) as FieldName[];
+export const FIGURE_ORDER = Object.keys(FIGURES).filter((name): name is FieldName => name !== 'ticker');
 
 const between = (first: FieldName, last: FieldName) =>
   FIGURE_ORDER.slice(FIGURE_ORDER.indexOf(first), FIGURE_ORDER.indexOf(last) + 1);
 
-export const FIGURE_GROUPS = {
+export const FIGURE_GROUPS: Record<string, FieldName[]> = {
   'The stock': between('companyName', 'quotedAt'),
   'For the rating': between('revenueGrowthPct', 'equity'),
   'For the Halal screen': between('sector', 'statementCurrency'),
@@ -51,15 +55,15 @@ export const FIGURE_GROUPS = {
 
 const NEEDED_TO_PASS: FieldName[] = [...between('industry', 'impureIncome'), 'statementCurrency'];
 
-export const REQUIRED_FIGURES: FieldName[] = ['price', 'currency'];
+export const REQUIRED_FIGURES: NamedFigure[] = ['ticker', 'price', 'currency'];
 
 /** A figure's name inside a sentence. */
-export function nameInSentence(field: FieldName): string {
+export function nameInSentence(field: NamedFigure): string {
   return FIGURES[field].name.replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase());
 }
 
 /** What the missing figures cost, a sentence each. */
-export function costsOf(missing: FieldName[]): string[] {
+export function costsOf(missing: NamedFigure[]): string[] {
   const names = NEEDED_TO_PASS.filter((field) => missing.includes(field))
     .map(nameInSentence)
     .join(', ')

@@ -1,10 +1,11 @@
-import type { FieldName } from '@/services/provider/set-up/findings/types';
 import { Decimal } from '@/utils/decimal';
 import { numberText, percentText } from '@/utils/numberText';
 import { dayText, momentText } from '@/utils/time';
 
+import type { NamedFigure } from './figureNames';
+
 const SIGNIFICANT_DIGITS = 6;
-export const AMOUNTS: FieldName[] = [
+export const AMOUNTS: NamedFigure[] = [
   'marketCap',
   'debt',
   'cashAndSecurities',
@@ -12,7 +13,7 @@ export const AMOUNTS: FieldName[] = [
   'impureIncome',
   'equity',
 ];
-export const PER_SHARE: FieldName[] = ['price', 'analystTarget', 'eps', 'low52', 'high52'];
+export const PER_SHARE: NamedFigure[] = ['price', 'analystTarget', 'eps', 'low52', 'high52'];
 const SCALES: [size: number, word: string][] = [
   [1e12, 'trillion'],
   [1e9, 'billion'],
@@ -27,7 +28,7 @@ function amountInWords(amount: number): string {
 }
 
 /** A value as a person would check it against a finance page. */
-export function figureText(field: FieldName, value: number | string | null): string {
+export function figureText(field: NamedFigure, value: number | string | null): string {
   if (value === null) return 'Empty for this company';
   if (field === 'quotedAt') return momentText(String(value));
   if (field === 'statementsAt') return dayText(String(value).slice(0, 10));

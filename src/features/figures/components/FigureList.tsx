@@ -9,36 +9,38 @@ import { Heading, Text } from '@/components/ui/Text';
 import { palette, space } from '@/constants/theme';
 import type { FieldName } from '@/services/provider/set-up/findings/types';
 
-import { FIGURE_GROUPS, FIGURES } from '../figureNames';
+import { FIGURE_GROUPS, FIGURES, type NamedFigure } from '../figureNames';
 import { figureText } from '../figureText';
 
-export type FigureValues = Partial<Record<FieldName, number | string | null>>;
+export type FigureValues<Name extends NamedFigure = FieldName> = Partial<
+  Record<Name, number | string | null>
+>;
 
-export type FigureListProps = {
-  values: FigureValues;
+export type FigureListProps<Name extends NamedFigure = FieldName> = {
+  values: FigureValues<Name>;
+  /** The figures under each heading, where they are not a profile's. */
+  groups?: Record<string, Name[]>;
   /** Above the list, where figures can be changed. */
   intro?: string;
-  /** Figures that have no row. */
-  without?: FieldName[];
   /** Where a figure comes from, shown under its name. */
-  originOf?: (field: FieldName) => string | null;
+  originOf?: (field: Name) => string | null;
   /** What stands in place of a value that was expected, such as "To answer". */
-  doubtOf: (field: FieldName) => string | null;
+  doubtOf: (field: Name) => string | null;
   /** Given when figures can be changed. */
-  picker?: (field: FieldName, close: () => void) => ReactNode;
+  picker?: (field: Name, close: () => void) => ReactNode;
 };
 
-export function FigureList({
+export function FigureList<Name extends NamedFigure = FieldName>({
   values,
+  groups = FIGURE_GROUPS as Record<string, Name[]>,
   intro = 'Tap one to change it.',
-  without = [],
   originOf,
   doubtOf,
   picker,
-}: FigureListProps) {
-  const [changing, setChanging] = useState<FieldName | null>(null);
+}: FigureListProps<Name>) {
+  const [changing, setChanging] = useState<Name | null>(null);
 
-  const row = (field: FieldName) => {
+  const row = (field: Name) => {
     const value = values[field] ?? null;
     const doubt = value === null ? doubtOf(field) : null;
     const origin = originOf?.(field);
@@ -86,12 +88,12 @@ export function FigureList({
   return (
     <Card title="The figures">
       {picker && <Text muted>{intro}</Text>}
-      {Object.entries(FIGURE_GROUPS).map(([title, fields]) => (
+      {Object.entries(groups).map(([title, fields]) => (
         <Column key={title} gap="xs">
           <Heading level={3} variant="label">
             {title}
           </Heading>
-          <View>{fields.filter((field) => !without.includes(field)).map(row)}</View>
+          <View>{fields.map(row)}</View>
         </Column>
       ))}
     </Card>
