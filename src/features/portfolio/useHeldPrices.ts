@@ -1,17 +1,18 @@
 import { focusManager, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useNavigationState } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
-import { refreshPrices } from '@/features/prices/refreshPrices';
+import { refreshPrices } from '@/features/rounds/refreshPrices';
+import { useRound } from '@/features/rounds/useRound';
 import { services } from '@/services/wiring';
 import { MINUTE_MS } from '@/utils/time';
 
 /** Prices asked for after `since` are fresh enough. */
 type Visit = { since: number; count: number };
 
-const visitAfter = (last: Visit | null, maxAgeMs: number): Visit => ({
-  since: services.now().getTime() - maxAgeMs,
+const visitAfter = (last?: Visit): Visit => ({
+  since: services.now().getTime() - MINUTE_MS,
   count: (last?.count ?? 0) + 1,
 });
 
@@ -22,21 +23,30 @@ const visitAfter = (last: Visit | null, maxAgeMs: number): Visit => ({
 export function useHeldPrices(tickers: string[]) {
   const isFocused = useIsFocused();
   const isOpenTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'portfolio');
-  const [visit, setVisit] = useState(() => visitAfter(null, MINUTE_MS));
+  const [visit, setVisit] = useState(() => visitAfter());
   const [wasOpenTab, setWasOpenTab] = useState(isOpenTab);
   const [isWaiting, setIsWaiting] = useState(false);
+  const failedVisit = useRef<Visit>(null);
+  const tapped = useRound('prices');
   if (isOpenTab !== wasOpenTab) {
     setWasOpenTab(isOpenTab);
-    setVisit(visitAfter(visit, MINUTE_MS));
+    setVisit(visitAfter(visit));
   }
-  useEffect(() => focusManager.subscribe(() => setVisit((last) => visitAfter(last, MINUTE_MS))), []);
+  useEffect(() => focusManager.subscribe(() => setVisit(visitAfter)), []);
 
   const { isFetching, error } = useQuery({
     queryKey: ['heldPrices', isFocused, visit, tickers],
     queryFn: async ({ signal }) => {
       setIsWaiting(false);
-      const onWait = (ms: number) => setIsWaiting(ms > 0);
-      await refreshPrices(tickers, visit.since, { purpose: 'portfolio', dropWaiting: signal, onWait });
+      const failure = await refreshPrices(tickers, {
+        purpose: 'portfolio',
+        since: visit.since,
+        // Once the provider has failed, adding or deleting a holding is no reason to try the others again.
+        skipsFailed: failedVisit.current === visit,
+        stop: signal,
+        onWait: (ms) => setIsWaiting(ms > 0),
+      });
+      if (failure) failedVisit.current = visit;
       return null;
     },
     enabled: isFocused && tickers.length > 0,
@@ -47,8 +57,8 @@ export function useHeldPrices(tickers: string[]) {
 
   return {
     error,
-    isRefreshing: isFetching,
+    isRefreshing: isFetching || tapped.isRunning,
     isWaiting: isFetching && isWaiting,
-    refresh: () => setVisit(visitAfter(visit, 0)),
+    refresh: () => tapped.start(),
   };
 }

@@ -1,0 +1,96 @@
+import type { Tone } from '@/constants/theme';
+import { HALAL_WORDS } from '@/features/halal/halalText';
+import { RATING_BANDS, type Rating } from '@/features/rating/bands';
+import { ratingChangeText } from '@/features/rating/verdictText';
+import type { ScanSummary } from '@/features/saved-scans/scanSummary';
+
+type NewsTone = Extract<Tone, 'negative' | 'caution' | 'neutral' | 'positive'>;
+
+type Kind = {
+  title: string;
+  tone: NewsTone;
+  isHalal?: boolean;
+  applies: (scan: ScanSummary) => boolean;
+  detail?: (scan: ScanSummary) => string;
+};
+
+export type News = { title: string; tone: NewsTone; stocks: { scanId: string; label: string }[] };
+
+const rankOf = (rating: Rating) => -RATING_BANDS.findIndex((band) => band.rating === rating);
+const ratingMove = ({ previousRating, rating }: ScanSummary) =>
+  previousRating === null ? 0 : rankOf(rating) - rankOf(previousRating);
+const ratingDetail = ({ previousRating, rating }: ScanSummary) =>
+  ratingChangeText(previousRating ?? rating, rating);
+
+/** Between two verdicts that were both reached. */
+const halalMoved = ({ previousHalalStatus: was, halalStatus: is }: ScanSummary) =>
+  was !== null && was !== is && was !== 'UNKNOWN' && is !== 'UNKNOWN';
+const halalDetail = ({ halalStatus }: ScanSummary) => `now ${HALAL_WORDS[halalStatus]}`;
+
+/** The worst news first. */
+const KINDS: Kind[] = [
+  {
+    title: 'No longer compliant',
+    tone: 'negative',
+    isHalal: true,
+    applies: (scan) => halalMoved(scan) && scan.previousHalalStatus === 'COMPLIANT',
+    detail: halalDetail,
+  },
+  { title: 'Rating fell', tone: 'negative', applies: (scan) => ratingMove(scan) < 0, detail: ratingDetail },
+  {
+    title: 'No longer Undervalued',
+    tone: 'caution',
+    applies: (scan) => !scan.undervalued && scan.wasUndervalued === true,
+  },
+  {
+    title: 'Halal verdict changed',
+    tone: 'caution',
+    isHalal: true,
+    applies: (scan) =>
+      halalMoved(scan) && ![scan.previousHalalStatus, scan.halalStatus].includes('COMPLIANT'),
+    detail: halalDetail,
+  },
+  {
+    title: 'Halal verdict now unknown',
+    tone: 'caution',
+    isHalal: true,
+    applies: ({ previousHalalStatus: was, halalStatus: is }) =>
+      is === 'UNKNOWN' && was !== null && was !== is,
+  },
+  { title: 'Insufficient data', tone: 'caution', applies: (scan) => scan.insufficientData },
+  {
+    title: 'Halal verdict no longer unknown',
+    tone: 'neutral',
+    isHalal: true,
+    applies: ({ previousHalalStatus: was, halalStatus: is }) => was === 'UNKNOWN' && is !== was,
+    detail: halalDetail,
+  },
+  { title: 'Rating rose', tone: 'positive', applies: (scan) => ratingMove(scan) > 0, detail: ratingDetail },
+  {
+    title: 'Newly Undervalued',
+    tone: 'positive',
+    applies: (scan) => scan.undervalued && scan.wasUndervalued === false,
+  },
+  {
+    title: 'Newly compliant',
+    tone: 'positive',
+    isHalal: true,
+    applies: (scan) => halalMoved(scan) && scan.halalStatus === 'COMPLIANT',
+  },
+];
+
+/** What a round's scans changed. Within a kind, the furthest move of a rating comes first. */
+export function newsOf(scans: ScanSummary[], seesHalal: boolean): News[] {
+  const furthestFirst = (a: ScanSummary, b: ScanSummary) =>
+    Math.abs(ratingMove(b)) - Math.abs(ratingMove(a)) || (a.ticker < b.ticker ? -1 : 1);
+  return KINDS.filter(({ isHalal }) => seesHalal || !isHalal)
+    .map(({ title, tone, applies, detail }) => ({
+      title,
+      tone,
+      stocks: scans
+        .filter(applies)
+        .sort(furthestFirst)
+        .map((scan) => ({ scanId: scan.id, label: detail ? `${scan.ticker} ${detail(scan)}` : scan.ticker })),
+    }))
+    .filter(({ stocks }) => stocks.length > 0);
+}

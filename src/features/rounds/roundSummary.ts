@@ -1,0 +1,29 @@
+import type { Tone } from '@/constants/theme';
+import { readSummaries } from '@/features/saved-scans/scanStore';
+
+import type { RoundList } from './round';
+import { newsOf, type News } from './roundNews';
+import { readFailures, readScanIds, readTally, type StockFailure, type Tally } from './roundStore';
+
+export type Summary = { tally: Tally; news: News[]; failures: StockFailure[]; wereCompared: boolean };
+
+/** Null when the list has no round, or a finished one whose scans have all been deleted. */
+export async function readSummary(list: RoundList, seesHalal: boolean): Promise<Summary | null> {
+  const tally = await readTally(list);
+  if (tally.total === 0) return null;
+  const ids = await readScanIds(list);
+  const scans = await readSummaries(ids);
+  if (ids.length > 0 && scans.length === 0 && tally.left === 0) return null;
+  return {
+    tally,
+    news: newsOf(scans, seesHalal),
+    failures: await readFailures(list),
+    wereCompared: scans.some(({ previousRating }) => previousRating !== null),
+  };
+}
+
+/** That of its worst news. Green is for a round that went well and brought only good news. */
+export function toneOf({ tally, news, failures }: Summary): Tone {
+  const worst = news[0]?.tone ?? 'neutral';
+  return worst !== 'negative' && (tally.left > 0 || failures.length > 0) ? 'caution' : worst;
+}

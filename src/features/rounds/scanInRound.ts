@@ -1,0 +1,47 @@
+import { freeScansLeft } from '@/features/premium/freeTier';
+import { sourcesFor } from '@/features/prices/sourcesFor';
+import { saveScan } from '@/features/saved-scans/scanStore';
+import { fetchScan } from '@/features/scan/runScan';
+import { refreshStoredSoon } from '@/services/queries/queryClient';
+import { services } from '@/services/wiring';
+import { localDay } from '@/utils/time';
+
+import { AT_A_TIME, type Turn } from './workThrough';
+
+/** Scans that some round has asked for, until they are saved. Each gives whether it was. */
+const underWay = new Map<string, Promise<boolean>>();
+
+type Needs = { isPremium: boolean; onSaved: (ticker: string) => void; onFreeLimit: () => void };
+
+/** The turns of one round of scans. A stock that another round is already scanning is not asked for again. */
+export function roundScanner({ isPremium, onSaved, onFreeLimit }: Needs) {
+  const saves: Promise<boolean>[] = [];
+
+  async function ask(ticker: string, { stop, onWait }: Turn): Promise<boolean> {
+    if (!isPremium && (await freeScansLeft(localDay(services.now()))) === 0) {
+      onFreeLimit();
+      return false;
+    }
+    const shared = underWay.get(ticker);
+    if (shared && (await shared)) return false;
+
+    const fetched = fetchScan(ticker, sourcesFor({ purpose: 'list', dropWaiting: stop, onWait }));
+    const saved = fetched.then(async (scan) => {
+      if (!(await saveScan(scan, isPremium))) return false;
+      onSaved(ticker);
+      refreshStoredSoon();
+      return true;
+    });
+    underWay.set(
+      ticker,
+      saved.catch(() => false).finally(() => underWay.delete(ticker)),
+    );
+    await fetched;
+    saves.push(saved);
+    // The next request waits for the disk only when that falls behind, or when the save uses a free scan.
+    await saves.at(isPremium ? -1 - AT_A_TIME : -1);
+    return true;
+  }
+
+  return { ask, allSaved: () => Promise.all(saves) };
+}
