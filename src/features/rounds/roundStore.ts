@@ -1,4 +1,5 @@
-import { change, selectAll, transaction } from '@/services/database/database';
+import { selectSummaries, type ScanSummary } from '@/features/saved-scans/scanSummary';
+import { change, selectAll, selectFirst, transaction } from '@/services/database/database';
 import { MINUTE_MS } from '@/utils/time';
 
 import { FRESH_MINUTES, type RoundList, type StockState } from './round';
@@ -58,12 +59,25 @@ export function readFailures(list: RoundList): Promise<StockFailure[]> {
   ]);
 }
 
-export async function readScanIds(list: RoundList): Promise<string[]> {
-  const rows = await selectAll<{ scanId: string }>(
-    `SELECT scanId FROM ${stocksOf(list)} AND scanId IS NOT NULL`,
+const scansOf = (list: RoundList) => `comparedScans WHERE id IN (SELECT scanId FROM ${stocksOf(list)})`;
+
+/** How many of a round's scans are still saved, and how many of those have a rating before them. */
+export async function countRoundScans(list: RoundList): Promise<{ saved: number; compared: number }> {
+  const counts = await selectFirst<{ saved: number; compared: number }>(
+    `SELECT COUNT(*) AS saved, COUNT(previousRating) AS compared FROM ${scansOf(list)}`,
     [list],
   );
-  return rows.map(({ scanId }) => scanId);
+  return counts ?? { saved: 0, compared: 0 };
+}
+
+/** Only those with something to tell, since a round may have thousands. */
+export function readNotableScans(list: RoundList): Promise<ScanSummary[]> {
+  return selectSummaries(
+    'own',
+    `SELECT seq FROM ${scansOf(list)} AND (insufficientData
+       OR previousRating != rating OR wasUndervalued != undervalued OR previousHalalStatus != halalStatus)`,
+    [list],
+  );
 }
 
 export type PlannedStock = { ticker: string; state: StockState; isCarriedOver: boolean };
@@ -77,7 +91,7 @@ export async function planRound(list: RoundList, tickers: string[], now: Date): 
     `SELECT value AS ticker, (SELECT state FROM roundStocks WHERE ticker = value AND list = ?1) AS stored,
        iif(?1 = 'prices',
          (SELECT attemptedAt FROM priceChecks WHERE ticker = value),
-         (SELECT scannedAt FROM scans WHERE ticker = value ORDER BY seq DESC LIMIT 1)) AS askedAt
+         (SELECT scannedAt FROM scans WHERE ticker = value AND NOT isEntered ORDER BY seq DESC LIMIT 1)) AS askedAt
      FROM json_each(?2) ORDER BY askedAt, key`,
     [list, JSON.stringify([...new Set(tickers)])],
   );

@@ -1,9 +1,15 @@
 import type { Tone } from '@/constants/theme';
-import { readSummaries } from '@/features/saved-scans/scanStore';
 
 import type { RoundList } from './round';
 import { newsOf, type News } from './roundNews';
-import { readFailures, readScanIds, readTally, type StockFailure, type Tally } from './roundStore';
+import {
+  countRoundScans,
+  readFailures,
+  readNotableScans,
+  readTally,
+  type StockFailure,
+  type Tally,
+} from './roundStore';
 
 export type Summary = { tally: Tally; news: News[]; failures: StockFailure[]; wereCompared: boolean };
 
@@ -11,14 +17,13 @@ export type Summary = { tally: Tally; news: News[]; failures: StockFailure[]; we
 export async function readSummary(list: RoundList, seesHalal: boolean): Promise<Summary | null> {
   const tally = await readTally(list);
   if (tally.total === 0) return null;
-  const ids = await readScanIds(list);
-  const scans = await readSummaries(ids);
-  if (ids.length > 0 && scans.length === 0 && tally.left === 0) return null;
+  const { saved, compared } = await countRoundScans(list);
+  if (tally.done > 0 && saved === 0 && tally.left === 0) return null;
   return {
     tally,
-    news: newsOf(scans, seesHalal),
+    news: newsOf(await readNotableScans(list), seesHalal),
     failures: await readFailures(list),
-    wereCompared: scans.some(({ previousRating }) => previousRating !== null),
+    wereCompared: compared > 0,
   };
 }
 

@@ -1,17 +1,15 @@
 import { Column } from '@/components/ui/Layout';
 import { Loaded } from '@/components/ui/Loaded';
 import { Heading, Text } from '@/components/ui/Text';
-
 import { ListNotices } from '@/features/saved-scans/components/ListNotices';
 import { ScanRow } from '@/features/saved-scans/components/ScanRow';
-import { PLAIN_VIEW } from '@/features/saved-scans/listView';
-import { readNewestScans } from '@/features/saved-scans/stockLists';
+import { readRecentScans } from '@/features/saved-scans/scanStore';
 import { useStored } from '@/services/queries/useStored';
 
-const RECENT = { limit: 5, offset: 0 };
+const RECENT = 5;
 
 export function RecentScans() {
-  const recent = useStored(['recentScans'], () => readNewestScans(RECENT, PLAIN_VIEW));
+  const recent = useStored(['recentScans'], () => readRecentScans(RECENT));
   return (
     <Column>
       <Heading>Recent scans</Heading>

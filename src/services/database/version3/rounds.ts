@@ -12,7 +12,7 @@ export const ROUNDS = `
   CREATE INDEX roundStocksInOrder ON roundStocks (list, place);
 
   -- In the scan's own transaction, so that no restart can repeat it. A scan by hand counts too.
-  CREATE TRIGGER roundStockScanned AFTER INSERT ON scans BEGIN
+  CREATE TRIGGER roundStockScanned AFTER INSERT ON scans WHEN NOT NEW.isEntered BEGIN
     UPDATE roundStocks SET state = 'done', scanId = NEW.id, failure = NULL
       WHERE ticker = NEW.ticker AND list != 'prices' AND state NOT IN ('done', 'fresh');
   END;
