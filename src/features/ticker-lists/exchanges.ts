@@ -9,7 +9,7 @@ const MARKETS: [suffix: string, currency: string, countries: string, codes: stri
   ['.AS', 'EUR', 'nl, nld, netherlands', 'ams xams aeb enxtam', 'amsterdam'],
   ['.BR', 'EUR', 'be, bel, belgium', 'ebr bru xbru enext.be bb enxtbr', 'brussels'],
   ['.LS', 'EUR', 'pt, prt, portugal', 'eli lis xlis enxtls', 'lisbon'],
-  ['.IR', 'EUR', 'ie, irl, ireland', 'xdub xmsm ised', 'dublin|irish'],
+  ['.IR', 'EUR', '', 'xdub xmsm ised', 'dublin|irish'],
   ['.MI', 'EUR', 'it, ita, italy', 'bit mil xmil mtaa bvme im', 'milano?|italiana'],
   ['.MC', 'EUR', 'es, esp, spain', 'bme mce xmad bm sm sq', 'madrid'],
   ['.DE', 'EUR', 'de, deu, germany', 'xetr etr ger ibis ibis2 xtra gy gr', 'xetra'],
@@ -49,7 +49,7 @@ const MARKETS: [suffix: string, currency: string, countries: string, codes: stri
   ['.KW', 'KWD', 'kw, kwt, kuwait', 'kuw xkuw kk', 'kuwait'],
   // Last, since “Nyse Euronext Paris” and “Nasdaq Stockholm” hold these words too.
   [US, 'USD', 'us, usa, u.s., united states, united states of america',
-    'us usa us_market nas nsdq nms ngm ncm ngs nyq nys ase amex arca pcx bats bts bzx iex iexg xnys xnas xngs xnms xncm xase arcx mkt island pink pnk oqx oqb otcm otcqx otcqb un uw uq ua up n q a p z v',
+    'us usa us_market nas nsdq nms ngm ncm ngs nyq nys ase amex arca pcx cboe bats bts bzx iex iexg xnys xnas xngs xnms xncm xase arcx mkt island pink pnk oqx oqb otcm otcqx otcqb un uw uq ua up n q a p z v',
     'nyse(?! euronext)\\w*|nasdaq(?! (?:omx|nordic|iceland|baltic|dubai|first north|riga|tallinn|vilnius))\\w*|new york|otc\\w*|cboe bzx|american stock|united states'],
 ];
 

@@ -15,10 +15,10 @@ const JOINED_CLASSES = new Set(
 
 const NO_STOCK = [
   /^[\^.$/@]|^(?:SPX|NDX|VIX|DJIA)$/i, // An index or a future.
-  /[-/.]?(?:USD[TC])$|[-/.](?:USD|EUR|GBP|CAD|JPY|CHF|AUD|BTC)$|^(?:BTC|ETH)(?:USD|EUR)$|=[FX]$|\d!$/i, // A coin, a currency pair, a future.
-  /^-?[A-Z]+ ?\d{6}[CP]\d|\d.* (?:C|P|CALL|PUT)\b/i, // An option.
+  /[-/.]?(?:USD[TC])$|[-/.](?:USD|EUR|GBP|CAD|JPY|CHF|AUD|BTC)$|^(?:BTC|ETH|USD|EUR|GBP|AUD)(?:USD|EUR|GBP|JPY|CHF|CAD)$|=[FX]$|\d!$/i, // A coin, a currency pair, a future.
+  /[A-Z] *\d{6}[CP]\d|\d.* (?:[CP][\d.]*|CALL|PUT)\b/i, // An option.
   /^(?=(?:\D*\d){4})[A-Z0-9]{8}\d$/i, // A bond's CUSIP.
-  /\*\*$|^(?:(?:grand|account|sub|portfolio)[ -]?)?totals?\b|^pending\b|^cash\W|\bcash$(?<!^cash)/i,
+  /\*\*$|^[A-Z]{3}XX$|^(?:(?:grand|account|sub|portfolio)[ -]?)?totals?\b|^pending\b|^cash\W|\bcash$(?<!^cash)/i,
 ];
 const ISIN = /^[A-Z]{2}[A-Z0-9]{9}\d$/;
 const NOT_AN_EXCHANGE =

@@ -34,7 +34,7 @@ function isTable(lines: string[], rows: string[][]): boolean {
   const hasName = (cells: string[]) => cells.length > 1 && cells.some((cell) => COMPANY_WORD.test(cell));
   const isMostly = (count: number) => rows.length > 1 && count >= Math.max(2, rows.length - 1);
   return (
-    words.flat().some((word) => /^\$?\d+\.\d+%?$/.test(word)) ||
+    words.flat().some((word) => /^[-+]?[$£€]?\d+\.\d+%?$|^\d+([-/])\d+\1\d+$/.test(word)) ||
     isMostly(words.filter(isMixed).length) ||
     rows.filter(hasName).length > 1
   );

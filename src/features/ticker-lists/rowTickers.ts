@@ -14,7 +14,7 @@ const BLANK = /^(?:[-–—\s]*|n\/a|#n\/a|null|none|nan)$/i;
 const OTHER_KIND =
   /option|future|bond|fixed income|cash|money market|\bindex$|indices|crypto|coin|forex|^fx|currenc|warrant|rights?$|treasur|bills?$|forward|swap|^(?:opt|fop|fut|war)$/i;
 const OTHER_NAME =
-  /^(?:call|put) |\d.* (?:call|put)$|money market|\bsweep\b|treasury (?:bill|note)s?\b.*\d|\be-?mini\b|\bfut(?:ures?)? .*\d|^[A-Z]{3} cash$|^cash(?: collateral| and | & |$)/i;
+  /^(?:call|put) |\d.* (?:call|put)$|money market|\bsweep\b|treasury (?:bill|note|bond)s?\b(?!.*\betf)|\be-?mini\b|\bfut(?:ures?)? .*\d|^[A-Z]{3} cash$|^cash(?: collateral| and | & |$)/i;
 // Each is, or was, a company's ticker as well as a row's label.
 const LABEL_OR_TICKER =
   /^(?:CASH|SUM|USD|EUR|GBP|CAD|CHF|JPY|AUD|OTHER|AVG|AVERAGE|MEAN|MEDIAN|SUMME|SUMMA|BTC|ETH)$/i;
@@ -22,20 +22,23 @@ const LABEL_NAME = /cash|dollar|euro$|pound|franc$|yen$|currency|balance|total|^
 
 type Cell = (role: keyof TickerColumns) => string;
 
-function isOtherThanStock(cell: Cell, hasNames: boolean, isAccountType: boolean): boolean {
-  const [symbol, name, kind] = [cell('ticker'), cell('name'), isAccountType ? '' : cell('kind')];
+const countryOf = (cell: Cell) => (isIsin(cell('isin')) ? cell('isin').slice(0, 2) : cell('country'));
+
+function isOtherThanStock(cell: Cell, hasNames: boolean): boolean {
+  const [symbol, name, kind] = [cell('ticker'), cell('name'), cell('kind') || cell('type').replace(/^cash$/i, '')];
   if ((OTHER_KIND.test(kind) && !/\betfs?\b/i.test(kind)) || OTHER_NAME.test(name)) return true;
   if (!LABEL_OR_TICKER.test(symbol)) return false;
   if (symbol !== symbol.toUpperCase() || symbol.length > 4) return true;
   if (hasNames) return name === '' || name.toUpperCase() === symbol || LABEL_NAME.test(name);
-  return !/stock|equit/i.test(kind) && /^\D*(?:1(?:[.,]0*)?)?\D*$/.test(cell('price'));
+  const hasSharePrice = !/^\D*(?:1(?:[.,]0*)?)?\D*$/.test(cell('price'));
+  return !/stock|equit/i.test(kind) && !(symbol === 'CASH' && hasSharePrice);
 }
 
 /** The suffix of the exchange that a row names or implies, or null when it is abroad and that is unclear. */
 function placeOf(cell: Cell, isCountryThePlace: boolean): string | null {
   const named = suffixOfExchange(cell('exchange'));
   if (named !== undefined) return named;
-  const country = isIsin(cell('isin')) ? cell('isin').slice(0, 2) : cell('country');
+  const country = countryOf(cell);
   const unit = quotedUnit(cell('currency'));
   const currency = isCurrencyCode(unit.currency) ? unit.currency : '';
   // Only London quotes in pence, so no broker has converted this.
@@ -63,19 +66,17 @@ export function rowTickerReader(
     };
   const sample = rows.slice(0, 500).map(cellOf);
   // A US list names the home of a company that trades in New York. A world list names where the ticker is from.
-  const abroad = sample.filter((cell) => cell('country') !== '' && !isUnitedStates(cell('country')));
+  const abroad = sample.filter((cell) => countryOf(cell) !== '' && !isUnitedStates(countryOf(cell)));
   const isCountryThePlace =
     abroad.some((cell) => /^\d/.test(cell('ticker'))) ||
-    (columns.weight !== undefined && abroad.length > sample.length / 5);
-  // One broker's "Type" is the account's, and reads Cash or Margin beside every stock.
-  const isAccountType = sample.every((cell) => /^(?:cash|margin|short|financing)?$/i.test(cell('kind')));
+    ((columns.weight ?? columns.isin) !== undefined && abroad.length > sample.length / 3);
   const isLoneColumn = rows.every((cells) => cells.filter(Boolean).length === 1);
 
   return (cells) => {
     const cell = cellOf(cells);
     const text = cell('ticker');
     if (text === '') return null;
-    if (!isLoneColumn && isOtherThanStock(cell, columns.name !== undefined, isAccountType))
+    if (!isLoneColumn && isOtherThanStock(cell, columns.name !== undefined))
       return { reason: 'noStock', text };
     const symbol = text.replace(/^\$(?=[a-z]{1,5}(?:\.[abc])?$)/i, '');
     const { ticker, reason } = readSymbol(symbol, placeOf(cell, isCountryThePlace));

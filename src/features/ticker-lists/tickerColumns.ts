@@ -12,18 +12,19 @@ const HEADINGS = {
   ],
   exchange: [
     /^(?:(?:listing|primary|stock|full)?exch(?:ange)?(?:name|code|shortname)?|mic|borse|bourse|beurs)$/,
-    /^(?:market|marknad|marked|markt|venue)$/,
+    /^(?:market|marknad|marked|markt|marche|mercato|mercado|venue)$/,
   ],
   currency: [
     /^(?:market|trading|local|price|quote|instrument)(?:currency|ccy)$|^currencypriceshare$/,
-    /^(?:currency(?:code|primary)?|ccy|valuta|wahrung|devise)$/,
+    /^(?:currency(?:code|primary)?|ccy|valuta|wahrung|devise(?:duprix)?|divisa|moneda|moeda)$/,
   ],
   country: [/^(?:(?:trade|listing)?country(?:code|name|region)?|location|land|region)$/],
   isin: [/^(?:isin(?:code)?|securityid)$/],
   kind: [
     /^(?:(?:asset|security|instrument|investment|product|quote|holding)(?:class|type|category)|classofshares)$/,
-    /^typ?e?$/,
   ],
+  // A broker's "Type" may be the account's, and read Cash or Margin beside every stock.
+  type: [/^type?$/],
   price: [/^(?:last|current|close|share|stock|market)?(?:price|last|close)(?:usd)?$/],
   weight: [/^(?:weight(?:ing)?s?|of(?:net|total)?(?:funds?|assets|marketvalue)|sedol)$/],
 };
