@@ -77,3 +77,7 @@ export function suffixOfHome(country: string, currency: string): string | undefi
 }
 
 export const isUnitedStates = (country: string) => suffixOfHome(country, 'USD') === US;
+
+export function currencyOfSuffix(suffix: string): string | undefined {
+  return markets.find((market) => market.suffix === suffix)?.currency;
+}

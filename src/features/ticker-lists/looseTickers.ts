@@ -19,6 +19,8 @@ const unquoted = (text: string) => text.replace(/^[\s"'“‘[]+|[\s"'”’\]]+
 const wordsOf = (cell: string) =>
   cell
     .replace(/^([A-Z]+): /, '$1:')
+    // One symbol, as a trading terminal writes it.
+    .replace(/^(\S+) (?:([A-Z]{2}) Equity|(US))$/, '$1_$2$3')
     .split(/\s+/)
     .map(unquoted)
     .filter((word) => word !== '' && !NOT_AN_ITEM.test(word));
@@ -75,8 +77,6 @@ function taggedTickers(text: string, cells: string[]): RowTicker[] | null {
 /** “BRK B” is one stock. Between spaces alone B may be another, so there only a known class is joined. */
 function symbolsOf(words: string[], isOnePerCell: boolean): string[] {
   if (isOnePerCell && isClassPair(words)) return [words.join(' ')];
-  if (/^\S+ [A-Z]{2} Equity$/i.test(words.join(' '))) return [words.join(' ')];
-  if (words.length === 2 && words[1] === 'US') return [words.join(' ')];
   const joinsNext = (at: number) => words[at + 1]?.length === 1 && isJoinedClass(words[at]! + words[at + 1]);
   return words.flatMap((word, at) =>
     joinsNext(at) ? `${word} ${words[at + 1]}` : at > 0 && joinsNext(at - 1) ? [] : word,
@@ -114,8 +114,7 @@ export function looseTickers(typed: string): RowTicker[] {
       .slice(1)
       .some(
         (word) =>
-          (isCapitalised(word) && word !== 'Equity') ||
-          (hasCapitals && /^[a-z]{2,}$/.test(word) && isCapitalised(inCell[0]!)),
+          isCapitalised(word) || (hasCapitals && /^[a-z]{2,}$/.test(word) && isCapitalised(inCell[0]!)),
       );
   // Among names, "Ford" is one too, and not the ticker FORD.
   const isAmongNames =

@@ -25,7 +25,11 @@ type Cell = (role: keyof TickerColumns) => string;
 const countryOf = (cell: Cell) => (isIsin(cell('isin')) ? cell('isin').slice(0, 2) : cell('country'));
 
 function isOtherThanStock(cell: Cell, hasNames: boolean): boolean {
-  const [symbol, name, kind] = [cell('ticker'), cell('name'), cell('kind') || cell('type').replace(/^cash$/i, '')];
+  const [symbol, name, kind] = [
+    cell('ticker'),
+    cell('name'),
+    cell('kind') || cell('type').replace(/^cash$/i, ''),
+  ];
   if ((OTHER_KIND.test(kind) && !/\betfs?\b/i.test(kind)) || OTHER_NAME.test(name)) return true;
   if (!LABEL_OR_TICKER.test(symbol)) return false;
   if (symbol !== symbol.toUpperCase() || symbol.length > 4) return true;

@@ -26,7 +26,7 @@ function separatorOf(text: string): string {
     const rows = parse<string[]>(sample, { delimiter, newline: '\n', preview: SAMPLE.rows }).data;
     const widths = rows.map((cells) => cells.length);
     const rowsAsWide = (width: number) => widths.filter((other) => other === width).length;
-    return Math.max(0, ...widths.map((width) => rowsAsWide(width) * Math.min(width - 1, 3)));
+    return Math.max(0, ...widths.map((width) => (width > 1 ? rowsAsWide(width) : 0)));
   });
   return SEPARATORS[scores.indexOf(Math.max(...scores))]!;
 }
