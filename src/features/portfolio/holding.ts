@@ -1,10 +1,8 @@
-import { isValid } from 'date-fns/isValid';
-
 import { toMainUnits, toMinorUnits } from '@/utils/money';
 import type { Reading, Readings } from '@/utils/reading';
 import { readTicker } from '@/utils/ticker';
-import { localDay, noonOf } from '@/utils/time';
 import { readCurrency } from '@/utils/typedCurrency';
+import { readDay } from '@/utils/typedDay';
 import { readNonNegative, readPositive } from '@/utils/typedNumber';
 
 const MAX_NOTE_LENGTH = 500;
@@ -23,15 +21,9 @@ export type Holding = {
 export type HoldingValues = Omit<Holding, 'id'>;
 type TypedHolding = Record<keyof HoldingValues, string>;
 
-function readDay(day: string, latest: string): Reading<string> {
-  if (!isValid(noonOf(day)) || localDay(noonOf(day)) !== day) return { problem: 'Enter a whole date.' };
-  // A date field reads a year typed as 26 as the year 26.
-  if (day < '1900') return { problem: 'Enter the year’s four digits, from 1900 on.' };
-  return day > latest ? { problem: 'The date cannot be in the future.' } : { value: day };
-}
-
 function readNote(typed: string): Reading<string | null> {
-  const note = typed.trim();
+  // SQLite ends a text at its first NUL, which pasting can bring.
+  const note = typed.replaceAll('\0', '').trim();
   return note.length > MAX_NOTE_LENGTH
     ? { problem: `A note can have at most ${MAX_NOTE_LENGTH} characters.` }
     : { value: note || null };
