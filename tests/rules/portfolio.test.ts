@@ -75,10 +75,10 @@ test('totals are per currency, leave out what has no matching price, and keep sa
   await priced({ ticker: 'C', currency: 'JPY', avgCost: '3000' }, { price: 2500.55, currency: 'JPY' });
   await priced({ ticker: 'KILN.DEMO' });
   await givenHolding({ ticker: 'UNPRICED' });
-  const totals = totalsOf(await readHoldings()).map(({ valuation, currency, leftOut, isSample }) => [
+  const totals = totalsOf(await readHoldings()).map(({ valuation, currency, unpriced, isSample }) => [
     amountText(valuation.value, currency),
     gainText(valuation, currency),
-    leftOut,
+    unpriced,
     isSample,
   ]);
   expect(totals).toEqual([

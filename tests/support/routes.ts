@@ -8,6 +8,7 @@ export const ROUTES = [
   '/history/ACME',
   '/portfolio',
   '/holding',
+  '/split',
   '/alerts',
   '/export',
   '/paywall',

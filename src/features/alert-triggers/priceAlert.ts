@@ -1,7 +1,7 @@
 import type { Quote } from '@/services/market-data/types';
 import type { LocalNotification } from '@/services/notifications/notifications';
 import { Decimal } from '@/utils/decimal';
-import { exactPriceText } from '@/utils/money';
+import { exactPriceText, priceText } from '@/utils/money';
 import { isSampleTicker, SAMPLE_LABEL } from '@/utils/ticker';
 
 export const DIRECTIONS = { ABOVE: 'Above', BELOW: 'Below' };
@@ -19,6 +19,8 @@ export type PriceAlert = AlertTerms & {
   createdAt: string;
   triggeredAt: string | null;
   triggeredPrice: number | null;
+  /** The price before the jump that triggered it, while that jump may be a split. */
+  jumpedFrom: number | null;
 };
 
 /** At or past the target, and in the alert's own currency. */
@@ -34,11 +36,19 @@ export function termsText({ direction, target, currency }: AlertTerms): string {
   return `at or ${DIRECTIONS[direction].toLowerCase()} ${exactPriceText(target, currency)}`;
 }
 
+export function jumpText(from: number, to: number, currency: string): string {
+  return `The price went from ${priceText(from, currency)} to ${priceText(to, currency)}, which may be a split.`;
+}
+
 /** The ticker, the price and the target; never a rating. */
-export function alertMessage(alert: AlertTerms, price: number): LocalNotification {
+export function alertMessage(
+  alert: AlertTerms & Pick<PriceAlert, 'jumpedFrom'>,
+  price: number,
+): LocalNotification {
   const sample = isSampleTicker(alert.ticker) ? ` (${SAMPLE_LABEL})` : '';
+  const jump = alert.jumpedFrom ? ` ${jumpText(alert.jumpedFrom, price, alert.currency)}` : '';
   return {
     title: `Price alert: ${alert.ticker}${sample}`,
-    body: `${alert.ticker}${sample} reached ${exactPriceText(price, alert.currency)}. Your alert was for a price ${termsText(alert)}.`,
+    body: `${alert.ticker}${sample} reached ${exactPriceText(price, alert.currency)}. Your alert was for a price ${termsText(alert)}.${jump}`,
   };
 }

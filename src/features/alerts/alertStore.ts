@@ -1,21 +1,19 @@
 import type { AlertTerms, PriceAlert } from '@/features/alert-triggers/priceAlert';
-import { changeTracked, withLastPrices, type Priced } from '@/features/prices/lastPrices';
-import { change, selectAll } from '@/services/database/database';
+import { insertRow, type TableRow } from '@/features/prices/insertRow';
+import {
+  forgetUntrackedPrices,
+  keepScannedPrice,
+  withLastPrices,
+  type Priced,
+} from '@/features/prices/lastPrices';
+import { change, selectAll, transaction } from '@/services/database/database';
 import { services } from '@/services/wiring';
 
-const STORED_FIELDS = [
-  'id',
-  'ticker',
-  'direction',
-  'target',
-  'currency',
-  'state',
-  'createdAt',
-  'triggeredAt',
-  'triggeredPrice',
-] as const;
-
 type FiredAlert = PriceAlert & { triggeredAt: string; triggeredPrice: number };
+
+export function hasSameTerms(one: AlertTerms, other: AlertTerms): boolean {
+  return (['ticker', 'direction', 'target', 'currency'] as const).every((term) => one[term] === other[term]);
+}
 
 export async function readAlerts(): Promise<Priced<PriceAlert>[]> {
   return withLastPrices(
@@ -32,19 +30,14 @@ export function readBannerAlerts(): Promise<FiredAlert[]> {
   return selectAll('SELECT * FROM alerts WHERE needsBanner ORDER BY triggeredAt, rowid');
 }
 
-/** Stores an alert as it is, which also undoes a deletion. */
-export function restoreAlert(alert: PriceAlert): Promise<void> {
-  const values = STORED_FIELDS.map((field) => alert[field]);
-  return changeTracked(
-    `INSERT OR IGNORE INTO alerts (${STORED_FIELDS}) VALUES (${values.map(() => '?')})`,
-    values,
-  );
-}
-
 /** Gives the new alert's id. */
-export async function addAlert(terms: AlertTerms): Promise<string> {
+export async function addAlert({ ticker, direction, target, currency }: AlertTerms): Promise<string> {
   const [id, createdAt] = [services.newId(), services.now().toISOString()];
-  await restoreAlert({ ...terms, id, createdAt, state: 'ACTIVE', triggeredAt: null, triggeredPrice: null });
+  const alert = { id, ticker, direction, target, currency, createdAt, state: 'ACTIVE' };
+  await transaction(async (sql) => {
+    await insertRow(sql, 'alerts', alert, 'IGNORE');
+    await keepScannedPrice(sql, ticker);
+  });
   return id;
 }
 
@@ -52,12 +45,36 @@ export async function addAlert(terms: AlertTerms): Promise<string> {
 export async function setAlertActive(id: string, active: boolean): Promise<void> {
   await change(
     active
-      ? "UPDATE alerts SET state = 'ACTIVE', triggeredAt = NULL, triggeredPrice = NULL, needsBanner = 0 WHERE id = ?"
+      ? "UPDATE alerts SET state = 'ACTIVE', triggeredAt = NULL, triggeredPrice = NULL, jumpedFrom = NULL, needsBanner = 0 WHERE id = ?"
       : "UPDATE alerts SET state = 'PAUSED' WHERE id = ? AND state = 'ACTIVE'",
     [id],
   );
 }
 
-export function deleteAlert(id: string): Promise<void> {
-  return changeTracked('DELETE FROM alerts WHERE id = ?', [id]);
+/** All that goes with an alert: its owed banner, and its stock's price, jump and last check. */
+export type DeletedAlert = { alert: AlertTerms; quote: TableRow | null; check: TableRow | null };
+
+/** Null when the alert was gone already. */
+export function deleteAlert(id: string): Promise<DeletedAlert | null> {
+  return transaction(async (sql) => {
+    const alert = await sql.getFirstAsync<AlertTerms>('SELECT * FROM alerts WHERE id = ?', [id]);
+    if (!alert) return null;
+    const rowIn = (table: string) =>
+      sql.getFirstAsync<TableRow>(`SELECT * FROM ${table} WHERE ticker = ?`, [alert.ticker]);
+    const deleted = { alert, quote: await rowIn('quotes'), check: await rowIn('priceChecks') };
+    await sql.runAsync('DELETE FROM alerts WHERE id = ?', [id]);
+    await forgetUntrackedPrices(sql);
+    return deleted;
+  });
+}
+
+/** Undoes a deletion. An identical alert or a price that has come since then stands. */
+export function restoreAlert({ alert, quote, check }: DeletedAlert): Promise<void> {
+  return transaction(async (sql) => {
+    const saved = await sql.getAllAsync<AlertTerms>('SELECT * FROM alerts WHERE ticker = ?', [alert.ticker]);
+    if (saved.some((other) => hasSameTerms(other, alert))) return;
+    await insertRow(sql, 'alerts', alert, 'IGNORE');
+    if (quote) await insertRow(sql, 'quotes', quote, 'IGNORE');
+    if (check) await insertRow(sql, 'priceChecks', check, 'IGNORE');
+  });
 }

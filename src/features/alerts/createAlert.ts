@@ -5,9 +5,9 @@ import { notifications } from '@/services/notifications/notifications';
 import { services } from '@/services/wiring';
 import { ExplainedError } from '@/utils/explainedError';
 
-import { addAlert, readAlerts, setAlertActive } from './alertStore';
+import { addAlert, deleteAlert, hasSameTerms, readAlerts, setAlertActive } from './alertStore';
 
-const TERMS = ['ticker', 'direction', 'target', 'currency'] as const;
+export class TwinAlertError extends ExplainedError {}
 
 /** Why an alert can never trigger, or null. */
 export function currencyClash({ ticker, currency }: AlertTerms, pricedIn = currency): string | null {
@@ -16,14 +16,18 @@ export function currencyClash({ ticker, currency }: AlertTerms, pricedIn = curre
     : `${ticker} is priced in ${pricedIn}, so an alert in ${currency} cannot trigger.`;
 }
 
+async function pricedIn(ticker: string): Promise<string | undefined> {
+  return (await readLastPrices([ticker])).get(ticker)?.currency;
+}
+
 /** Saves the alert, or turns an identical one back on, and gives its id. The first asks to send notifications. */
 export async function createAlert(terms: AlertTerms): Promise<string> {
-  const clash = currencyClash(terms, (await readLastPrices([terms.ticker])).get(terms.ticker)?.currency);
+  const clash = currencyClash(terms, await pricedIn(terms.ticker));
   if (clash) throw new ExplainedError(clash);
   const saved = await readAlerts();
-  const twin = saved.find((alert) => TERMS.every((term) => alert[term] === terms[term]));
+  const twin = saved.find((alert) => hasSameTerms(alert, terms));
   if (twin?.state === 'ACTIVE')
-    throw new ExplainedError(`You already have an alert for ${terms.ticker} ${termsText(terms)}.`);
+    throw new TwinAlertError(`You already have an alert for ${terms.ticker} ${termsText(terms)}.`);
   if (twin) await setAlertActive(twin.id, true);
   const id = twin?.id ?? (await addAlert(terms));
   // Whatever the answer, the alert stands: without permission it shows as a banner.
@@ -35,4 +39,21 @@ export async function createAlert(terms: AlertTerms): Promise<string> {
 export async function checkAlertNow({ id, ticker }: { id: string; ticker: string }): Promise<string | null> {
   await refreshPrices([ticker], services.now().getTime(), { purpose: 'user' });
   return (await readAlerts()).find((alert) => alert.id === id)?.triggeredAt ?? null;
+}
+
+/**
+ * Creates an alert and starts its first check. With no price yet the currency is a guess, so this waits for the
+ * check, and keeps no alert that the price rules out.
+ */
+export async function createAndCheckAlert(terms: AlertTerms) {
+  const { ticker } = terms;
+  const id = await createAlert(terms);
+  const isGuess = (await pricedIn(ticker)) === undefined;
+  const metAt = checkAlertNow({ id, ticker });
+  if (!isGuess) return { id, metAt };
+  await Promise.allSettled([metAt]);
+  const clash = currencyClash(terms, await pricedIn(ticker));
+  if (!clash) return { id, metAt };
+  await deleteAlert(id);
+  throw new ExplainedError(clash);
 }

@@ -1,5 +1,11 @@
-import { changeTracked, withLastPrices, type Priced } from '@/features/prices/lastPrices';
-import { selectAll, selectFirst } from '@/services/database/database';
+import { insertRow } from '@/features/prices/insertRow';
+import {
+  forgetUntrackedPrices,
+  keepScannedPrice,
+  withLastPrices,
+  type Priced,
+} from '@/features/prices/lastPrices';
+import { selectAll, selectFirst, transaction } from '@/services/database/database';
 
 import type { Holding } from './holding';
 
@@ -11,19 +17,18 @@ export function findHolding(id: string): Promise<Holding | null> {
   return selectFirst('SELECT * FROM holdings WHERE id = ?', [id]);
 }
 
-export function saveHolding({
-  id,
-  ticker,
-  shares,
-  avgCost,
-  currency,
-  boughtOn,
-  note,
-}: Holding): Promise<void> {
-  const values = [id, ticker, shares, avgCost, currency, boughtOn, note];
-  return changeTracked('INSERT OR REPLACE INTO holdings VALUES (?, ?, ?, ?, ?, ?, ?)', values);
+export function saveHolding(holding: Holding): Promise<void> {
+  return transaction(async (sql) => {
+    await insertRow(sql, 'holdings', holding, 'REPLACE');
+    await keepScannedPrice(sql, holding.ticker);
+    // An edit may have changed the ticker.
+    await forgetUntrackedPrices(sql);
+  });
 }
 
 export function deleteHolding(id: string): Promise<void> {
-  return changeTracked('DELETE FROM holdings WHERE id = ?', [id]);
+  return transaction(async (sql) => {
+    await sql.runAsync('DELETE FROM holdings WHERE id = ?', [id]);
+    await forgetUntrackedPrices(sql);
+  });
 }

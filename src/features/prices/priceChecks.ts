@@ -26,7 +26,8 @@ export async function saveChecks(
   check: Omit<PriceCheck, 'ticker'>,
 ): Promise<void> {
   await sql.runAsync(
-    `INSERT INTO priceChecks SELECT value, ?, ? FROM json_each(?) WHERE value IN trackedTickers
+    `INSERT INTO priceChecks (ticker, attemptedAt, failure)
+     SELECT value, ?, ? FROM json_each(?) WHERE value IN trackedTickers
      ON CONFLICT (ticker) DO UPDATE SET attemptedAt = ifnull(excluded.attemptedAt, attemptedAt), failure = excluded.failure`,
     [check.attemptedAt, check.failure, JSON.stringify(tickers)],
   );

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -8,14 +7,15 @@ import { Choices } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
 import { showToast } from '@/components/ui/Toasts';
 import { DIRECTIONS, type AlertTerms, type PriceAlert } from '@/features/alert-triggers/priceAlert';
+import { useStockDraft } from '@/features/portfolio/useStockDraft';
 import { CurrencyField, TickerField } from '@/features/prices/components/TickerFields';
 import type { Priced } from '@/features/prices/lastPrices';
 import { usePriceFailures } from '@/features/prices/usePriceFailures';
-import { useStockDraft } from '@/features/prices/useStockDraft';
 import { useAction } from '@/services/queries/useAction';
 import { causeOf } from '@/utils/explainedError';
 
-import { checkAlertNow, createAlert, currencyClash } from '../createAlert';
+import { hasSameTerms } from '../alertStore';
+import { createAndCheckAlert, currencyClash, TwinAlertError } from '../createAlert';
 import { readAlertTerms } from '../readAlertTerms';
 
 /** Read from the alert as it is now, so that a remark ends with its cause. */
@@ -32,14 +32,16 @@ export function AlertForm({ ticker, alerts = [] }: { ticker: string; alerts?: Pr
     { ticker, direction: 'ABOVE', target: '', currency: '' },
     readAlertTerms,
   );
-  const check = useMutation({ mutationFn: checkAlertNow });
+  const check = useMutation({
+    mutationFn: ({ metAt }: { id: string; metAt: Promise<string | null> }) => metAt,
+  });
   const creation = useAction({
     meta: { shownInline: true },
-    mutationFn: createAlert,
-    onSuccess: (id, terms) => {
+    mutationFn: createAndCheckAlert,
+    onSuccess: (created) => {
       draft.reset();
       showToast('Alert created', 'action');
-      check.mutate({ id, ticker: terms.ticker });
+      check.mutate(created);
     },
   });
   const create = () => {
@@ -50,10 +52,15 @@ export function AlertForm({ ticker, alerts = [] }: { ticker: string; alerts?: Pr
   const failures = usePriceFailures();
   const created = check.isSuccess ? alerts.find(({ id }) => id === check.variables.id) : undefined;
   const remark = created && remarkOn(created, check.data ?? null, failures[created.ticker]);
-  // A refusal is about these terms and these alerts, and goes when either changes.
-  const { reset } = creation;
-  const refusable = JSON.stringify([draft.typed, alerts.map(({ id, state }) => id + state)]);
-  useEffect(() => reset, [refusable, reset]);
+  // A refusal goes with its cause: these terms, or the alert that already has them.
+  const { error, variables: refused } = creation;
+  const isRefused =
+    error &&
+    draft.values &&
+    refused &&
+    hasSameTerms(draft.values, refused) &&
+    (!(error instanceof TwinAlertError) ||
+      alerts.some((alert) => alert.state === 'ACTIVE' && hasSameTerms(alert, refused)));
 
   return (
     <Card title="New alert">
@@ -66,8 +73,8 @@ export function AlertForm({ ticker, alerts = [] }: { ticker: string; alerts?: Pr
       />
       <Field label="Target price" inputMode="decimal" onSubmitEditing={create} {...draft.field('target')} />
       <CurrencyField {...draft.field('currency')} />
-      <Button kind="filled" label="Create alert" onPress={create} />
-      {creation.error && <Callout message={causeOf(creation.error)} />}
+      <Button kind="filled" label={creation.isPending ? 'Creating…' : 'Create alert'} onPress={create} />
+      {isRefused && <Callout message={causeOf(error)} />}
       {remark && <Callout tone="caution" message={remark} />}
     </Card>
   );

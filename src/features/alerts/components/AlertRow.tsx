@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { SampleBadge } from '@/components/ui/SampleBadge';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toasts';
-import { termsText, type PriceAlert } from '@/features/alert-triggers/priceAlert';
+import { jumpText, termsText, type PriceAlert } from '@/features/alert-triggers/priceAlert';
 import { LastPriceNote } from '@/features/prices/components/LastPriceNote';
 import type { Priced } from '@/features/prices/lastPrices';
 import { useAction } from '@/services/queries/useAction';
@@ -25,10 +25,11 @@ const STATE_BADGES: Record<PriceAlert['state'], BadgeContent> = {
 };
 
 export function AlertRow({ alert, failure }: { alert: Priced<PriceAlert>; failure?: string }) {
-  const { id, ticker, state, currency, lastPrice, triggeredAt, triggeredPrice } = alert;
+  const { id, ticker, state, currency, lastPrice, triggeredAt, triggeredPrice, jumpedFrom } = alert;
   const isActive = state === 'ACTIVE';
   const name = `${ticker} ${termsText(alert)}`;
   const clash = currencyClash(alert, lastPrice?.currency);
+  const caution = jumpedFrom && triggeredPrice ? jumpText(jumpedFrom, triggeredPrice, currency) : clash;
   const check = useMutation({ mutationFn: checkAlertNow });
   const toggle = useMutation({
     mutationFn: async () => {
@@ -40,11 +41,13 @@ export function AlertRow({ alert, failure }: { alert: Priced<PriceAlert>; failur
   const restoring = useMutation({ mutationFn: restoreAlert });
   const removal = useAction({
     mutationFn: () => deleteAlert(id),
-    onSuccess: () =>
+    onSuccess: (deleted) => {
+      if (!deleted) return;
       showToast(`${ticker} alert deleted`, 'action', {
         label: 'Undo',
-        onPress: () => restoring.mutate(alert),
-      }),
+        onPress: () => restoring.mutate(deleted),
+      });
+    },
   });
   return (
     <Row edge={STATE_BADGES[state].tone}>
@@ -61,9 +64,9 @@ export function AlertRow({ alert, failure }: { alert: Priced<PriceAlert>; failur
       ) : (
         <LastPriceNote lastPrice={lastPrice} failure={failure} />
       )}
-      {clash && (
+      {caution && (
         <Text variant="small" tone="caution">
-          {clash}
+          {caution}
         </Text>
       )}
       <Wrap spread>

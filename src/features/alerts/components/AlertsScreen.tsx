@@ -4,6 +4,7 @@ import { EmptyCard } from '@/components/ui/EmptyCard';
 import { ListScreen } from '@/components/ui/Screen';
 import { ShortNotice, TopicNotice } from '@/features/disclaimer/components/ShortNotice';
 import { PremiumScreen } from '@/features/premium/components/PremiumGate';
+import { SplitQuestions } from '@/features/prices/components/SplitQuestions';
 import { usePriceFailures } from '@/features/prices/usePriceFailures';
 import { useStored } from '@/services/queries/useStored';
 
@@ -35,6 +36,7 @@ function SavedAlerts() {
     >
       <ShortNotice />
       <TopicNotice topic="alerts" />
+      <SplitQuestions records={alerts.data} />
       <AlertForm ticker={ticker} alerts={alerts.data} />
     </ListScreen>
   );

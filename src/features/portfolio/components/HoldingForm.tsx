@@ -9,7 +9,7 @@ import { showToast } from '@/components/ui/Toasts';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { CurrencyField, TickerField } from '@/features/prices/components/TickerFields';
-import { useStockDraft } from '@/features/prices/useStockDraft';
+import { RecordSplitButton } from '@/features/splits/components/RecordSplitButton';
 import { useNow } from '@/services/queries/Clock';
 import { useAction } from '@/services/queries/useAction';
 import { services } from '@/services/wiring';
@@ -17,6 +17,7 @@ import { localDay } from '@/utils/time';
 
 import { asTyped, readHolding, type Holding, type HoldingValues } from '../holding';
 import { deleteHolding, saveHolding } from '../holdingStore';
+import { useStockDraft } from '../useStockDraft';
 
 export function HoldingForm({ saved, ticker }: { saved: Holding | null; ticker: string }) {
   const today = localDay(useNow());
@@ -60,6 +61,8 @@ export function HoldingForm({ saved, ticker }: { saved: Holding | null; ticker: 
       <DayField label="Bought on" latest={latestDay} {...draft.field('boughtOn')} />
       <Field label="Note" multiline autoCapitalize="sentences" {...draft.field('note')} />
       <Button kind="filled" label="Save holding" onPress={save} />
+      {/* In place of this form, whose shares and cost the split would outdate. */}
+      {saved && <RecordSplitButton ticker={saved.ticker} replacesScreen />}
       {saved && <Button kind="danger" label="Delete holding" onPress={askToDelete} />}
       {dialog}
     </Card>

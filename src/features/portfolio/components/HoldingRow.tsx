@@ -59,7 +59,7 @@ export function HoldingRow({ holding, scan, failure, onScan }: Props) {
         failure={failure}
         showPrice={(price, code) => priceTextFor(shares, price, code)}
       />
-      {lastPrice && !valuation && (
+      {lastPrice && lastPrice.currency !== currency && (
         <Text variant="small" tone="caution">
           {`The price is in ${lastPrice.currency} and this holding is in ${currency}, so it has no value or gain.`}
         </Text>

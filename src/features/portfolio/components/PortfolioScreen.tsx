@@ -8,13 +8,15 @@ import { ListScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { ShortNotice } from '@/features/disclaimer/components/ShortNotice';
 import { PremiumScreen } from '@/features/premium/components/PremiumGate';
+import { SplitQuestions } from '@/features/prices/components/SplitQuestions';
 import { usePriceFailures } from '@/features/prices/usePriceFailures';
 import { ScanAllButton } from '@/features/rounds/components/ScanAllButton';
 import { ScanAllStatus } from '@/features/rounds/components/ScanAllStatus';
 import type { StockList } from '@/features/rounds/listScan';
 import { HalalOnlyChip, HalalOnlyNote } from '@/features/saved-scans/components/HalalOnly';
 import { NoMatch } from '@/features/saved-scans/components/ListFilters';
-import { readNewestOf } from '@/features/saved-scans/stockLists';
+import { readNewestOf } from '@/features/saved-scans/scanStore';
+import { isCompliantNow } from '@/features/saved-scans/scanSummary';
 import { useListView } from '@/features/saved-scans/useListView';
 import { useShownRows } from '@/features/saved-scans/useShownRows';
 import { ScanStatus } from '@/features/scan/components/ScanStatus';
@@ -60,6 +62,8 @@ function HoldingList() {
   const failures = usePriceFailures();
   const scanner = useScanner('push');
   const failed = tickers.filter((ticker) => failures[ticker]).length;
+  const { halalOnly } = controls.view;
+  const totalled = holdings?.filter(({ ticker }) => !halalOnly || isCompliantNow(scans[ticker]));
   const hasHoldings = tickers.length > 0;
 
   return (
@@ -85,8 +89,8 @@ function HoldingList() {
     >
       <Column gap="xs">
         <ShortNotice />
-        {totalsOf(holdings ?? []).map((total) => (
-          <TotalRow key={`${total.currency} ${total.isSample}`} {...total} />
+        {totalsOf(totalled ?? []).map((total) => (
+          <TotalRow key={`${total.currency} ${total.isSample}`} total={total} halalOnly={halalOnly} />
         ))}
         {hasHoldings && (
           <>
@@ -121,6 +125,7 @@ function HoldingList() {
           >{`${countText(failed, 'price')} could not be refreshed.`}</Text>
         )}
       </Column>
+      <SplitQuestions records={holdings} />
       {prices.error && <Callout message={causeOf(prices.error)} />}
       <ScanAllStatus list={LIST} />
       <ScanStatus scanner={scanner} rows={tickers.filter((ticker) => !scans[ticker])} />

@@ -3,27 +3,28 @@ import { StyleSheet } from 'react-native';
 import { Column, Wrap } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { space, surface } from '@/constants/theme';
-import { countText } from '@/utils/numberText';
 import { SAMPLE_LABEL } from '@/utils/ticker';
 
-import type { CurrencyTotal } from '../valuation';
+import { leftOutText, type CurrencyTotal } from '../valuation';
 import { GainText, ValueText } from './ValuationText';
 
-export function TotalRow({ currency, isSample, valuation, leftOut }: CurrencyTotal) {
+export function TotalRow({ total, halalOnly }: { total: CurrencyTotal; halalOnly: boolean }) {
+  const { currency, isSample, valuation } = total;
+  const leftOut = leftOutText(total);
   return (
     <Column gap="xxs" accessible style={styles.total}>
       <Wrap spread>
         <Text muted tone={isSample ? 'caution' : undefined}>
-          {`Total in ${currency}${isSample ? ` (${SAMPLE_LABEL})` : ''}`}
+          {`Total in ${currency}${halalOnly ? ', Halal only' : ''}${isSample ? ` (${SAMPLE_LABEL})` : ''}`}
         </Text>
         <Wrap>
           <GainText valuation={valuation} currency={currency} />
           <ValueText valuation={valuation} currency={currency} />
         </Wrap>
       </Wrap>
-      {leftOut > 0 && (
+      {leftOut && (
         <Text variant="small" tone="caution">
-          {`Leaves out ${countText(leftOut, 'holding')} with no price in ${currency}.`}
+          {leftOut}
         </Text>
       )}
     </Column>

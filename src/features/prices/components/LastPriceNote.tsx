@@ -12,7 +12,7 @@ type Props = { lastPrice: LastPrice | null; failure?: string; showPrice?: typeof
 export function LastPriceNote({ lastPrice, failure, showPrice = exactPriceText }: Props) {
   const now = useNow();
   const label = failure ? 'Last known price' : 'Price';
-  const oldAge = lastPrice && oldQuoteAge(lastPrice.quotedAt, lastPrice.fetchedAt);
+  const oldAge = lastPrice && oldQuoteAge(lastPrice.quotedAt ?? lastPrice.fetchedAt, now.toISOString());
   const known =
     lastPrice &&
     `${label} ${showPrice(lastPrice.price, lastPrice.currency)}, ${oldAge ?? priceAgeText(lastPrice, now)}`;

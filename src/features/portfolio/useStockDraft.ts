@@ -1,14 +1,19 @@
 import { useState } from 'react';
 
 import { useDraft } from '@/components/ui/useDraft';
+import { readLastPrices } from '@/features/prices/lastPrices';
+import { readNewestOf } from '@/features/saved-scans/scanStore';
 import { useStored } from '@/services/queries/useStored';
 import { DEFAULT_CURRENCY } from '@/utils/money';
 import type { Readings } from '@/utils/reading';
 import { readTicker } from '@/utils/ticker';
 
-import { readLastPrices } from './lastPrices';
-
 type Typed<Values> = Record<keyof Values, string>;
+
+async function readKnownCurrency(ticker: string): Promise<string | null> {
+  const lastPrice = (await readLastPrices([ticker])).get(ticker);
+  return (lastPrice ?? (await readNewestOf([ticker]))[ticker])?.currency ?? null;
+}
 
 /** A form about one stock. A blank starting currency follows the ticker's last quote until it is edited. */
 export function useStockDraft<Values extends { ticker: string; currency: string }>(
@@ -17,8 +22,8 @@ export function useStockDraft<Values extends { ticker: string; currency: string 
 ) {
   const [typedTicker, setTypedTicker] = useState(initial.ticker);
   const ticker = readTicker(typedTicker).value ?? '';
-  const { data: prices } = useStored(['lastPrice', ticker], () => readLastPrices([ticker]), ticker !== '');
-  const currency = initial.currency || (prices?.get(ticker)?.currency ?? DEFAULT_CURRENCY);
+  const { data: known } = useStored(['currency', ticker], () => readKnownCurrency(ticker), ticker !== '');
+  const currency = initial.currency || (known ?? DEFAULT_CURRENCY);
   const draft = useDraft<Values>({ ...initial, currency }, read);
   // The draft needs the currency before it exists, so its ticker is mirrored here.
   if (draft.typed.ticker !== typedTicker) setTypedTicker(draft.typed.ticker);
