@@ -10,4 +10,3 @@ export function readDay(day: string, latest: string): Reading<string> {
   if (day < '1900') return { problem: 'Enter the year’s four digits, from 1900 on.' };
   return day > latest ? { problem: 'The date cannot be in the future.' } : { value: day };
 }
-

@@ -10,9 +10,8 @@ import { ShortNotice } from '@/features/disclaimer/components/ShortNotice';
 import { PremiumScreen } from '@/features/premium/components/PremiumGate';
 import { SplitQuestions } from '@/features/prices/components/SplitQuestions';
 import { usePriceFailures } from '@/features/prices/usePriceFailures';
+import { RoundStatus } from '@/features/rounds/components/RoundStatus';
 import { ScanAllButton } from '@/features/rounds/components/ScanAllButton';
-import { ScanAllStatus } from '@/features/rounds/components/ScanAllStatus';
-import type { StockList } from '@/features/rounds/listScan';
 import { HalalOnlyChip, HalalOnlyNote } from '@/features/saved-scans/components/HalalOnly';
 import { NoMatch } from '@/features/saved-scans/components/ListFilters';
 import { readNewestOf } from '@/features/saved-scans/scanStore';
@@ -38,7 +37,6 @@ const HEADER = { tab: true, title: 'Portfolio', subtitle: 'Your holdings at thei
 const ADD = { label: 'Add holding', onPress: () => router.navigate('/holding') };
 
 const tickerOf = ({ ticker }: Holding) => ticker;
-const LIST: StockList = { name: 'portfolio', readTickers: async () => (await readHoldings()).map(tickerOf) };
 
 async function readPortfolio() {
   const holdings = await readHoldings();
@@ -95,7 +93,7 @@ function HoldingList() {
         {hasHoldings && (
           <>
             <Wrap gap="xs">
-              <ScanAllButton list={LIST} />
+              <ScanAllButton list="portfolio" />
               <Button {...ADD} />
               <Button
                 label={prices.isRefreshing ? 'Refreshing…' : 'Refresh prices'}
@@ -127,7 +125,8 @@ function HoldingList() {
       </Column>
       <SplitQuestions records={holdings} />
       {prices.error && <Callout message={causeOf(prices.error)} />}
-      <ScanAllStatus list={LIST} />
+      <RoundStatus list="prices" />
+      <RoundStatus list="portfolio" />
       <ScanStatus scanner={scanner} rows={tickers.filter((ticker) => !scans[ticker])} />
     </ListScreen>
   );
