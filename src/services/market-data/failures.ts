@@ -42,6 +42,29 @@ export class ProviderDownError extends MarketDataError {
   }
 }
 
+/** No whole reply came in time. It may be one ticker's fault, like a 5xx. */
+export class TimedOutError extends ProviderDownError {}
+
+/** A limit that no short wait lifts. `endsAt` is null when the job is larger than the limit itself. */
+export class AllowanceSpentError extends MarketDataError {
+  readonly endsAt: Date | null;
+
+  constructor(message: string, endsAt: Date | null) {
+    super('rateLimit', message);
+    this.endsAt = endsAt;
+  }
+}
+
+/** A profile is saved, but its key is not, as in a browser that was closed. */
+export class KeyMissingError extends MarketDataError {
+  readonly host: string;
+
+  constructor(host: string) {
+    super('noProvider', `Your key for ${host} is needed`);
+    this.host = host;
+  }
+}
+
 /** The next ticker would meet the same failure, so a run over many stops at it. */
 export function stopsEveryTicker(error: unknown): boolean {
   const kind = failureKindOf(error);
@@ -52,12 +75,17 @@ export function failureKindOf(error: unknown): FailureKind | null {
   return error instanceof MarketDataError ? error.kind : null;
 }
 
+/** Of several requests' failures, the one to report. */
+export function worstOf(errors: unknown[]): unknown {
+  const rank = (error: unknown) =>
+    [...PROVIDER_FAILURES, 'cancelled'].findIndex((kind) => kind === failureKindOf(error));
+  return [...errors].sort((a, b) => rank(a) - rank(b))[0];
+}
+
 /** Like `Promise.all`, but waits for every result and rejects with the failure that matters most. */
 export async function allOrWorst<T extends readonly unknown[] | []>(work: T) {
   const results = await Promise.allSettled<readonly unknown[]>(work);
-  const rank = (error: unknown) =>
-    [...PROVIDER_FAILURES, 'cancelled'].findIndex((kind) => kind === failureKindOf(error));
   const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
-  if (errors.length > 0) throw errors.sort((a, b) => rank(a) - rank(b))[0];
+  if (errors.length > 0) throw worstOf(errors);
   return Promise.all(work);
 }

@@ -10,8 +10,11 @@ export function readSecret<T>(name: SecretName): Promise<T | null> {
   return explainFailure(vault.unavailable, async () => JSON.parse((await vault.read(name)) ?? 'null'));
 }
 
-export function writeSecret(name: SecretName, value: object): Promise<void> {
-  return explainFailure(vault.unavailable, () => vault.write(name, JSON.stringify(value)));
+/** True in a browser, which drops a secret with the tab unless it is written as remembered. */
+export const FORGETS_UNLESS_ASKED = vault.forgetsUnlessAsked;
+
+export function writeSecret(name: SecretName, value: object, isRemembered = false): Promise<void> {
+  return explainFailure(vault.unavailable, () => vault.write(name, JSON.stringify(value), isRemembered));
 }
 
 export function removeSecret(name: SecretName): Promise<void> {

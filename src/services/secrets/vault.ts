@@ -13,6 +13,7 @@ async function removeLeftovers(): Promise<void> {
 
 export const vault = {
   unavailable: 'The keychain is unavailable. Unlock the device and try again.',
+  forgetsUnlessAsked: false,
   /** iOS keeps keychain entries through an uninstall. Settings go with the app, so only a new install has none. */
   async forgetIfNewInstall(services: readonly string[]): Promise<void> {
     if ((await AsyncStorage.getAllKeys()).length === 0)
@@ -24,7 +25,7 @@ export const vault = {
     const entry = await Keychain.getGenericPassword({ service });
     return entry ? entry.password : null;
   },
-  async write(service: string, value: string): Promise<void> {
+  async write(service: string, value: string, _isRemembered: boolean): Promise<void> {
     await removeLeftovers();
     const saved = await Keychain.setGenericPassword(service, value, {
       service,

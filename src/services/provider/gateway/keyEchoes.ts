@@ -1,9 +1,16 @@
-// A shorter key, such as "demo", turns up inside ordinary words.
+// A shorter key, such as "demo", turns up inside ordinary words, and a still shorter one as a word of its own.
 const DISTINCTIVE_LENGTH = 8;
+const WORD_LENGTH = 4;
+
+function holdsWord(text: string, word: string): boolean {
+  const parts = text.split(word);
+  return parts.some((after, at) => at > 0 && !/[a-z\d]$/i.test(parts[at - 1]!) && !/^[a-z\d]/i.test(after));
+}
 
 export function holdsKey(text: string, key: string): boolean {
   if (key === '' || text.length < key.length) return false;
-  if (key.length < DISTINCTIVE_LENGTH) return text === key;
+  if (key.length < DISTINCTIVE_LENGTH)
+    return text === key || (key.length >= WORD_LENGTH && holdsWord(text, key));
   const lower = text.toLowerCase();
   return lower.includes(key.toLowerCase()) || lower.includes(encodeURIComponent(key).toLowerCase());
 }

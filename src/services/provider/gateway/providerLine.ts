@@ -15,21 +15,4 @@ export const line = {
   queues: new Map<string, Promise<RequestQueue>>(),
 };
 
-let open = new AbortController();
-let change: Promise<unknown> = Promise.resolve();
-
-/** Aborts at the next cut. It comes once a change under way is stored, so what is read next is current. */
-export async function lineSignal(): Promise<AbortSignal> {
-  const { signal } = open;
-  await change;
-  return signal;
-}
-
-/** Cancels every request, waiting or in flight, and holds new ones back until `work` is done. */
-export function cutLine<T>(work: () => Promise<T>): Promise<T> {
-  open.abort();
-  open = new AbortController();
-  const result = change.then(work);
-  change = result.catch(() => undefined);
-  return result;
-}
+export { endGateway as cutLine, gatewayLifetime as lineSignal } from './lifetime';

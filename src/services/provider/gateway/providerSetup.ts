@@ -72,6 +72,16 @@ export async function saveSetup(profileText: string, typedKey: string): Promise<
   return null;
 }
 
+/** Gives the saved provider its key. It rejects with the reason when the text is not a key. */
+export async function saveKey(typedKey: string, isRemembered: boolean): Promise<void> {
+  const { value: key, problem } = readKey(typedKey);
+  if (problem !== undefined) throw new ExplainedError(problem);
+  const setup = await readSetup();
+  if (!setup) throw new ExplainedError('No provider is saved.');
+  hideFromLog(key);
+  await changeSetup(() => writeSecret('providerKey', { origin: originOf(setup.profile), key }, isRemembered));
+}
+
 export function removeKey(): Promise<void> {
   return changeSetup(() => removeSecret('providerKey'));
 }

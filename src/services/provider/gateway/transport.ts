@@ -1,10 +1,15 @@
 import { AxiosError, create, isAxiosError, type CreateAxiosDefaults } from 'axios';
 
-import { MarketDataError } from '../../market-data/failures';
+import { MarketDataError, TimedOutError } from '../../market-data/failures';
 import { transportFetch } from './transportFetch';
 
-const TIMEOUT_MS = 15_000;
+const TIMEOUT_SECONDS = 15;
 const MAX_REPLY_BYTES = 10 * 1024 * 1024;
+
+/** The request reached nobody, so no plan was charged for it. */
+export class NoConnectionError extends MarketDataError {}
+
+type Watched = RequestInit & { onReached: () => void };
 
 const client = create({
   // The default adapter follows redirects, and would carry the key to another host.
@@ -12,14 +17,14 @@ const client = create({
   env: {
     // React Native's Request adds a query parameter of its own to a no-store URL.
     Request: null,
-    fetch: (url: string, init: RequestInit) =>
+    fetch: (url: string, { onReached, ...init }: Watched) =>
       transportFetch(
         url,
         { ...init, cache: 'no-store', credentials: 'omit', redirect: 'manual' },
-        MAX_REPLY_BYTES,
+        { maxBytes: MAX_REPLY_BYTES, onReached },
       ),
   } as unknown as CreateAxiosDefaults['env'],
-  timeout: TIMEOUT_MS,
+  timeout: TIMEOUT_SECONDS * 1000,
   maxContentLength: MAX_REPLY_BYTES,
   responseType: 'text',
   transformResponse: [],
@@ -28,13 +33,27 @@ const client = create({
 
 type Extras = { params?: Record<string, string>; headers?: Record<string, string>; signal?: AbortSignal };
 
+function failureOf(error: unknown, wasReached: boolean): MarketDataError {
+  const { code, message } = isAxiosError(error) ? error : { code: undefined, message: '' };
+  if (code === AxiosError.ETIMEDOUT)
+    return new TimedOutError(`The data provider did not answer within ${TIMEOUT_SECONDS} seconds`);
+  if (code === AxiosError.ERR_BAD_RESPONSE)
+    return new MarketDataError('badReply', 'The data provider’s reply is larger than the limit of 10 MB');
+  // The network stack's own word, in an Android release.
+  if (message.includes('CLEARTEXT'))
+    return new NoConnectionError(
+      'badReply',
+      'Android allows no plain HTTP, even on this device. Use an https:// address',
+    );
+  return wasReached ? new MarketDataError('unreachable') : new NoConnectionError('unreachable');
+}
+
 /** One GET. Only a `MarketDataError` leaves here: axios errors hold the URL and the key. */
 export async function sendGet(url: string, extras: Extras): Promise<{ status: number; text: string }> {
-  const { status, data } = await client.get<string>(url, extras).catch((error) => {
-    const isOversized = isAxiosError(error) && error.code === AxiosError.ERR_BAD_RESPONSE;
-    throw isOversized
-      ? new MarketDataError('badReply', 'The data provider’s reply is larger than the limit of 10 MB')
-      : new MarketDataError('unreachable');
+  let wasReached = false;
+  const fetchOptions = { onReached: () => (wasReached = true) };
+  const { status, data } = await client.get<string>(url, { ...extras, fetchOptions }).catch((error) => {
+    throw extras.signal?.aborted ? new MarketDataError('cancelled') : failureOf(error, wasReached);
   });
   return { status, text: data };
 }

@@ -1,5 +1,6 @@
 import { AxiosError } from 'axios';
 
+import { jsonOutline } from './jsonOutline';
 import type { transportFetch as standardFetch } from './transportFetch';
 
 // Expo's fetch ignores the `cache` option. Android obeys this header, and plugins/withoutHttpCache.js covers iOS.
@@ -7,21 +8,6 @@ const UNCACHED = { 'Cache-Control': 'no-cache, no-store' };
 
 const oversized = () => new AxiosError('The reply is too large', AxiosError.ERR_BAD_RESPONSE);
 const cutOff = () => new Error('The reply was cut off');
-
-/** True of a JSON list or object that stops before its closing bracket. */
-function isUnclosedJson(text: string): boolean {
-  if (!/^\s*[[{]/.test(text)) return false;
-  let depth = 0;
-  let inString = false;
-  for (let at = 0; at < text.length; at += 1) {
-    const mark = text[at];
-    if (mark === '"') inString = !inString;
-    else if (inString) at += mark === '\\' ? 1 : 0;
-    else if (mark === '[' || mark === '{') depth += 1;
-    else if (mark === ']' || mark === '}') depth -= 1;
-  }
-  return depth > 0;
-}
 
 async function readDeclared(response: Response, length: number): Promise<string> {
   const bytes = await response.arrayBuffer();
@@ -39,7 +25,7 @@ async function readUndeclared(response: Response, maxBytes: number): Promise<str
     if (size > maxBytes) throw oversized();
     text += decoder.decode(piece.value, { stream: true });
   }
-  if (isUnclosedJson(text)) throw cutOff();
+  if (jsonOutline(text).isUnclosed) throw cutOff();
   return text + decoder.decode();
 }
 
@@ -47,7 +33,11 @@ async function readUndeclared(response: Response, maxBytes: number): Promise<str
  * Expo's fetch, made to keep the promises of a browser's. Its own `text()` keeps a BOM, has no size limit, and
  * on Android gives whatever arrived before a reply broke off or was aborted.
  */
-export const transportFetch: typeof standardFetch = async (url, { headers, signal, ...init }, maxBytes) => {
+export const transportFetch: typeof standardFetch = async (
+  url,
+  { headers, signal, ...init },
+  { maxBytes, onReached },
+) => {
   const download = new AbortController();
   const stop = () => download.abort();
   if (signal?.aborted) stop();
@@ -58,6 +48,7 @@ export const transportFetch: typeof standardFetch = async (url, { headers, signa
       headers: { ...headers, ...UNCACHED },
       signal: download.signal,
     });
+    onReached();
     // The length of a packed reply says nothing about the bytes that it unpacks to.
     const length = response.headers.has('content-encoding') ? null : response.headers.get('content-length');
     if (Number(length) > maxBytes) throw oversized();

@@ -1,8 +1,13 @@
+/** `onReached` is called when the reply begins to arrive. */
+type Download = { maxBytes: number; onReached: () => void };
+
 /** Browsers and Node follow every option, and axios limits the reply's size there. Phones use the sibling file. */
-export function transportFetch(
+export async function transportFetch(
   url: string,
   init: RequestInit,
-  _maxBytes: number,
+  { onReached }: Download,
 ): Promise<Pick<Response, 'headers' | 'status' | 'text'>> {
-  return fetch(url, init);
+  const response = await fetch(url, init);
+  onReached();
+  return response;
 }

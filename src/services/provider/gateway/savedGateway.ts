@@ -1,0 +1,82 @@
+// The one entry to axios, zod and JMESPath, so that they load together and only once a provider is used.
+import { ExplainedError } from '@/utils/explainedError';
+
+import { selectFirst } from '../../database/database';
+import { KeyMissingError, MarketDataError } from '../../market-data/failures';
+import { budgetOf, type Budget } from './budget';
+import type { ProviderAddress } from './fetchReply';
+import { JobQueue } from './JobQueue';
+import { gatewayLifetime } from './lifetime';
+import { tightened } from './limits';
+import { ProviderGateway } from './ProviderGateway';
+import { ProviderHost } from './ProviderHost';
+import { readSetup, type ProviderSetup } from './providerSetup';
+import { RequestCount } from './RequestCount';
+import { openStoredSpending } from './storedSpending';
+
+type Opened = {
+  setup: ProviderSetup | null;
+  queueFor: (baseUrl: string) => JobQueue;
+  gateway?: ProviderGateway;
+};
+
+const opened = new WeakMap<AbortSignal, Promise<Opened>>();
+
+async function open(lifetime: AbortSignal, now: () => Date): Promise<Opened> {
+  // A second browser tab cannot open the database. It must send nothing, since it could neither count nor save.
+  await selectFirst('SELECT 1');
+  const [setup, stored] = await Promise.all([readSetup(), openStoredSpending()]);
+  const queues = new Map<string, JobQueue>();
+  const queueFor = (baseUrl: string) => {
+    const { origin } = new URL(baseUrl);
+    if (!queues.has(origin)) {
+      const count = new RequestCount(now, stored.read(origin, now()));
+      queues.set(origin, new JobQueue(count, lifetime, () => stored.write(origin, count.spending)));
+    }
+    return queues.get(origin)!;
+  };
+  return { setup, queueFor };
+}
+
+/** What is stored is read once, and stands until the gateway is ended. */
+async function current(now: () => Date): Promise<Opened> {
+  const lifetime = await gatewayLifetime();
+  const opening = opened.get(lifetime) ?? open(lifetime, now);
+  opened.set(lifetime, opening);
+  opening.catch(() => opened.delete(lifetime));
+  return opening;
+}
+
+export async function openSavedGateway(now: () => Date): Promise<ProviderGateway> {
+  const saved = await current(now);
+  if (!saved.setup) throw new MarketDataError('noProvider');
+  const { profile, key } = saved.setup;
+  if (profile.key && key === null) throw new KeyMissingError(new URL(profile.baseUrl).host);
+  return (saved.gateway ??= new ProviderGateway(profile, key ?? '', saved.queueFor(profile.baseUrl)));
+}
+
+/** Null with no provider. It needs no key, and sends nothing. */
+export async function readSavedBudget(now: () => Date): Promise<Budget | null> {
+  const { setup, queueFor } = await current(now);
+  return setup && budgetOf(setup.profile, queueFor(setup.profile.baseUrl).count);
+}
+
+/**
+ * For trying an address that is not saved yet. On the saved host it draws on the same count, can only tighten the
+ * limits, and uses the saved key unless one is typed.
+ */
+export async function openTrialHost(
+  address: ProviderAddress,
+  typedKey: string,
+  now: () => Date,
+): Promise<ProviderHost> {
+  const { setup, queueFor } = await current(now);
+  const { origin, host } = new URL(address.baseUrl);
+  const saved = setup && new URL(setup.profile.baseUrl).origin === origin ? setup : null;
+  const key = typedKey || saved?.key || '';
+  if (address.key && key === '') throw new ExplainedError(`Enter your key for ${host} first.`);
+  const limits = saved?.profile.limits
+    ? tightened(saved.profile.limits, address.limits ?? {})
+    : address.limits;
+  return new ProviderHost({ ...address, limits }, key, queueFor(origin));
+}
