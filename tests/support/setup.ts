@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { FakeBilling } from '@/services/billing/FakeBilling';
 import { eraseDatabase } from '@/services/database/database';
 import { FakeMarketDataSource } from '@/services/market-data/FakeMarketDataSource';
+import { endGateway } from '@/services/provider/gateway/lifetime';
 import { services } from '@/services/wiring';
 
 import { clock } from './clock';
@@ -12,6 +13,7 @@ fc.configureGlobal({ seed: 20270106, numRuns: 300 });
 
 beforeEach(async () => {
   jest.restoreAllMocks();
+  await endGateway();
   await eraseDatabase();
   resetDevice();
   clock.set('2027-03-10T09:00:00');

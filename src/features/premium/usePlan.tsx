@@ -1,7 +1,7 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { createContext, use, useEffect, type PropsWithChildren } from 'react';
 
-import { cutLine } from '@/services/provider/gateway/providerLine';
+import { endGateway } from '@/services/provider/gateway/lifetime';
 import { services } from '@/services/wiring';
 import { HOUR_MS } from '@/utils/time';
 
@@ -23,8 +23,8 @@ function recheckDelay(plan: Plan | undefined): number {
 export function PlanProvider({ children }: PropsWithChildren) {
   const { data } = useQuery({ ...planQuery, refetchInterval: ({ state }) => recheckDelay(state.data) });
   const isPremium = data?.isPremium;
-  // A lapse cancels the price checks and list scans that Premium started.
-  useEffect(() => (isPremium ? () => void cutLine(async () => undefined) : undefined), [isPremium]);
+  // A lapse cancels the price checks and rounds that Premium started.
+  useEffect(() => (isPremium ? () => void endGateway() : undefined), [isPremium]);
   return <PlanContext value={data}>{children}</PlanContext>;
 }
 

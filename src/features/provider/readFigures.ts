@@ -36,7 +36,7 @@ export function readFigures(given: Partial<Fields>, replies: Replies, ticker: st
     const data = { ...quote, ...fundamentals };
     return {
       values: data,
-      setAside: [...new Set(Object.values(withoutContradictions(data).setAside))].map(
+      setAside: [...new Set(Object.values(withoutContradictions(data, now.toISOString()).setAside))].map(
         (reason) => `${reason}.`,
       ),
       preview: buildScan({ id: '', ticker, scannedAt: now.toISOString(), source: '' }, data),

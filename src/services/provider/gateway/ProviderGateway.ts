@@ -1,5 +1,5 @@
-import type { Fundamentals, MarketDataSource, Quote, StockData } from '../../market-data/types';
-import { refuseOtherExchange } from '../profile/oneExchange';
+import type { MarketDataSource, Quote, StockData } from '../../market-data/types';
+import { fieldsFor, refuseOtherExchange } from '../profile/oneExchange';
 import type { ProviderProfile } from '../profile/profileSchema';
 import { fundamentalsFrom, quoteFrom } from '../profile/readFields';
 import { filledPath } from '../profile/requestPath';
@@ -35,7 +35,7 @@ export class ProviderGateway implements MarketDataSource {
   async getQuote(ticker: string, job: JobOptions = {}): Promise<Quote> {
     const requests = this.requestsFor(ticker, this.profile.quoteRequests);
     const replies = await this.ask(ticker, requests, job, false);
-    return quoteFrom(this.profile.fields, bodiesOf(requests, replies));
+    return quoteFrom(fieldsFor(this.profile, ticker), bodiesOf(requests, replies));
   }
 
   /** A scan. Its requests include the quote's, so the price comes with it. */
@@ -43,9 +43,11 @@ export class ProviderGateway implements MarketDataSource {
     const requests = this.requestsFor(ticker);
     const replies = await this.ask(ticker, requests, job, job.purpose === 'round');
     const bodies = bodiesOf(requests, replies);
-    const quote = quoteFrom(this.profile.fields, bodies);
-    const fundamentals: Fundamentals = fundamentalsFrom(this.profile.fields, bodies);
-    return { ...quote, ...fundamentals };
+    const fields = fieldsFor(this.profile, ticker);
+    const refused = requests
+      .filter(({ path }) => replies.get(path)?.gap === 'notInPlan')
+      .map(({ name }) => name);
+    return { ...quoteFrom(fields, bodies), ...fundamentalsFrom(fields, bodies, refused) };
   }
 
   /** Null when the profile has no search. */
@@ -70,7 +72,8 @@ export class ProviderGateway implements MarketDataSource {
 
   /** Sends a ticker's requests, and makes its quote known as soon as the replies that hold it are in. */
   private async ask(ticker: string, requests: NamedRequest[], job: JobOptions, mayBeEarlier: boolean) {
-    const { fields, quoteRequests } = this.profile;
+    const { quoteRequests } = this.profile;
+    const fields = fieldsFor(this.profile, ticker);
     const forQuote = requests.filter(({ name }) => quoteRequests?.includes(name) ?? true);
     let isAsked = false;
     let settle: ((read: () => Quote, replies?: RepliesByPath) => void) | undefined;

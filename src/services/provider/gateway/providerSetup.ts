@@ -46,7 +46,7 @@ export async function hasProvider(): Promise<boolean> {
 export async function readSetup(): Promise<ProviderSetup | null> {
   const text = await readProfileText();
   if (text === null) return null;
-  const { value: profile, problem } = (await loadProviderKit()).readProfile(text);
+  const { value: profile, problem } = (await loadProviderKit()).readSavedProfile(text);
   if (!profile) throw new ExplainedError(`The saved provider profile cannot be used. ${problem}`);
   const stored = await readSecret<StoredKey>('providerKey');
   hideFromLog(stored?.key ?? '');
