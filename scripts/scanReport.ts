@@ -4,7 +4,7 @@ import { factorValueText } from '@/features/rating/factors';
 import { oldQuoteAge } from '@/features/rating/quoteAge';
 import { ratingSteps, type RatingPath } from '@/features/rating/ratingSteps';
 import { stepsAnswers, stepsLine } from '@/features/rating/stepsText';
-import { undervaluedBelow, undervaluedText } from '@/features/rating/undervalued';
+import { undervaluedBelow, undervaluedPriceText, undervaluedText } from '@/features/rating/undervalued';
 import { subScoresText, summaryOf, sumText, verdictLine } from '@/features/rating/whyText';
 import { scanEntity } from '@/features/saved-scans/scanCodec';
 import type { Scan } from '@/features/saved-scans/scanRecord';
@@ -19,7 +19,8 @@ export function scanReport(scan: Scan, data: StockData): string {
   const oldQuote = oldQuoteAge(scan.quotedAt, scan.scannedAt);
   const age = oldQuote ? ` (${oldQuote})` : '';
   const upside = factorValueText('upside', scan.upsidePct);
-  const { verdict, reason } = undervaluedText(scan, oldQuote);
+  const { verdict, reason } = undervaluedText(scan);
+  const edge = undervaluedPriceText(scan);
   return [
     [scan.ticker, scan.companyName, `(${scan.source})`].filter(Boolean).join(' '),
     verdictLine(scan),
@@ -27,6 +28,7 @@ export function scanReport(scan: Scan, data: StockData): string {
     subScoresText(scan),
     `Price ${price(scan.price)}${age}, target ${price(scan.analystTarget)}, upside ${upside}.`,
     `${verdict}: ${reason}`,
+    edge && edge.price + edge.proviso,
     TOPIC_NOTICES.undervalued,
     ...scan.cautions.map((caution) => `Caution: ${caution}`),
     ...Object.values(scan.sentences).map((sentence) => `- ${sentence}`),

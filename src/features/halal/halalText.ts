@@ -17,6 +17,13 @@ export const HALAL_BADGES: Record<HalalStatus, BadgeContent> = {
   UNKNOWN: { label: `Halal: ${HALAL_WORDS.UNKNOWN}`, tone: 'neutral' },
 };
 
+/** A pass is in doubt once the last price is at or under the one at which it would stop passing. */
+export function halalBadge(status: HalalStatus, needsRecheck: boolean): BadgeContent {
+  return needsRecheck && status === 'COMPLIANT'
+    ? { label: 'Halal: Re-check', tone: 'caution' }
+    : HALAL_BADGES[status];
+}
+
 export const OUTCOME_BADGES: Record<RatioOutcome, BadgeContent> = {
   pass: { label: 'Pass', tone: 'positive' },
   fail: { label: 'Fail', tone: 'negative' },

@@ -34,6 +34,9 @@ export type Appraisal = FactorValues &
     cautions: string[];
   };
 
+/** A rating beside what is needed to show its prices. Every scan is one. */
+export type RatedStock = Appraisal & { currency: string; quotedAt: string | null; scannedAt: string };
+
 function targetFault({ analystTarget, currency, targetCurrency }: RatingInput): string | undefined {
   const target = finiteOrNull(analystTarget);
   if (target === null) return undefined;

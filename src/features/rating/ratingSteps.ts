@@ -65,9 +65,18 @@ function waysToSpend(steps: number, [own, ...others]: FactorMove[][]): FactorMov
   ];
 }
 
-const distanceOf = (moves: FactorMove[]) => moves.reduce((sum, { distance }) => sum + distance, 0);
+/** How a way is chosen: the nearest of those up to `slack` steps longer than the shortest, with distances weighed. */
+type Preference = { slack: number; weights: Partial<Record<FactorKey, number>> };
 
-function pathOf(stock: FactorValues & Scoring, direction: Direction): RatingPath | null {
+const SHORTEST: Preference = { slack: 0, weights: {} };
+// A margin or a return changes far more slowly than a price, so a point of either is a longer way.
+const NEAREST: Preference = { slack: 1, weights: { profitMargin: 4, roe: 4 } };
+
+function pathOf(
+  stock: FactorValues & Scoring,
+  direction: Direction,
+  { slack, weights }: Preference,
+): RatingPath | null {
   const next = RATING_BANDS[RATING_BANDS.indexOf(RATINGS[stock.rating]) + (direction === 'up' ? -1 : 1)];
   if (!next || stock.insufficientData) return null;
   const choices = FACTOR_KEYS.map((factor) => {
@@ -78,21 +87,32 @@ function pathOf(stock: FactorValues & Scoring, direction: Direction): RatingPath
     ...stock.factorScores,
     ...Object.fromEntries(moves.map(({ factor, band }) => [factor, band.points])),
   });
+  const distanceOf = (moves: FactorMove[]) =>
+    moves.reduce((sum, { factor, distance }) => sum + distance * (weights[factor] ?? 1), 0);
 
   // Taking the nearest edge each time would miss that a margin or a return crossing zero is worth two points.
-  for (let steps = 1; steps <= choices.flat().length; steps += 1) {
+  let nearest: RatingPath | null = null;
+  let mostSteps = choices.flat().length;
+  for (let steps = 1; steps <= mostSteps; steps += 1) {
     const moves = waysToSpend(steps, choices)
       .sort((a, b) => distanceOf(a) - distanceOf(b))
       .find((way) => ratingOf(scoreOf(scoresAfter(way))) === next.rating);
-    if (moves) {
-      moves.sort((a, b) => a.distance - b.distance);
-      return { rating: next.rating, factorScores: scoresAfter(moves), steps, moves };
-    }
+    if (!moves || (nearest && distanceOf(nearest.moves) <= distanceOf(moves))) continue;
+    mostSteps = Math.min(mostSteps, steps + slack);
+    moves.sort((a, b) => distanceOf([a]) - distanceOf([b]));
+    nearest = { rating: next.rating, factorScores: scoresAfter(moves), steps, moves };
   }
-  return null;
+  return nearest;
 }
 
+type Paths = Record<Direction, RatingPath | null>;
+
 /** The fewest steps to the next rating each way, by the nearest edges. Null at an end of the scale, or with no rating. */
-export function ratingSteps(stock: FactorValues & Scoring): Record<Direction, RatingPath | null> {
-  return { up: pathOf(stock, 'up'), down: pathOf(stock, 'down') };
+export function ratingSteps(stock: FactorValues & Scoring): Paths {
+  return { up: pathOf(stock, 'up', SHORTEST), down: pathOf(stock, 'down', SHORTEST) };
+}
+
+/** The ways to put in words. One more step is taken where it is nearer, as two small moves are than a margin turning negative. */
+export function nearestSteps(stock: FactorValues & Scoring): Paths {
+  return { up: pathOf(stock, 'up', NEAREST), down: pathOf(stock, 'down', NEAREST) };
 }

@@ -3,7 +3,7 @@ import { capitalised, countWord } from '@/utils/words';
 import { MIN_FACTORS, RATINGS } from './bands';
 import { edgeText, FACTORS, factorValueText, type FactorValues } from './factors';
 import { UNRATED_QUOTE_DAYS } from './quoteAge';
-import { ratingSteps, type Direction, type FactorMove } from './ratingSteps';
+import { nearestSteps, type Direction, type FactorMove } from './ratingSteps';
 import type { Scoring } from './score';
 
 /** An answer with no `moves` is a whole sentence in its `lead`. */
@@ -30,7 +30,7 @@ export function stepsAnswers(stock: FactorValues & Scoring): StepsAnswer[] {
         : `Only newer data would change it: a rating needs a price from the last ${UNRATED_QUOTE_DAYS} days.`;
     return [{ lead, moves: [] }];
   }
-  const paths = ratingSteps(stock);
+  const paths = nearestSteps(stock);
   return (['up', 'down'] as const).map((direction) => {
     const path = paths[direction];
     const lead = path

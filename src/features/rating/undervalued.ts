@@ -1,12 +1,17 @@
 import { Decimal } from '@/utils/decimal';
+import { exactPriceText } from '@/utils/money';
 
 import { UNDERVALUED } from './bands';
+import { roundedEdge } from './edgePrice';
 import { factorValueText } from './factors';
+import { oldQuoteAge } from './quoteAge';
 
 type Stock = Record<'analystTarget' | 'upsidePct' | 'peRatio', number | null> & {
   price: number;
   insufficientData: boolean;
 };
+
+type Marked = Stock & { undervalued: boolean; currency: string; quotedAt: string | null; scannedAt: string };
 
 const { upsideAbove, peBelow, maxTargetMultiple } = UNDERVALUED;
 
@@ -30,8 +35,8 @@ function conditionsOf({ upsidePct, peRatio }: Stock) {
 
 /** What withholds the mark from a stock whose upside and P/E both pass. */
 function doubtAbout({ price, analystTarget, insufficientData }: Stock, oldQuote: string | null) {
-  if (insufficientData) return 'there is insufficient data';
   if (oldQuote) return `the price is ${oldQuote}`;
+  if (insufficientData) return 'there is insufficient data';
   return Decimal(price)
     .times(maxTargetMultiple)
     .lt(analystTarget ?? 0)
@@ -53,7 +58,29 @@ export function undervaluedBelow({ price, analystTarget, peRatio }: Stock): numb
   return (byUpside.lt(byPe) ? byUpside : byPe).toNumber();
 }
 
-function reasonFor(stock: Stock & { undervalued: boolean }, oldQuote: string | null): string {
+/** That price, rounded down. Null unless a fall to just under it is all that the stock lacks. */
+export function undervaluedPrice(stock: Marked): string | null {
+  const edge = undervaluedBelow(stock);
+  if (edge === null || edge > stock.price || stock.undervalued) return null;
+  const price = roundedEdge(edge, stock.currency, 'down');
+  // At a quarter of the target or less, any lower price would be too far under it to earn the mark.
+  const isTooLow = Decimal(price)
+    .times(maxTargetMultiple)
+    .lte(stock.analystTarget ?? 0);
+  return stock.insufficientData || isTooLow ? null : price;
+}
+
+export function undervaluedPriceText(stock: Marked) {
+  const price = undervaluedPrice(stock);
+  if (price === null) return null;
+  return {
+    price: `Undervalued below ${exactPriceText(price, stock.currency)}`,
+    proviso: ', if the target and earnings hold.',
+  };
+}
+
+function reasonFor(stock: Marked): string {
+  const oldQuote = oldQuoteAge(stock.quotedAt, stock.scannedAt);
   const [upside, pe] = conditionsOf(stock);
   const shortfall = ({ gap, shown, needs }: typeof upside) => `(${gap || `${shown}; needs ${needs}`})`;
   if (stock.undervalued)
@@ -66,9 +93,9 @@ function reasonFor(stock: Stock & { undervalued: boolean }, oldQuote: string | n
 }
 
 /** The mark that the scan was given, and why. */
-export function undervaluedText(stock: Stock & { undervalued: boolean }, oldQuote: string | null) {
+export function undervaluedText(stock: Marked) {
   return {
     verdict: stock.undervalued ? 'Undervalued' : 'Not Undervalued',
-    reason: `${reasonFor(stock, oldQuote)}.`,
+    reason: `${reasonFor(stock)}.`,
   };
 }

@@ -6,19 +6,34 @@ import { Text } from '@/components/ui/Text';
 import { TopicNotice } from '@/features/disclaimer/components/ShortNotice';
 import { MISSING } from '@/utils/numberText';
 
-import { FINDING_BADGES, HALAL_BADGES, OUTCOME_BADGES } from '../halalText';
+import { halalAboveText } from '../halalAbove';
+import { FINDING_BADGES, halalBadge, OUTCOME_BADGES } from '../halalText';
 import { HALAL_RATIOS, isNearLimit, outcomeOf, ratioText, type HalalRatio } from '../ratios';
 import type { HalalResult } from '../screenHalal';
 
 const NARROW_PASS: BadgeContent = { label: 'Narrow pass', tone: 'caution' };
 
-export function HalalCard({ halal, industry }: { halal: HalalResult; industry: string }) {
-  const verdict = HALAL_BADGES[halal.status];
+type Props = {
+  stock: { halal: HalalResult; industry: string; price: number; currency: string };
+  needsRecheck: boolean;
+  isEntered: boolean;
+};
+
+export function HalalCard({ stock, needsRecheck, isEntered }: Props) {
+  const { halal, industry } = stock;
+  const verdict = halalBadge(halal.status, needsRecheck);
+  const edge = halalAboveText(stock);
   return (
     <Card title="Halal screen" stripe={verdict.tone}>
       <Wrap>
         <Badge {...verdict} />
       </Wrap>
+      {edge !== null && <Text>{edge}</Text>}
+      {edge !== null && needsRecheck && (
+        <Text variant="strong" tone="caution">
+          The last price has reached that since this scan. A re-scan gives today’s verdict.
+        </Text>
+      )}
       {HALAL_RATIOS.map((ratio) => (
         <RatioLine key={ratio.key} ratio={ratio} halal={halal} />
       ))}
@@ -29,7 +44,9 @@ export function HalalCard({ halal, industry }: { halal: HalalResult; industry: s
       />
       <Bullets lines={halal.reasons} />
       <Text variant="small" muted>
-        Providers report interest income only, so the true share of impermissible income may be higher.
+        {isEntered
+          ? 'If the figure entered is interest income only, the true share of impermissible income may be higher.'
+          : 'Providers report interest income only, so the true share of impermissible income may be higher.'}
       </Text>
       <TopicNotice topic="halal" />
     </Card>

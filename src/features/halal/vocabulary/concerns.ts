@@ -48,7 +48,7 @@ export const EXCLUDED: Concern[] = [
     business: 'weapons',
     phrases: `weapon, weaponry, ammunition, ammo, armament, arms, firearm, gun, handgun, rifle, artillery,
       missile, munition, ordnance, warhead, warship, torpedo, grenade`,
-    inNames: 'defence, defense',
+    inNames: 'defence, defense, shipbuilding, shipbuilder, shipyard, dockyard',
   },
   // Last, so that an Islamic name cannot excuse another excluded business in the same label.
   BANKING,
@@ -72,9 +72,8 @@ export const DEFENCE: Concern = {
   business: 'weapons',
   phrases: `aerospace, aeronautical, aeronautics, aircraft, avionics, defence, defense, military, naval,
     warfare, combat, tactical, armor, armour, armored, armoured, ballistic, explosive, drone, radar,
-    space vehicle, national/homeland security, shipbuilding, shipbuilder, shipyard, dockyard, submarine builder,
-    ship/ships/vessel building/builder/construction/manufacturing/manufacturer, ship & boat, ships & boats,
-    building of ships`,
+    space vehicle, national/homeland security, ship, shipbuilding, shipbuilder, shipyard, dockyard,
+    vessel building/builder/construction, marine engineering/vessel`,
 };
 
 /** Lines of business that commonly hide an excluded one. */
@@ -120,7 +119,8 @@ export const HARMLESS: Phrases = `nonalcoholic beverage/drink, beverage/beverage
   fish/shrimp/salmon/dairy/tree farming, blood/organ/tissue/cell/seed/data/power bank, pig iron,
   steel/iron bar, robotic arms, spray gun, thrift store, adult education/learning/care, adult day care,
   quality assurance, energy savings, mineral deposit, heat exchange,
-  freight/customs/ship broker/brokerage/broking, property investment,
+  freight/customs/ship broker/brokerage/broking, container/cargo ship, property investment,
+  ship owner/owning/operator/operation/management/charter/chartering/agency/agent,
   real estate investment/broker/brokerage, sport/sports goods/equipment/apparel/footwear/wear,
   recreational vehicle, storage media,
   grain/oilseed/soybean/wheat/corn/rice/cotton/sugarcane/vegetable/fruit/potato/shellfish farming,

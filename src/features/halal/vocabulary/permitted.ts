@@ -90,9 +90,8 @@ export const PERMITTED: Record<string, Phrases> = {
     brake, bus, car, caravan, chassis, coach, coachwork, ev, garage, locomotive, lorry, minivan, moped,
     motor home/carrier/part/component/accessory/control/drive/assembly/industry/manufacturer/manufacturing,
     motor trade/trading/dealer/dealership/sale/retail/retailer/distribution/distributor/servicing,
-    motorbike, motorboat, motorcycle, motorhome, powertrain, railcar, rolling stock, scooter, 
-    tire, trailer, truck, tugboat, tyre, van, vehicle,
-    wagon, wheeler, yacht`,
+    motorbike, motorboat, motorcycle, motorhome, powertrain, railcar, rolling stock, scooter, tire, trailer,
+    truck, tugboat, tyre, van, vehicle, wagon, wheeler, yacht`,
 
   transport: `air carrier/service, airfreight, airline, airport, aviation, barge, cargo, commuter, commuting,
     courier, delivery service, dock, drayage, express delivery, expressway, ferry, forwarder, freight,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -16,7 +16,9 @@ import { UpsideBars } from './UpsideBars';
 
 const PERCENT_PER_POINT = 25;
 
-export function FactorRow({ factor, appraisal }: { factor: FactorKey; appraisal: Appraisal }) {
+type Props = PropsWithChildren<{ factor: FactorKey; appraisal: Appraisal }>;
+
+export function FactorRow({ factor, appraisal, children }: Props) {
   const [open, setOpen] = useState(false);
   const { price, analystTarget } = appraisal;
   const value = valueOf(factor, appraisal);
@@ -40,6 +42,7 @@ export function FactorRow({ factor, appraisal }: { factor: FactorKey; appraisal:
         <UpsideBars price={price} target={analystTarget} />
       )}
       {open && <BandTable factor={factor} value={value} />}
+      {children}
     </Column>
   );
 }

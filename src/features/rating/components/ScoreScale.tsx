@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Column, Wrap } from '@/components/ui/Layout';
+import { Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { palette, radius, space, tones } from '@/constants/theme';
 import { signedText } from '@/utils/numberText';
@@ -16,7 +16,10 @@ const LOW_TO_HIGH = [...RATING_BANDS].reverse();
 export function ScoreScale({ score, rating }: Scoring) {
   const position = ((score + MAX_SCORE + 0.5) / SCORES) * 100;
   return (
-    <Column gap="xxs">
+    <Inline aria-hidden>
+      <Text variant="small" muted>
+        {signedText(-MAX_SCORE)}
+      </Text>
       <View style={styles.track}>
         {LOW_TO_HIGH.map((band) => (
           <View
@@ -30,16 +33,15 @@ export function ScoreScale({ score, rating }: Scoring) {
         ))}
         <View style={[styles.marker, { left: `${position}%` }]} />
       </View>
-      <Wrap spread>
-        <Text variant="small" muted>{`${signedText(-MAX_SCORE)} Strong Sell`}</Text>
-        <Text variant="small" muted>{`Strong Buy ${signedText(MAX_SCORE)}`}</Text>
-      </Wrap>
-    </Column>
+      <Text variant="small" muted>
+        {signedText(MAX_SCORE)}
+      </Text>
+    </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { alignItems: 'center', flexDirection: 'row', height: 20 },
+  track: { alignItems: 'center', flex: 1, flexDirection: 'row', height: 20 },
   band: { borderColor: palette.card, borderRadius: radius.pill, borderWidth: 1, height: space.md },
   otherBand: { opacity: 0.35 },
   marker: {

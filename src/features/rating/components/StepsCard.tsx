@@ -31,8 +31,8 @@ export function StepsCard({ appraisal }: { appraisal: Appraisal }) {
       )}
       {!appraisal.insufficientData && (
         <Text variant="small" muted>
-          A step is one factor crossing into its next band, and each list is needed in full. This is
-          arithmetic, not a forecast.
+          A step is one factor crossing into its next band. Each list is the nearest way, and is needed in
+          full. This is arithmetic, not a forecast.
         </Text>
       )}
     </Card>

@@ -8,48 +8,64 @@ import { SampleBadge } from '@/components/ui/SampleBadge';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { HalalCard } from '@/features/halal/components/HalalCard';
-import { HALAL_BADGES } from '@/features/halal/halalText';
+import { halalBadge } from '@/features/halal/halalText';
+import { halalToday } from '@/features/halal/halalToday';
 import { PremiumGate, UpgradePrompt } from '@/features/premium/components/PremiumGate';
 import { useIsPremium } from '@/features/premium/usePlan';
-import { quoteTimeText } from '@/features/prices/priceAge';
+import { RULES_VERSION } from '@/features/rating/bands';
 import { CautionsCard } from '@/features/rating/components/CautionsCard';
-import { ReasonsCard } from '@/features/rating/components/ReasonsCard';
 import { StepsCard } from '@/features/rating/components/StepsCard';
 import { VerdictCard } from '@/features/rating/components/VerdictCard';
-import { oldQuoteAge } from '@/features/rating/quoteAge';
+import { undervaluedPrice } from '@/features/rating/undervalued';
 import type { Scan } from '@/features/saved-scans/scanRecord';
+import type { SavedScan } from '@/features/saved-scans/wholeScans';
 import { ScanStatus } from '@/features/scan/components/ScanStatus';
-import { useScanner } from '@/features/scan/useScanner';
 import { WatchToggle } from '@/features/watchlist/components/WatchToggle';
 import { useNow } from '@/services/queries/Clock';
-import { priceText } from '@/utils/money';
 import { isSampleTicker } from '@/utils/ticker';
-import { ageText, momentText } from '@/utils/time';
 import { shortened } from '@/utils/words';
 
+import { datesLine, scanAgeText, sourceLine } from '../originText';
+import { useRescan } from '../useRescan';
 import { AdvancedCard } from './AdvancedCard';
+import { AlertMeButton } from './AlertMeButton';
 import { ChangesCard } from './ChangesCard';
+import { FactorsCard } from './FactorsCard';
 import { ResultActions } from './ResultActions';
 import { VerdictActions } from './VerdictActions';
 
 // A longer name would push the notice off the first screen. The last line of the page has it whole.
 const MAX_NAME_LENGTH = 44;
 
-type Props = { scan: Scan; previous: Scan | null; newerId: string | null; staleMessage?: string };
+type Props = Omit<SavedScan, 'ticker'> & { scan: Scan; staleMessage?: string };
 
 /** The verdict, then the reasons, then the evidence. */
-export function ScanResult({ scan, previous, newerId, staleMessage }: Props) {
-  const { ticker, companyName, halal, cautions, scannedAt, quotedAt } = scan;
-  const scanner = useScanner('replace');
+export function ScanResult({ scan, previous, newerId, needsRecheck, staleMessage }: Props) {
+  const { ticker, companyName, currency, cautions } = scan;
+  const { scanner, rescan } = useRescan(scan);
   const isPremium = useIsPremium();
+  const now = useNow();
   const [cautionJumps, setCautionJumps] = useState(0);
-  const age = `Scanned ${ageText(scannedAt, useNow())}`;
+  const halal = halalToday(scan);
+  const target = newerId === null && undervaluedPrice(scan);
 
   const badges = (isPremium || isSampleTicker(ticker)) && (
     <Wrap>
-      {isPremium && <Badge {...HALAL_BADGES[halal.status]} />}
+      {isPremium && <Badge {...halalBadge(halal.status, needsRecheck)} />}
       <SampleBadge ticker={ticker} />
     </Wrap>
+  );
+  const smallPrint = (
+    <>
+      <Text variant="small" muted>
+        {sourceLine(scan, now)}
+      </Text>
+      {scan.rulesVersion < RULES_VERSION && (
+        <Text variant="small" tone="caution">
+          Made by earlier rules. A re-scan may differ.
+        </Text>
+      )}
+    </>
   );
 
   return (
@@ -61,22 +77,18 @@ export function ScanResult({ scan, previous, newerId, staleMessage }: Props) {
       <ScanStatus scanner={scanner} />
       {staleMessage !== undefined && (
         <Callout tone="caution" message={staleMessage}>
-          <Text variant="small">{`${age}. It may be out of date.`}</Text>
+          <Text variant="small">{`${scanAgeText(scan, now)}. It may be out of date.`}</Text>
         </Callout>
       )}
       <VerdictCard
         appraisal={scan}
-        showPrice={(amount) => priceText(amount, scan.currency)}
-        oldQuote={oldQuoteAge(quotedAt, scannedAt)}
+        previous={previous}
+        onCautions={() => setCautionJumps(cautionJumps + 1)}
+        priceAction={target && <AlertMeButton terms={{ ticker, direction: 'BELOW', target, currency }} />}
         badges={badges}
-        origin={`Source: ${scan.source}. ${age}.`}
+        smallPrint={smallPrint}
       >
-        <VerdictActions
-          cautions={cautions.length}
-          newerId={newerId}
-          onCautions={() => setCautionJumps(cautionJumps + 1)}
-          onRescan={() => scanner.start(ticker)}
-        />
+        <VerdictActions newerId={newerId} onRescan={rescan} />
       </VerdictCard>
       {cautions.length > 0 && (
         <Answer cue={cautionJumps || null} spoken={cautionJumps > 0 ? cautions.join(' ') : undefined}>
@@ -84,15 +96,15 @@ export function ScanResult({ scan, previous, newerId, staleMessage }: Props) {
         </Answer>
       )}
       {previous && <ChangesCard before={previous} after={scan} />}
-      <ReasonsCard appraisal={scan} />
+      <FactorsCard scan={scan} />
       <StepsCard appraisal={scan} />
       <AdvancedCard scan={scan} />
       <PremiumGate locked={<UpgradePrompt feature="Halal screening" />}>
-        <HalalCard halal={halal} industry={scan.industry} />
+        <HalalCard stock={{ ...scan, halal }} needsRecheck={needsRecheck} isEntered={scan.entered !== null} />
       </PremiumGate>
-      <ResultActions ticker={ticker} />
+      <ResultActions scan={scan} />
       <Text variant="small" muted>
-        {`${companyName || ticker}, scanned ${momentText(scannedAt)}. ${quoteTimeText(quotedAt)}.`}
+        {datesLine(scan)}
       </Text>
     </Screen>
   );
