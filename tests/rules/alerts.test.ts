@@ -1,6 +1,7 @@
-import { deleteAlert, readAlerts, readBannerAlerts, setAlertActive } from '@/features/alerts/alertStore';
+import { deleteAlert, readAlerts, setAlertActive } from '@/features/alerts/alertStore';
 import { checkAlerts } from '@/features/alerts/checkAlerts';
 import { createAlert } from '@/features/alerts/createAlert';
+import { readBannerAlerts } from '@/features/alerts/dueAlerts';
 import { readPriceFailures } from '@/features/prices/priceChecks';
 import { runScan } from '@/features/scan/runScan';
 import { deleteAllData } from '@/features/settings/deleteAllData';

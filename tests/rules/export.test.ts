@@ -2,7 +2,7 @@ import { marked } from 'marked';
 import { parse } from 'papaparse';
 
 import { runExport } from '@/features/export/runExport';
-import { refreshPrices } from '@/features/prices/refreshPrices';
+import { refreshPriceNow } from '@/features/rounds/refreshPrices';
 import { clearHistory, deleteScan } from '@/features/saved-scans/scanHistory';
 import { watch } from '@/features/watchlist/watchStore';
 import { change } from '@/services/database/database';
@@ -54,7 +54,7 @@ beforeEach(async () => {
     await givenHolding({ ticker: 'KILN.DEMO', avgCost: '3.502', note: NOTE }),
     await givenHolding({ ticker: 'MUV2.DE', avgCost: '12050' }),
   ];
-  await refreshPrices(['KILN.DEMO'], Infinity, {});
+  await refreshPriceNow('KILN.DEMO');
   for (const ticker of ['MUV2.DE', 'KILN.DEMO']) await watch(ticker);
 });
 

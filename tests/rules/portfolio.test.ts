@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { asTyped, readHolding } from '@/features/portfolio/holding';
 import { readHoldings } from '@/features/portfolio/holdingStore';
 import { gainText, totalsOf, valueHolding } from '@/features/portfolio/valuation';
-import { refreshPrices } from '@/features/prices/refreshPrices';
+import { refreshPriceNow } from '@/features/rounds/refreshPrices';
 import { Decimal } from '@/utils/decimal';
 import { amountText, priceTextFor } from '@/utils/money';
 import { allValues } from '@/utils/reading';
@@ -24,7 +24,7 @@ const read = (typed) => readHolding({ ...TYPED, ...typed }, '2027-03-10');
 async function priced(holding, quote) {
   const { ticker } = await givenHolding(holding);
   provider.stock(ticker, quote);
-  await refreshPrices([ticker], Infinity, {});
+  await refreshPriceNow(ticker);
   return (await readHoldings()).find((row) => row.ticker === ticker);
 }
 

@@ -9,7 +9,7 @@ import {
 import { change, selectAll, transaction } from '@/services/database/database';
 import { services } from '@/services/wiring';
 
-type FiredAlert = PriceAlert & { triggeredAt: string; triggeredPrice: number };
+export { readAlertedTickers } from './dueAlerts';
 
 export function hasSameTerms(one: AlertTerms, other: AlertTerms): boolean {
   return (['ticker', 'direction', 'target', 'currency'] as const).every((term) => one[term] === other[term]);
@@ -19,15 +19,6 @@ export async function readAlerts(): Promise<Priced<PriceAlert>[]> {
   return withLastPrices(
     await selectAll<PriceAlert>('SELECT * FROM alerts ORDER BY createdAt DESC, rowid DESC'),
   );
-}
-
-export async function readAlertedTickers(): Promise<string[]> {
-  const rows = await selectAll<PriceAlert>("SELECT DISTINCT ticker FROM alerts WHERE state = 'ACTIVE'");
-  return rows.map(({ ticker }) => ticker);
-}
-
-export function readBannerAlerts(): Promise<FiredAlert[]> {
-  return selectAll('SELECT * FROM alerts WHERE needsBanner ORDER BY triggeredAt, rowid');
 }
 
 /** Gives the new alert's id. */

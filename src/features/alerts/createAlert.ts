@@ -1,8 +1,7 @@
 import { termsText, type AlertTerms } from '@/features/alert-triggers/priceAlert';
 import { readLastPrices } from '@/features/prices/lastPrices';
-import { refreshPrices } from '@/features/prices/refreshPrices';
+import { refreshPriceNow } from '@/features/rounds/refreshPrices';
 import { notifications } from '@/services/notifications/notifications';
-import { services } from '@/services/wiring';
 import { ExplainedError } from '@/utils/explainedError';
 
 import { addAlert, deleteAlert, hasSameTerms, readAlerts, setAlertActive } from './alertStore';
@@ -37,7 +36,7 @@ export async function createAlert(terms: AlertTerms): Promise<string> {
 
 /** Fetches one alert's price, which triggers it if it is already met. Gives the time of that, or null. */
 export async function checkAlertNow({ id, ticker }: { id: string; ticker: string }): Promise<string | null> {
-  await refreshPrices([ticker], services.now().getTime(), { purpose: 'user' });
+  await refreshPriceNow(ticker);
   return (await readAlerts()).find((alert) => alert.id === id)?.triggeredAt ?? null;
 }
 

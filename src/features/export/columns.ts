@@ -1,6 +1,7 @@
 import type { Holding } from '@/features/portfolio/holding';
-import type { valueHolding } from '@/features/portfolio/valuation';
-import type { Priced } from '@/features/prices/lastPrices';
+import { mayHaveSplit, type valueHolding } from '@/features/portfolio/valuation';
+import type { LastPrice, Priced } from '@/features/prices/lastPrices';
+import { quoteDay } from '@/features/prices/priceAge';
 import { RATINGS } from '@/features/rating/bands';
 import type { Scan } from '@/features/saved-scans/scanRecord';
 import type { ScanSummary } from '@/features/saved-scans/scanSummary';
@@ -13,22 +14,41 @@ export type Cell = string | number | boolean | null | undefined;
 /** A table's headings in order, each with the way to its cell. People's sheets rely on them: add only at the end. */
 export type Columns<Row> = Record<string, (row: Row) => Cell>;
 
-export type ValuedHolding = Priced<Holding> & { valuation: ReturnType<typeof valueHolding> };
+export type ValuedHolding = Priced<Holding> & {
+  valuation: ReturnType<typeof valueHolding>;
+  scan: ScanSummary | null;
+};
 
-type Verdict = Pick<
-  ScanSummary,
-  'companyName' | 'scannedAt' | 'rating' | 'score' | 'insufficientData' | 'undervalued' | 'price' | 'currency'
+/** A whole scan with the Halal verdict that the app shows for it today. */
+export type ShownScan = { scan: Scan; halalStatus: ShownHalal };
+
+type Standing = Pick<ScanSummary, 'halalStatus' | 'needsRecheck'>;
+type ShownHalal = Standing['halalStatus'] | 'RECHECK';
+type Rated = Pick<
+  Scan,
+  'companyName' | 'scannedAt' | 'rating' | 'score' | 'insufficientData' | 'undervalued'
 >;
+
+export function shownHalal({ halalStatus, needsRecheck }: Standing): ShownHalal {
+  return halalStatus === 'COMPLIANT' && needsRecheck ? 'RECHECK' : halalStatus;
+}
+
+const asOf = (scan: Pick<Scan, 'quotedAt'> | null) => scan?.quotedAt && quoteDay(scan.quotedAt);
+const pricedAt = (lastPrice: LastPrice | null) => lastPrice?.quotedAt ?? lastPrice?.fetchedAt;
 
 export const sampleMark = (ticker: string) => (isSampleTicker(ticker) ? SAMPLE_LABEL : null);
 
-const VERDICT_COLUMNS: Columns<{ scan: Verdict | null }> = {
+const RATING_COLUMNS: Columns<{ scan: Rated | null }> = {
   companyName: ({ scan }) => scan?.companyName,
   scannedAt: ({ scan }) => scan?.scannedAt,
   rating: ({ scan }) => scan && RATINGS[scan.rating].label,
   score: ({ scan }) => (scan?.insufficientData ? null : scan?.score),
   insufficientData: ({ scan }) => scan?.insufficientData,
   undervalued: ({ scan }) => scan?.undervalued,
+};
+
+const VERDICT_COLUMNS: Columns<{ scan: (Rated & Pick<Scan, 'price' | 'currency'>) | null }> = {
+  ...RATING_COLUMNS,
   price: ({ scan }) => scan?.price,
   currency: ({ scan }) => scan?.currency,
 };
@@ -37,13 +57,18 @@ export const WATCHLIST_COLUMNS: Columns<WatchedStock> = {
   ticker: ({ item }) => item.ticker,
   addedAt: ({ item }) => item.addedAt,
   ...VERDICT_COLUMNS,
-  halalStatus: ({ scan }) => scan?.halalStatus,
+  halalStatus: ({ scan }) => scan && shownHalal(scan),
   sample: ({ item }) => sampleMark(item.ticker),
   analystTarget: ({ scan }) => scan?.analystTarget,
   upsidePct: ({ scan }) => scan?.upsidePct,
+  lastPrice: ({ lastPrice }) => lastPrice?.price,
+  lastPriceCurrency: ({ lastPrice }) => lastPrice?.currency,
+  lastPricedAt: ({ lastPrice }) => pricedAt(lastPrice),
+  source: ({ scan }) => scan?.source,
+  asOf: ({ scan }) => asOf(scan),
 };
 
-export const HISTORY_COLUMNS: Columns<{ scan: Scan }> = {
+export const HISTORY_COLUMNS: Columns<ShownScan> = {
   ticker: ({ scan }) => scan.ticker,
   ...VERDICT_COLUMNS,
   analystTarget: ({ scan }) => scan.analystTarget,
@@ -65,7 +90,7 @@ export const HISTORY_COLUMNS: Columns<{ scan: Scan }> = {
   low52: ({ scan }) => scan.advanced.low52,
   high52: ({ scan }) => scan.advanced.high52,
   dividendYieldPct: ({ scan }) => scan.advanced.dividendYieldPct,
-  halalStatus: ({ scan }) => scan.halal.status,
+  halalStatus: ({ halalStatus }) => halalStatus,
   debtRatio: ({ scan }) => scan.halal.debtRatio,
   cashInterestRatio: ({ scan }) => scan.halal.cashInterestRatio,
   impureIncomeRatio: ({ scan }) => scan.halal.impureIncomeRatio,
@@ -74,6 +99,7 @@ export const HISTORY_COLUMNS: Columns<{ scan: Scan }> = {
   cautions: ({ scan }) => scan.cautions.join(' '),
   quotedAt: ({ scan }) => scan.quotedAt,
   source: ({ scan }) => scan.source,
+  asOf: ({ scan }) => asOf(scan),
 };
 
 export const PORTFOLIO_COLUMNS: Columns<ValuedHolding> = {
@@ -84,10 +110,15 @@ export const PORTFOLIO_COLUMNS: Columns<ValuedHolding> = {
   boughtOn: ({ boughtOn }) => boughtOn,
   price: ({ lastPrice }) => lastPrice?.price,
   priceCurrency: ({ lastPrice }) => lastPrice?.currency,
-  pricedAt: ({ lastPrice }) => lastPrice?.quotedAt ?? lastPrice?.fetchedAt,
+  pricedAt: ({ lastPrice }) => pricedAt(lastPrice),
   value: ({ valuation }) => valuation?.value.toFixed(),
   gain: ({ valuation }) => valuation?.gain.toFixed(),
   gainPct: ({ valuation }) => valuation?.gainPct?.round(2).toFixed(),
   note: ({ note }) => note,
   sample: ({ ticker }) => sampleMark(ticker),
+  ...RATING_COLUMNS,
+  halalStatus: ({ scan }) => scan && shownHalal(scan),
+  source: ({ scan }) => scan?.source,
+  asOf: ({ scan }) => asOf(scan),
+  mayHaveSplit,
 };

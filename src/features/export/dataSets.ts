@@ -1,23 +1,39 @@
+import { halalToday } from '@/features/halal/halalToday';
 import { readHoldings } from '@/features/portfolio/holdingStore';
 import { valueHolding } from '@/features/portfolio/valuation';
+import type { ListView } from '@/features/saved-scans/listView';
 import { scanEntity } from '@/features/saved-scans/scanCodec';
-import { countScans } from '@/features/saved-scans/scanHistory';
-import { readScansAfter } from '@/features/saved-scans/wholeScans';
+import type { Scan } from '@/features/saved-scans/scanRecord';
+import { readNewestOf } from '@/features/saved-scans/scanStore';
 import { readWatchlist } from '@/features/watchlist/watchStore';
 
-import { HISTORY_COLUMNS, PORTFOLIO_COLUMNS, sampleMark, WATCHLIST_COLUMNS, type Columns } from './columns';
+import {
+  HISTORY_COLUMNS,
+  PORTFOLIO_COLUMNS,
+  sampleMark,
+  shownHalal,
+  WATCHLIST_COLUMNS,
+  type Columns,
+} from './columns';
 import type { ExportEntry } from './formats';
-
-const BATCH_SIZE = 250;
+import { readEveryScan, readIdsToRecheck, readMatches, type TakeScans } from './scanBatches';
 
 export type DataSet = 'watchlist' | 'history' | 'portfolio';
 
 /** A null entry is a damaged record. `total` counts the whole data set. */
 type TakeBatch = (entries: (ExportEntry | null)[], total: number) => Promise<void>;
-type Source = { headings: string[]; read: (take: TakeBatch) => Promise<void> };
+/** With `matching`, History holds the newest scan of each stock in that view, in its order. */
+type Source = { headings: string[]; read: (take: TakeBatch, matching?: ListView) => Promise<void> };
 
 function entryOf<Row>(columns: Columns<Row>, row: Row, entity: object): ExportEntry {
   return { entity, cells: () => Object.values(columns).map((cellOf) => cellOf(row)) };
+}
+
+/** JSON keeps the record as it was made, and adds today's Halal verdict where that differs. */
+function scanEntry(scan: Scan, needsRecheck: boolean): ExportEntry {
+  const halalStatus = shownHalal({ halalStatus: halalToday(scan).status, needsRecheck });
+  const today = halalStatus === scan.halal.status ? {} : { halalStatusToday: halalStatus };
+  return entryOf(HISTORY_COLUMNS, { scan, halalStatus }, { ...scanEntity(scan), ...today });
 }
 
 export const SOURCES: Record<DataSet, Source> = {
@@ -33,27 +49,27 @@ export const SOURCES: Record<DataSet, Source> = {
   portfolio: {
     headings: Object.keys(PORTFOLIO_COLUMNS),
     async read(take) {
-      const entries = (await readHoldings()).map((priced) => {
+      const holdings = await readHoldings();
+      const scans = await readNewestOf(holdings.map(({ ticker }) => ticker));
+      const entries = holdings.map((priced) => {
         const { id, ticker, shares, avgCost, currency, boughtOn, note } = priced;
         const entity = { id, ticker, shares, avgCost, currency, boughtOn, note, sample: sampleMark(ticker) };
-        return entryOf(PORTFOLIO_COLUMNS, { ...priced, valuation: valueHolding(priced) }, entity);
+        const row = { ...priced, valuation: valueHolding(priced), scan: scans[ticker] ?? null };
+        return entryOf(PORTFOLIO_COLUMNS, row, entity);
       });
       await take(entries, entries.length);
     },
   },
   history: {
     headings: Object.keys(HISTORY_COLUMNS),
-    // In batches, so that a long history is never in memory whole and never holds the screen for long.
-    async read(take) {
-      const total = await countScans();
-      let rows = await readScansAfter(0, BATCH_SIZE);
-      for (let last = rows.at(-1); last; last = rows.at(-1)) {
-        await take(
-          rows.map(({ scan }) => scan && entryOf(HISTORY_COLUMNS, { scan }, scanEntity(scan))),
+    async read(take, matching) {
+      const toRecheck = await readIdsToRecheck();
+      const takeScans: TakeScans = (scans, total) =>
+        take(
+          scans.map((scan) => scan && scanEntry(scan, toRecheck.has(scan.id))),
           total,
         );
-        rows = await readScansAfter(last.seq, BATCH_SIZE);
-      }
+      await (matching ? readMatches(matching, takeScans) : readEveryScan(takeScans));
     },
   },
 };

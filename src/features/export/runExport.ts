@@ -1,3 +1,4 @@
+import type { ListView } from '@/features/saved-scans/listView';
 import { exportFiles } from '@/services/files/exportFiles';
 import { services } from '@/services/wiring';
 import { explainFailure } from '@/utils/explainedError';
@@ -16,10 +17,11 @@ export async function runExport(
   dataSet: DataSet,
   format: FileFormat,
   onProgress: (progress: ExportProgress) => void,
+  matching?: ListView,
 ): Promise<ExportOutcome> {
   const { headings, read } = SOURCES[dataSet];
   const { start, row, between, end, mimeType, uti } = WRITERS[format];
-  const fileName = `${dataSet}-${localDay(services.now())}.${format}`;
+  const fileName = `${dataSet}${matching ? '-matches' : ''}-${localDay(services.now())}.${format}`;
   const file = exportFiles.draft({ name: fileName, mimeType, uti });
   const append = (text: string) => explainFailure(UNWRITABLE, () => file.append(text));
   let done = 0;
@@ -32,7 +34,7 @@ export async function runExport(
       exported += rows.length;
       done += entries.length;
       onProgress({ done, total });
-    });
+    }, matching);
     if (exported > 0) {
       await append(end);
       await explainFailure(UNWRITABLE, file.share);

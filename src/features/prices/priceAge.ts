@@ -1,10 +1,16 @@
-import { ageText, DAY_MS, dayText, momentText } from '@/utils/time';
+import { ageText, DAY_MS, dayText, localDay, momentText } from '@/utils/time';
 
 import type { LastPrice } from './lastPrices';
 
 // A provider that gives only a date is stored as midnight UTC, which is the day before in the west.
-const dateOnly = (quotedAt: string) =>
-  quotedAt.endsWith('T00:00:00.000Z') ? dayText(quotedAt.slice(0, 10)) : null;
+const isDateOnly = (quotedAt: string) => quotedAt.endsWith('T00:00:00.000Z');
+
+/** The calendar day of a quote, as YYYY-MM-DD. */
+export function quoteDay(quotedAt: string): string {
+  return isDateOnly(quotedAt) ? quotedAt.slice(0, 10) : localDay(new Date(quotedAt));
+}
+
+const dateOnly = (quotedAt: string) => (isDateOnly(quotedAt) ? dayText(quoteDay(quotedAt)) : null);
 
 export function quoteTimeText(quotedAt: string | null): string {
   return quotedAt === null ? 'Quote time not given' : `Quoted ${dateOnly(quotedAt) ?? momentText(quotedAt)}`;
@@ -21,5 +27,5 @@ export function compareQuoteTimes(arrived: string | null, stored: string | null,
   // A time far ahead is a slip, and would keep every later price out.
   if (arrived === null || stored === null || Date.parse(stored) > now.getTime() + DAY_MS) return 0;
   const gap = Date.parse(arrived) - Date.parse(stored);
-  return (dateOnly(arrived) || dateOnly(stored)) && Math.abs(gap) < DAY_MS ? 0 : gap;
+  return (isDateOnly(arrived) || isDateOnly(stored)) && Math.abs(gap) < DAY_MS ? 0 : gap;
 }

@@ -9,7 +9,7 @@ import { alertMessage } from '@/features/alert-triggers/priceAlert';
 import { useStored } from '@/services/queries/useStored';
 import { momentText } from '@/utils/time';
 
-import { readBannerAlerts } from '../alertStore';
+import { readBannerAlerts } from '../dueAlerts';
 
 /** Alerts that could not be sent as notifications, one at a time, each until it is dismissed. */
 export function AlertBanner() {

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -9,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { ShortNotice } from '@/features/disclaimer/components/ShortNotice';
 import { PremiumScreen } from '@/features/premium/components/PremiumGate';
+import { viewFromLink } from '@/features/saved-scans/viewLink';
 import { loadLateCode } from '@/services/lateCode/loadLateCode';
 import { useAction } from '@/services/queries/useAction';
 import { causeOf } from '@/utils/explainedError';
@@ -17,7 +19,7 @@ import { numberText } from '@/utils/numberText';
 import type { DataSet } from '../dataSets';
 import type { FileFormat } from '../formats';
 import type { ExportProgress } from '../runExport';
-import { OutcomeNote } from './OutcomeNote';
+import { OutcomeNote, type ExportChoice } from './OutcomeNote';
 
 const DATA_SETS: Record<DataSet, string> = {
   watchlist: 'Watchlist',
@@ -40,12 +42,20 @@ export function ExportScreen() {
 }
 
 function ExportForm() {
-  const [dataSet, setDataSet] = useState<DataSet>('history');
+  const { view } = useLocalSearchParams<{ view?: string }>();
+  const matching = view ? viewFromLink(view) : undefined;
+  const options = { ...(matching && { matches: 'Matches' }), ...DATA_SETS } as Record<ExportChoice, string>;
+  const [dataSet, setDataSet] = useState<ExportChoice>(matching ? 'matches' : 'history');
   const [format, setFormat] = useState<FileFormat>('csv');
   const [progress, setProgress] = useState<ExportProgress | null>(null);
   const job = useAction({
     meta: { shownInline: true },
-    mutationFn: async (chosen: DataSet) => (await loadExporter()).runExport(chosen, format, setProgress),
+    mutationFn: async (chosen: ExportChoice) => {
+      const { runExport } = await loadExporter();
+      return chosen === 'matches'
+        ? runExport('history', format, setProgress, matching)
+        : runExport(chosen, format, setProgress);
+    },
     onSettled: () => setProgress(null),
   });
   // The last outcome was about the last choice. One still to come names its own file.
@@ -59,10 +69,15 @@ function ExportForm() {
     <Card>
       <Choices
         label="Data set"
-        options={DATA_SETS}
+        options={options}
         value={dataSet}
-        onChange={choosing<DataSet>(setDataSet)}
+        onChange={choosing<ExportChoice>(setDataSet)}
       />
+      {dataSet === 'matches' && (
+        <Text muted>
+          The newest scan of each stock that matches History’s search and filters, in its order.
+        </Text>
+      )}
       <Choices label="Format" options={FORMATS} value={format} onChange={choosing<FileFormat>(setFormat)} />
       <Button kind="filled" label="Export" onPress={() => job.run(dataSet)} />
       {job.isPending && (
@@ -82,7 +97,7 @@ function ExportForm() {
           <RetryButton error={job.error} onRetry={() => job.run(dataSet)} />
         </Callout>
       )}
-      {job.isSuccess && <OutcomeNote dataSet={job.variables} {...job.data} />}
+      {job.isSuccess && <OutcomeNote choice={job.variables} {...job.data} />}
     </Card>
   );
 }

@@ -5,13 +5,20 @@ import { countText } from '@/utils/numberText';
 import type { DataSet } from '../dataSets';
 import type { ExportOutcome } from '../runExport';
 
-export function OutcomeNote({ dataSet, fileName, exported, damaged }: ExportOutcome & { dataSet: DataSet }) {
+export type ExportChoice = DataSet | 'matches';
+
+export function OutcomeNote({
+  choice,
+  fileName,
+  exported,
+  damaged,
+}: ExportOutcome & { choice: ExportChoice }) {
   const leftOut = `Left out ${countText(damaged, 'damaged record')} that could not be read.`;
   if (exported === 0) {
     const message =
       damaged > 0
         ? `Nothing was exported. ${leftOut}`
-        : `Your ${dataSet} is empty, so there is nothing to export.`;
+        : `${choice === 'matches' ? 'No stock matches' : `Your ${choice} is empty`}, so there is nothing to export.`;
     return <Callout tone="caution" message={message} />;
   }
   const done = `Exported ${countText(exported, 'record')}.`;

@@ -3,7 +3,7 @@ import { Field } from '@/components/ui/Field';
 type Bound = { value: string; problem?: string; onChangeText: (text: string) => void };
 
 export function TickerField(field: Bound) {
-  return <Field label="Ticker" autoCapitalize="characters" {...field} />;
+  return <Field label="Ticker" {...field} />;
 }
 
 export function CurrencyField(field: Bound) {
@@ -11,7 +11,7 @@ export function CurrencyField(field: Bound) {
     <Field
       label="Currency"
       hint="In its main unit: pounds, not pence."
-      autoCapitalize="characters"
+
       {...field}
     />
   );
