@@ -51,6 +51,9 @@ export const typeScale = {
   },
 } as const;
 
+/** The smallest size, for the second and third lines of a dense row. */
+export const finePrint = { fontSize: 11, lineHeight: 14 } as const;
+
 export const surface = {
   backgroundColor: palette.card,
   borderColor: palette.border,

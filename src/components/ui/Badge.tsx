@@ -1,19 +1,37 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, tones, type Tone } from '@/constants/theme';
+import { finePrint, radius, space, tones, type Tone } from '@/constants/theme';
 
 import { Text } from './Text';
 
-export type BadgeContent = { label: string; tone: Tone };
+export type BadgeContent = { label: string; tone: Tone; detail?: string };
 
-export function Badge({ label, tone, large }: BadgeContent & { large?: boolean }) {
+export function Badge({
+  label,
+  tone,
+  detail,
+  large,
+  dense,
+}: BadgeContent & { large?: boolean; dense?: boolean }) {
   const { fill, ink, line } = tones[tone];
   return (
-    <View style={[styles.pill, large && styles.large, { backgroundColor: fill, borderColor: line }]}>
+    <View
+      style={[
+        styles.pill,
+        large && styles.large,
+        dense && styles.dense,
+        { backgroundColor: fill, borderColor: line },
+      ]}
+    >
       <View style={[styles.dot, large && styles.largeDot, { backgroundColor: ink }]} />
-      <Text variant={large ? 'verdict' : 'badge'} tone={tone}>
+      <Text variant={large ? 'verdict' : 'badge'} tone={tone} style={dense && finePrint}>
         {label}
       </Text>
+      {detail && (
+        <Text variant="small" tone={tone} style={finePrint}>
+          {detail}
+        </Text>
+      )}
     </View>
   );
 }
@@ -30,6 +48,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xxs,
   },
   large: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  dense: { paddingHorizontal: space.xs + space.xxs, paddingVertical: 1 },
   dot: { borderRadius: radius.pill, height: 6, width: 6 },
   largeDot: { height: 10, width: 10 },
 });

@@ -45,14 +45,14 @@ export function Chip({
       <Text variant="badge" tone={checked ? 'action' : 'neutral'}>
         {label}
       </Text>
-      {expanded !== undefined && !glyph && <Icon name={expanded ? 'up' : 'down'} size={16} />}
+      {expanded && !glyph && <Icon name="up" size={16} />}
     </Tappable>
   );
 }
 
 type ChoicesProps<T extends string> = {
   label: string;
-  options: Record<T, string>;
+  options: Partial<Record<T, string>>;
   value: T;
   onChange: (value: T) => void;
 };
@@ -65,7 +65,7 @@ export function Choices<T extends string>({ label, options, value, onChange }: C
           <Chip
             key={option}
             role="radio"
-            label={options[option]}
+            label={options[option]!}
             checked={option === value}
             onPress={() => onChange(option)}
           />

@@ -10,6 +10,7 @@ export function ControlLine({ children }: PropsWithChildren) {
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
+      style={styles.toEdges}
       contentContainerStyle={styles.line}
     >
       {children}
@@ -17,4 +18,8 @@ export function ControlLine({ children }: PropsWithChildren) {
   );
 }
 
-const styles = StyleSheet.create({ line: { alignItems: 'center', flexGrow: 1, gap: space.xs } });
+const styles = StyleSheet.create({
+  // It runs into the page's gutters, where a control that is cut off shows that there are more.
+  toEdges: { marginHorizontal: -space.lg },
+  line: { alignItems: 'center', flexGrow: 1, gap: space.xs, paddingHorizontal: space.lg },
+});

@@ -46,8 +46,8 @@ export function LinkRow({ title, detail, ...rest }: Props & { title: string; det
 const styles = StyleSheet.create({
   row: { ...surface, alignItems: 'center', borderLeftWidth: size.stripe, flexDirection: 'row' },
   body: { flex: 1, gap: space.xs, justifyContent: 'center', minHeight: size.row, padding: space.md },
-  dense: { gap: 0, paddingHorizontal: space.sm, paddingVertical: space.xs },
-  besideControl: { paddingRight: space.xs },
-  denseControl: { paddingRight: space.xs, paddingVertical: space.xs },
+  dense: { gap: space.xxs, minHeight: size.row - 2, paddingHorizontal: space.sm, paddingVertical: space.xxs },
+  besideControl: { paddingRight: space.xxs },
+  denseControl: { flexDirection: 'row', paddingRight: space.xxs, paddingVertical: space.xs },
   control: { gap: space.xs, paddingRight: space.sm, paddingVertical: space.sm },
 });

@@ -1,5 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { finePrint, size } from '@/constants/theme';
 
 import { GlyphButton } from './Button';
 import { Column, Inline, Wrap } from './Layout';
@@ -10,6 +13,8 @@ export type HeaderProps = {
   subtitle?: string;
   /** A tab has the Settings gear; any other screen has a back button. */
   tab?: boolean;
+  /** For a tab that holds a list: the title, the subtitle and the buttons share one line. */
+  dense?: boolean;
   /** At the end of the title's line, before any gear. */
   control?: ReactNode;
 };
@@ -20,7 +25,36 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-export function ScreenHeader({ title, subtitle, tab, control }: HeaderProps) {
+const LETTER_WIDTH = 11;
+
+function SettingsButton() {
+  return <GlyphButton label="Settings" icon="settings" onPress={() => router.navigate('/settings')} />;
+}
+
+function DenseHeader({ title, subtitle, control }: HeaderProps) {
+  // The buttons move down before the title breaks. The subtitle takes whatever width is left.
+  const flexBasis = title.length * LETTER_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <Wrap gap="xs">
+      <Column style={[styles.titles, { flexBasis }]}>
+        <Heading level={1} style={styles.title}>
+          {title}
+        </Heading>
+        <Text muted style={finePrint}>
+          {subtitle || ' '}
+        </Text>
+      </Column>
+      <Wrap gap="xs">
+        {control}
+        <SettingsButton />
+      </Wrap>
+    </Wrap>
+  );
+}
+
+export function ScreenHeader({ dense, ...header }: HeaderProps) {
+  const { title, subtitle, tab, control } = header;
+  if (dense) return <DenseHeader {...header} />;
   return (
     <Column gap="xs">
       {tab ? (
@@ -28,7 +62,7 @@ export function ScreenHeader({ title, subtitle, tab, control }: HeaderProps) {
           <Heading level={1}>{title}</Heading>
           <Inline>
             {control}
-            <GlyphButton label="Settings" icon="settings" onPress={() => router.navigate('/settings')} />
+            <SettingsButton />
           </Inline>
         </Wrap>
       ) : (
@@ -46,3 +80,8 @@ export function ScreenHeader({ title, subtitle, tab, control }: HeaderProps) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  titles: { flexGrow: 1, gap: 0, justifyContent: 'center', minHeight: size.touch },
+  title: { fontSize: 20, lineHeight: 24 },
+});

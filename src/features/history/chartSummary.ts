@@ -1,6 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import type { ScorePoint } from '@/features/saved-scans/scanHistory';
+import { ratingChangeText } from '@/features/rating/verdictText';
+import { MARKED_CHANGES, type ScorePoint } from '@/features/saved-scans/scanHistory';
 import { countText, numberText } from '@/utils/numberText';
 import { dayText, localDay } from '@/utils/time';
 
@@ -22,4 +23,16 @@ export function chartSummary(points: ScorePoint[], count: number): string {
   const scores = points.map(({ score }) => score);
   const range = `Lowest ${numberText(Math.min(...scores))}, highest ${numberText(Math.max(...scores))}.`;
   return `${countText(count, 'score')}, from ${pointText(first)} to ${pointText(last)}. ${range}`;
+}
+
+const NAMED_CHANGES = 3;
+
+/** What the chart's triangles mean, naming the latest few. */
+export function chartMarksText(points: ScorePoint[]): string {
+  const changes = points.flatMap(({ changedFrom, rating, scannedAt }) =>
+    changedFrom ? [`${ratingChangeText(changedFrom, rating)} on ${dayOf(scannedAt)}`] : [],
+  );
+  const which = changes.length < MARKED_CHANGES ? 'each change' : `the last ${MARKED_CHANGES} changes`;
+  const named = changes.slice(-NAMED_CHANGES).reverse().join(', ');
+  return `A triangle marks ${which} of rating${changes.length > NAMED_CHANGES ? ', most recently' : ''}: ${named}.`;
 }

@@ -56,6 +56,6 @@ export function isPlain(view: ListView): boolean {
 /** For the end of a list's subtitle. */
 export function sortText({ sort }: ListView): string {
   if (sort === 'own') return '';
-  if (sort === 'name') return `, ${SORTS.name}`;
-  return `, by ${sort === 'score' ? sort : FACTORS[sort].mention}`;
+  const name = SORTS[sort];
+  return sort === 'name' ? `, ${name}` : `, by ${/[a-z]/.test(name) ? name.toLowerCase() : name}`;
 }

@@ -22,7 +22,7 @@ const COPIED = [
 /** `record` is the scan's stored text, to be kept as it is. */
 type NewScan = { scan: Scan; record?: string };
 
-function columnsOf(scan: Scan): ScanColumns {
+export function columnsOf(scan: Scan): ScanColumns {
   const halal = halalToday(scan);
   return {
     ...(Object.fromEntries(COPIED.map((field) => [field, scan[field]])) as Pick<

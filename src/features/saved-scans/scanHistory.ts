@@ -1,13 +1,20 @@
+import type { Rating } from '@/features/rating/bands';
 import { change, selectAll, selectFirst, transaction, type Sql } from '@/services/database/database';
 import type { PageRange } from '@/services/queries/useStored';
 import { selectSummaries, type ScanSummary } from './scanSummary';
 
 const CHART_SLICES = 50;
+export const MARKED_CHANGES = 20;
 
-export type ScorePoint = { scannedAt: string; score: number };
+/** `changedFrom` is the rating before, where this scan changed it. */
+export type ScorePoint = { scannedAt: string; score: number; rating: Rating; changedFrom: Rating | null };
+
+export async function countHistory(): Promise<{ stocks: number; scans: number }> {
+  return (await selectFirst('SELECT COUNT(*) AS stocks, TOTAL(scanCount) AS scans FROM stocks'))!;
+}
 
 export async function countScans(): Promise<number> {
-  return (await selectFirst<{ count: number }>('SELECT TOTAL(scanCount) AS count FROM stocks'))?.count ?? 0;
+  return (await countHistory()).scans;
 }
 
 /** Newest first. */
@@ -16,7 +23,7 @@ export function readTickerHistory(ticker: string, { limit, offset }: PageRange):
   return selectSummaries('own', page, [ticker, limit, offset]);
 }
 
-/** Oldest first. A long history is thinned to each slice's lowest and highest score, plus its two ends. */
+/** Oldest first. A long history is thinned to each slice's lowest and highest score, its two ends and its latest rating changes. */
 export async function readScorePoints(ticker: string): Promise<{ points: ScorePoint[]; count: number }> {
   const scored = 'FROM scans WHERE ticker = ?1 AND NOT insufficientData';
   const span = await selectFirst<{ count: number; first: number; last: number }>(
@@ -29,8 +36,12 @@ export async function readScorePoints(ticker: string): Promise<{ points: ScorePo
   const extremes = (pick: string) =>
     `SELECT seq FROM (SELECT seq, ${pick}(score) ${scored} GROUP BY CAST((seq - ?2) / ?4 AS INTEGER))`;
   const points = await selectAll<ScorePoint>(
-    `SELECT scannedAt, score FROM scans
-     WHERE seq IN (${extremes('MIN')} UNION ${extremes('MAX')} UNION VALUES (?2), (?3)) ORDER BY scannedAt, seq`,
+    `WITH marked AS (
+       SELECT seq, was FROM verdictChanges WHERE ticker = ?1 AND kind = 'rating' ORDER BY seq DESC LIMIT ${MARKED_CHANGES}
+     )
+     SELECT scannedAt, score, rating, was AS changedFrom FROM scans LEFT JOIN marked USING (seq)
+     WHERE seq IN (${extremes('MIN')} UNION ${extremes('MAX')} UNION SELECT seq FROM marked UNION VALUES (?2), (?3))
+     ORDER BY scannedAt, seq`,
     [ticker, span.first, span.last, sliceSize],
   );
   return { points, count: span.count };

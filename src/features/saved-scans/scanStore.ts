@@ -43,8 +43,8 @@ export function searchSavedStocks(query: string, limit: number): Promise<SymbolM
   // instr() takes the query as plain text, where LIKE would read % and _ as wildcards.
   // SQLite's upper() leaves accented letters alone, so the query is tried with those in both cases.
   return selectAll(
-    `SELECT ticker, companyName AS name FROM stocks
-     WHERE instr(ticker, ?1) = 1 OR instr(' ' || upper(companyName), ' ' || ?2) OR instr(' ' || upper(companyName), ' ' || upper(?3))
+    `SELECT ticker, companyName AS name FROM (SELECT *, ' ' || upper(replace(companyName, '’', '''')) AS words FROM stocks)
+     WHERE instr(ticker, ?1) = 1 OR instr(words, ' ' || ?2) OR instr(words, ' ' || upper(?3))
      ORDER BY ticker = ?1 DESC, instr(ticker, ?1) = 1 DESC, newestSeq DESC LIMIT ?4`,
     [readTicker(query).value ?? query, query.toUpperCase(), query.toLowerCase(), limit],
   );

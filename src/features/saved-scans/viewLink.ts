@@ -2,8 +2,10 @@ import { RATING_BANDS } from '@/features/rating/bands';
 
 import { sortNamed, type ListView, type Sort } from './listView';
 
-/** Opens History with this industry and order, and no other filter. */
-export function historyLink(params: { industry?: string; sort?: Sort }) {
+export type HistoryParams = { industry?: string; sort?: Sort; changed?: '1' };
+
+/** Opens History with these choices, and no other filter. */
+export function historyLink(params: HistoryParams) {
   return { pathname: '/history', params } as const;
 }
 
@@ -22,7 +24,8 @@ function parsed(text: string): Record<string, unknown> {
 const textOf = (value: unknown) => (typeof value === 'string' ? value : '');
 
 /** Anyone can write a link, so whatever is not a known choice is passed over. */
-export function viewOf(given: Record<string, unknown>): ListView {
+export function viewFromLink(text: string): ListView {
+  const given = parsed(text);
   const ratings: unknown[] = Array.isArray(given.ratings) ? given.ratings : [];
   return {
     search: textOf(given.search),
@@ -34,8 +37,4 @@ export function viewOf(given: Record<string, unknown>): ListView {
     seesHalal: given.seesHalal === true,
     sort: sortNamed(given.sort) ?? 'own',
   };
-}
-
-export function viewFromLink(text: string): ListView {
-  return viewOf(parsed(text));
 }

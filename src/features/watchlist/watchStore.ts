@@ -29,7 +29,7 @@ export async function isWatched(ticker: string): Promise<boolean> {
 /** What became of each ticker that was offered to the watchlist. */
 export type Additions = { added: string[]; duplicates: string[]; pastLimit: string[] };
 
-const WATCHLIST_FULL = `Watchlist is full (${WATCHLIST_LIMIT})`;
+export const WATCHLIST_FULL = `Watchlist is full (${WATCHLIST_LIMIT})`;
 
 async function sortOut(sql: Sql, tickers: string[]): Promise<Additions> {
   const items = await sql.getAllAsync<WatchItem>('SELECT ticker FROM watchItems');
@@ -82,8 +82,10 @@ export function restoreWatched({ ticker, addedAt, sortOrder }: WatchItem): Promi
   });
 }
 
-export async function unwatch(ticker: string): Promise<void> {
-  await change('DELETE FROM watchItems WHERE ticker = ?', [ticker]);
+export async function unwatch(...tickers: string[]): Promise<void> {
+  await change('DELETE FROM watchItems WHERE ticker IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(tickers),
+  ]);
 }
 
 /** The given tickers swap among the places they already hold, so rows hidden by a filter stay where they are. */

@@ -1,71 +1,95 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { GlyphButton } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Layout';
+import { Field } from '@/components/ui/Field';
 import { ListScreen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useConfirm } from '@/components/ui/useConfirm';
-import { ListActions } from '@/features/saved-scans/components/ListActions';
+import type { FactorKey } from '@/features/rating/bands';
+import { useIsRoomy } from '@/features/rating/components/useIsRoomy';
+import { RoundStatus } from '@/features/rounds/components/RoundStatus';
 import { ListFilters, NoMatch } from '@/features/saved-scans/components/ListFilters';
 import { ListNotices } from '@/features/saved-scans/components/ListNotices';
 import { NothingScanned } from '@/features/saved-scans/components/NothingScanned';
 import { ScanRow } from '@/features/saved-scans/components/ScanRow';
-import { sortText } from '@/features/saved-scans/listView';
-import { clearHistory, countScans } from '@/features/saved-scans/scanHistory';
+import { factorOf, isFiltered, sortText } from '@/features/saved-scans/listView';
+import { clearHistory, countHistory } from '@/features/saved-scans/scanHistory';
 import type { ScanSummary } from '@/features/saved-scans/scanSummary';
+import { MAX_SEARCH_LENGTH } from '@/features/saved-scans/searchPatterns';
 import { readNewestScans } from '@/features/saved-scans/stockLists';
 import { useFirstRowsFirst } from '@/features/saved-scans/useFirstRowsFirst';
 import { useListView } from '@/features/saved-scans/useListView';
 import { useStored, useStoredPages } from '@/services/queries/useStored';
-import { countText, numberText } from '@/utils/numberText';
+import { countText } from '@/utils/numberText';
 
-function renderRow({ item }: { item: ScanSummary }) {
-  return <StockRow scan={item} />;
-}
+import { useLinkedChoices } from '../useLinkedChoices';
+import { Matches } from './Matches';
 
-function StockRow({ scan }: { scan: ScanSummary }) {
+function StockRow({ scan, factor }: { scan: ScanSummary; factor?: FactorKey }) {
   return (
     <ScanRow
       scan={scan}
-      aside={countText(scan.scanCount, 'scan')}
+      factor={factor}
+      aside={scan.scanCount > 1 ? countText(scan.scanCount, 'scan') : undefined}
       onPress={() => router.navigate(`/history/${scan.ticker}`)}
     />
   );
 }
 
 export function HistoryScreen() {
-  const controls = useListView('historySort');
-  const { view, isReady } = controls;
+  const controls = useListView('historySort', useLinkedChoices());
+  const { view, isReady, setFilter } = controls;
   const { query, readMore } = useStoredPages(
     ['history', view],
     (range) => readNewestScans(range, view),
     isReady,
   );
   const shown = useFirstRowsFirst(query.data, view, query.isSuccess && !query.isPlaceholderData);
-  const { data: total = 0 } = useStored(['scanCount'], countScans);
+  const { data: saved } = useStored(['historyCounts'], countHistory);
+  const [isSearching, setIsSearching] = useState(false);
   const clearing = useMutation({ mutationFn: clearHistory });
   const { ask, dialog } = useConfirm();
+  const isRoomy = useIsRoomy();
 
+  const hasScans = Boolean(saved?.scans || shown?.length);
+  const factor = factorOf(view.sort);
+  const toggleSearch = () => {
+    setIsSearching(!isSearching);
+    setFilter({ search: '' });
+  };
   const askToClear = () =>
     ask({
       title: 'Clear all history?',
-      message: `${countText(total, 'scan')} will be deleted and cannot be brought back. Your watchlist and holdings stay.`,
+      message: `${countText(saved?.scans ?? 0, 'scan')} will be deleted and cannot be brought back. Your watchlist and holdings stay.`,
       confirmLabel: 'Clear all',
       onConfirm: clearing.mutate,
     });
+  const clearButton = (
+    <GlyphButton label="Clear history" icon="delete" tone="negative" onPress={askToClear} />
+  );
 
   return (
     <ListScreen
       tab
+      dense
       title="History"
-      subtitle={`Each stock’s newest scan${sortText(view)}.`}
+      subtitle={saved && `${countText(saved.stocks, 'stock')}${sortText(view)}`}
       control={
-        total > 0 && <GlyphButton label="Clear history" icon="delete" tone="negative" onPress={askToClear} />
+        hasScans && (
+          <>
+            <GlyphButton
+              label={isSearching ? 'Close the search' : 'Find a stock'}
+              icon={isSearching ? 'close' : 'search'}
+              onPress={toggleSearch}
+            />
+            {isRoomy && clearButton}
+          </>
+        )
       }
-      query={{ data: shown, error: query.error, refetch: query.refetch }}
+      query={{ data: saved || shown?.length ? shown : undefined, error: query.error, refetch: query.refetch }}
       empty={
-        total > 0 ? (
+        hasScans ? (
           <NoMatch controls={controls} />
         ) : (
           <NothingScanned message="Your scans will be kept here." />
@@ -73,19 +97,22 @@ export function HistoryScreen() {
       }
       keyExtractor={({ ticker }) => ticker}
       onEndReached={() => shown === query.data && readMore()}
-      renderItem={renderRow}
+      renderItem={({ item }) => <StockRow scan={item} factor={factor} />}
     >
-      <ListNotices hasRows={total > 0} />
-      {total > 0 && (
-        <Column gap="xs">
-          <ListActions controls={controls} ownOrder="Newest">
-            <Column grow>
-              <Text muted>{`${numberText(total)} saved in all`}</Text>
-            </Column>
-          </ListActions>
-          <ListFilters controls={controls} />
-        </Column>
+      {hasScans && isSearching && (
+        <Field
+          label="Ticker or name"
+          autoFocus
+          enterKeyHint="search"
+          maxLength={MAX_SEARCH_LENGTH}
+          value={view.search}
+          onChangeText={(search) => setFilter({ search })}
+        />
       )}
+      {hasScans && <ListFilters controls={controls}>{!isRoomy && clearButton}</ListFilters>}
+      {hasScans && isFiltered(view) && <Matches view={view} />}
+      <RoundStatus list="list" />
+      <ListNotices hasRows={hasScans} />
       {dialog}
     </ListScreen>
   );

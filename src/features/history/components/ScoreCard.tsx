@@ -9,7 +9,7 @@ import { readScorePoints } from '@/features/saved-scans/scanHistory';
 import { useLateCode } from '@/services/queries/useLateCode';
 import { useStored } from '@/services/queries/useStored';
 
-import { chartEnds, chartSummary } from '../chartSummary';
+import { chartEnds, chartMarksText, chartSummary } from '../chartSummary';
 
 const HEIGHT = 200;
 const AXIS_WIDTH = 88;
@@ -51,6 +51,7 @@ export function ScoreCard({ ticker }: { ticker: string }) {
               </Wrap>
             )}
             <Text muted>{chartSummary(points, count)}</Text>
+            {points.some(({ changedFrom }) => changedFrom) && <Text muted>{chartMarksText(points)}</Text>}
           </>
         )}
       </Loaded>

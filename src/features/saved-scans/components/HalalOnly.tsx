@@ -1,6 +1,7 @@
 import { Chip } from '@/components/ui/Choices';
 import { Text } from '@/components/ui/Text';
-import { TopicNotice } from '@/features/disclaimer/components/ShortNotice';
+import { finePrint } from '@/constants/theme';
+import { TOPIC_NOTICES } from '@/features/disclaimer/wording';
 import { openPaywall } from '@/features/premium/components/PremiumGate';
 import { useStored } from '@/services/queries/useStored';
 import { countText } from '@/utils/numberText';
@@ -35,14 +36,15 @@ export function HalalOnlyNote({ view, tickers }: { view: ListView; tickers?: str
   );
   return (
     view.halalOnly && (
-      <>
-        <Text role="status" variant="small" muted>
-          {hidden.data === undefined
-            ? ' '
-            : `Halal only hides ${countText(hidden.data, 'stock')} not found compliant.`}
+      <Text muted style={finePrint}>
+        <Text role="status" style={finePrint}>
+          {hidden.data !== undefined &&
+            `Halal only hides ${countText(hidden.data, 'stock')} not found compliant.`}
+        </Text>{' '}
+        <Text muted style={finePrint}>
+          {TOPIC_NOTICES.halal}
         </Text>
-        <TopicNotice topic="halal" />
-      </>
+      </Text>
     )
   );
 }

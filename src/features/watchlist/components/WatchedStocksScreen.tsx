@@ -1,17 +1,16 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { Button, GlyphButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choices';
 import { Column } from '@/components/ui/Layout';
 import { ListScreen } from '@/components/ui/Screen';
+import { useIsRoomy } from '@/features/rating/components/useIsRoomy';
+import { RoundStatus } from '@/features/rounds/components/RoundStatus';
 import { ScanAllButton } from '@/features/rounds/components/ScanAllButton';
-import { ScanAllStatus } from '@/features/rounds/components/ScanAllStatus';
-import type { StockList } from '@/features/rounds/listScan';
-import { ListActions } from '@/features/saved-scans/components/ListActions';
 import { ListFilters, NoMatch } from '@/features/saved-scans/components/ListFilters';
 import { ListNotices } from '@/features/saved-scans/components/ListNotices';
 import { NothingScanned } from '@/features/saved-scans/components/NothingScanned';
-import { sortText } from '@/features/saved-scans/listView';
+import { factorOf, sortText } from '@/features/saved-scans/listView';
 import { useListView } from '@/features/saved-scans/useListView';
 import { useShownRows } from '@/features/saved-scans/useShownRows';
 import { ScanStatus } from '@/features/scan/components/ScanStatus';
@@ -20,14 +19,13 @@ import { useLateCode } from '@/services/queries/useLateCode';
 
 import { useAddStocks } from '../useAddStocks';
 import { useWatchedStocks } from '../useWatchedStocks';
-import { readWatchlist, WATCHLIST_LIMIT, type WatchedStock } from '../watchStore';
+import { WATCHLIST_LIMIT, type WatchedStock } from '../watchStore';
 import { AddStocksCard } from './AddStocksCard';
 import { EditButtons } from './EditButtons';
-import { WatchRow } from './WatchRow';
+import { EditedRow, WatchRow } from './WatchRow';
 
 const loadGestures = () => import('./GestureList');
 const tickerOf = ({ item }: WatchedStock) => item.ticker;
-const LIST: StockList = { name: 'watchlist', readTickers: async () => (await readWatchlist()).map(tickerOf) };
 
 export function WatchedStocksScreen() {
   const { query, remove, reorder } = useWatchedStocks();
@@ -36,6 +34,7 @@ export function WatchedStocksScreen() {
   const [editing, setEditing] = useState(false);
   const addForm = useAddStocks();
   const scanner = useScanner('push');
+  const isRoomy = useIsRoomy();
 
   const stocks = query.data ?? [];
   const hasStocks = stocks.length > 0;
@@ -44,32 +43,37 @@ export function WatchedStocksScreen() {
   const gestures = useLateCode('gestures', loadGestures, hasStocks || addForm.isOpen);
   const GestureList = hasStocks && gestures.data?.GestureList;
 
-  const renderRow = (stock: WatchedStock, handle?: ReactNode) => (
-    <WatchRow
-      stock={stock}
-      control={
-        editing ? (
+  const renderRow = (stock: WatchedStock, handle?: ReactNode) =>
+    editing ? (
+      <EditedRow
+        stock={stock}
+        control={
           <EditButtons
             stock={stock}
             shown={shown ?? []}
             onReorder={isOwnOrder ? reorder : undefined}
             onRemove={remove}
           />
-        ) : (
-          handle
-        )
-      }
-      onScan={scanner.start}
-    />
-  );
+        }
+      />
+    ) : (
+      <WatchRow stock={stock} factor={factorOf(controls.view.sort)} control={handle} onScan={scanner.start} />
+    );
 
-  const addButton = <Button label="Add stocks" onPress={addForm.open} />;
+  const editSwitch = (
+    <Chip role="switch" fills label="Edit" checked={editing} onPress={() => setEditing(!editing)} />
+  );
   const page = {
     tab: true,
+    dense: true,
     title: 'Watchlist',
-    subtitle: `${stocks.length} of ${WATCHLIST_LIMIT} stocks${sortText(controls.view)}`,
+    subtitle: query.data && `${stocks.length} of ${WATCHLIST_LIMIT} stocks${sortText(controls.view)}`,
     control: hasStocks && (
-      <Chip role="switch" label="Edit" checked={editing} onPress={() => setEditing(!editing)} />
+      <>
+        <ScanAllButton list="watchlist" />
+        <GlyphButton label="Add stocks" icon="add" onPress={addForm.open} />
+        {isRoomy && editSwitch}
+      </>
     ),
     query: { data: shown, error: query.error ?? error, refetch: query.refetch },
     empty: hasStocks ? (
@@ -77,25 +81,19 @@ export function WatchedStocksScreen() {
     ) : (
       <Column gap="md">
         <NothingScanned icon="star" message="Scan a stock and tap + to add it." />
-        {!addForm.isOpen && addButton}
+        {!addForm.isOpen && <Button label="Add stocks" onPress={addForm.open} />}
       </Column>
     ),
     children: (
       <>
-        <Column gap="xs">
-          <ListNotices hasRows={hasStocks} />
-          {hasStocks && (
-            <>
-              <ListActions controls={controls} fillsLine>
-                <ScanAllButton list={LIST} />
-                {addButton}
-              </ListActions>
-              <ListFilters controls={controls} tickers={tickers} />
-            </>
-          )}
-        </Column>
+        {hasStocks && (
+          <ListFilters controls={controls} tickers={tickers}>
+            {!isRoomy && editSwitch}
+          </ListFilters>
+        )}
+        <ListNotices hasRows={hasStocks} />
         <AddStocksCard {...addForm} />
-        <ScanAllStatus list={LIST} />
+        <RoundStatus list="watchlist" />
         <ScanStatus scanner={scanner} rows={stocks.filter(({ scan }) => !scan).map(tickerOf)} />
       </>
     ),
