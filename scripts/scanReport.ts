@@ -8,10 +8,16 @@ import { undervaluedBelow, undervaluedPriceText, undervaluedText } from '@/featu
 import { subScoresText, summaryOf, sumText, verdictLine } from '@/features/rating/whyText';
 import { scanEntity } from '@/features/saved-scans/scanCodec';
 import type { Scan } from '@/features/saved-scans/scanRecord';
-import { emptyFieldsOf } from '@/services/market-data/fetchStock';
 import type { StockData } from '@/services/market-data/types';
 import { priceText } from '@/utils/money';
 import { MISSING } from '@/utils/numberText';
+
+/** Fields that the source left empty. An empty target currency only means "the price's". */
+function emptyFieldsOf(data: StockData): string[] {
+  return Object.entries(data).flatMap(([field, value]) =>
+    value === null && field !== 'targetCurrency' ? [field] : [],
+  );
+}
 
 /** The lines of Result, in its order. */
 export function scanReport(scan: Scan, data: StockData): string {

@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import { FACTOR_KEYS, RATING_BANDS } from '@/features/rating/bands';
 import { FACTORS } from '@/features/rating/factors';
 import { rateStock } from '@/features/rating/rateStock';
-import { ratingSteps } from '@/features/rating/ratingSteps';
-import { scoreFactors } from '@/features/rating/score';
+import { nearestSteps, ratingSteps } from '@/features/rating/ratingSteps';
+import { ratingOf, scoreFactors, scoreOf } from '@/features/rating/score';
 import { stepsAnswers, stepsLine } from '@/features/rating/stepsText';
 
 import { anyFigures } from '../support/arbitraries';
@@ -19,7 +19,7 @@ const LADDERS = { profitMargin: [-2, 0, 1, 2], roe: [-2, 0, 1, 2], peRatio: [-1,
 
 /** Breadth first over sub-scores, sharing nothing with the code under test. */
 function fewestSteps(stock, sign) {
-  const ratingOf = (scores) => {
+  const rankOf = (scores) => {
     const points = scores.filter((point) => point !== null);
     const score = (points.reduce((a, b) => a + b) * 50) / points.length;
     return (
@@ -35,7 +35,7 @@ function fewestSteps(stock, sign) {
       return stock[FACTORS[factor].field] === null || next === undefined ? [] : [scores.with(i, next)];
     });
   for (let reached = [start], steps = 0; reached.length > 0; steps += 1) {
-    if (reached.some((scores) => ratingOf(scores) !== ratingOf(start))) return steps;
+    if (reached.some((scores) => rankOf(scores) !== rankOf(start))) return steps;
     reached = [...new Map(reached.flatMap(stepsFrom).map((scores) => [scores.join(), scores])).values()];
   }
   return undefined;
@@ -44,7 +44,7 @@ function fewestSteps(stock, sign) {
 test('property: doing what the words say gives the next rating, each way but at the ends', () => {
   fc.assert(
     fc.property(rated, (stock) => {
-      const paths = ratingSteps(stock);
+      const paths = nearestSteps(stock);
       for (const { direction, moves } of stepsAnswers(stock)) {
         const next = ORDER[ORDER.indexOf(stock.rating) + (direction === 'up' ? -1 : 1)];
         expect(paths[direction]?.rating).toBe(next);
@@ -79,9 +79,32 @@ test('the factors nearest their edges are taken, the nearest first', () => {
   );
 });
 
-test('a margin that turns negative is one step worth two points', () => {
-  expect(lines({ ...MIDDLING, revenueGrowthPct: -3, momentum6mPct: -4.9, analystTarget: 95.1 })[1]).toBe(
-    'One step from Sell: margin falling below 0% (now 6.0%).',
+test('property: the way in words is at most one step longer than the shortest, and needs every move', () => {
+  fc.assert(
+    fc.property(rated, (stock) => {
+      const shortest = ratingSteps(stock);
+      for (const [direction, path] of Object.entries(nearestSteps(stock)).filter(([, found]) => found)) {
+        expect([0, 1]).toContain(path.steps - shortest[direction].steps);
+        for (const { factor } of path.moves)
+          expect(ratingOf(scoreOf({ ...path.factorScores, [factor]: stock.factorScores[factor] }))).toBe(
+            stock.rating,
+          );
+      }
+    }),
+  );
+});
+
+test('a margin that turns negative is the shortest way, but the words give two nearer steps', () => {
+  const figures = { ...MIDDLING, revenueGrowthPct: -3, momentum6mPct: 1, analystTarget: 100, peRatio: 26 };
+  expect(ratingSteps(rateStock({ ...STRONG, ...figures })).down).toMatchObject({
+    steps: 1,
+    factorScores: { profitMargin: -2 },
+  });
+  expect(lines(figures)[1]).toBe(
+    'Two steps from Sell: upside falling below −5% (now 0.0%), and momentum falling below −5% (now 1.0%).',
+  );
+  expect(lines({ ...figures, profitMarginPct: 0.8 })[1]).toBe(
+    'One step from Sell: margin falling below 0% (now 0.8%).',
   );
 });
 

@@ -16,7 +16,7 @@ import { oldQuoteAge, UNRATED_QUOTE_DAYS } from './quoteAge';
 
 type Figures = Record<NumberFundamental, number | null> & { price: number };
 type Reported = Partial<Fundamentals & Quote> & { price: number };
-type Stock = Reported & Figures & { scannedAt?: string };
+type Stock = Reported & Figures & { scannedAt: string };
 
 /** Why each figure that was reported is not used, as a clause that can open a sentence. */
 export type SetAside = Partial<Record<NumberFundamental, string>>;
@@ -42,9 +42,8 @@ const zerosAmong = (stock: Stock, fields: NumberFundamental[]) =>
   fields.filter((field) => stock[field] === 0);
 
 function statementsAreOld({ statementsAt, quotedAt, scannedAt }: Stock): boolean {
-  const pricedAt = quotedAt ?? scannedAt;
-  if (!statementsAt || !pricedAt) return false;
-  const oldest = new Date(pricedAt);
+  if (!statementsAt) return false;
+  const oldest = new Date(quotedAt ?? scannedAt);
   oldest.setUTCMonth(oldest.getUTCMonth() - statementMonths);
   return Date.parse(statementsAt) < oldest.getTime();
 }
@@ -96,7 +95,6 @@ const RULES: { reason: string; fields: (stock: Stock) => NumberFundamental[] | f
   {
     reason: `The price is over ${UNRATED_QUOTE_DAYS} days old, so the market value may be far from today’s`,
     fields: ({ quotedAt, scannedAt }) =>
-      scannedAt !== undefined &&
       oldQuoteAge(quotedAt, scannedAt, UNRATED_QUOTE_DAYS) !== null && ['marketCap'],
   },
   {
@@ -193,7 +191,7 @@ function figuresOf(data: Reported): Figures {
 /** Empties the figures that contradict each other and says why. Nothing is repaired by guessing. */
 export function withoutContradictions<Data extends Reported>(
   data: Data,
-  scannedAt?: string,
+  scannedAt: string,
 ): Data & Stock & { setAside: SetAside } {
   const stock = { ...data, ...figuresOf(data), scannedAt };
   const figures: Figures = stock;

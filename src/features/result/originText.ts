@@ -1,11 +1,8 @@
-import { quoteTimeText } from '@/features/prices/priceAge';
+import { quoteDay, quoteTimeText } from '@/features/prices/priceAge';
 import type { Scan } from '@/features/saved-scans/scanRecord';
-import { ageText, dayText, localDay, momentText } from '@/utils/time';
+import { ageText, dayText, momentText } from '@/utils/time';
 
-const asOfText = ({ quotedAt, scannedAt }: Scan) => {
-  const at = quotedAt ?? scannedAt;
-  return `As of ${dayText(at.endsWith('T00:00:00.000Z') ? at.slice(0, 10) : localDay(new Date(at)))}`;
-};
+const asOfText = ({ quotedAt, scannedAt }: Scan) => `As of ${dayText(quoteDay(quotedAt ?? scannedAt))}`;
 
 export function scanAgeText(scan: Scan, now: Date): string {
   return `Scanned ${ageText(scan.scannedAt, now)}`;
