@@ -56,7 +56,7 @@ test.each([
     'Not Undervalued: P/E passes (12.0), upside does not (19.99%; needs over 20%).',
   ],
   [
-    { analystTarget: null, peRatio: -2 },
+    { analystTarget: null, peRatio: -2, eps: -50 },
     'Not Undervalued: upside does not pass (no usable target), nor does P/E (no profit).',
   ],
   [{ analystTarget: 401 }, 'Not Undervalued: upside and P/E pass, but the target is over 4 times the price.'],
