@@ -40,7 +40,7 @@ export function useListPage<T>({ query, empty, children, ...header }: ListPage<T
     keyboardShouldPersistTaps: 'handled' as const,
     contentContainerStyle: usePageStyle(),
     ListHeaderComponent: (
-      <Column gap="md" style={styles.listHeader}>
+      <Column gap={header.tab ? 'xs' : 'md'} style={header.tab ? styles.tabHeader : styles.listHeader}>
         <ScreenHeader {...header} />
         {children}
       </Column>
@@ -67,5 +67,6 @@ function RowGap() {
 
 const styles = StyleSheet.create({
   listHeader: { marginBottom: space.md },
-  rowGap: { height: space.sm },
+  tabHeader: { marginBottom: space.xs },
+  rowGap: { height: space.xs },
 });
