@@ -11,6 +11,7 @@ const LAYERS = [
   ...[
     'disclaimer',
     'premium',
+    'provider-key',
     'rating',
     'halal',
     'alert-triggers',

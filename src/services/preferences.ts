@@ -6,6 +6,7 @@ import { explainFailure } from '@/utils/explainedError';
 const NAMES = [
   'providerProfile',
   'providerSpending',
+  'quoteCurrencies',
   'watchlistSort',
   'historySort',
   'noticeAcceptance',

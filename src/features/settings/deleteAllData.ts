@@ -3,17 +3,16 @@ import { eraseDatabase } from '@/services/database/database';
 import { exportFiles } from '@/services/files/exportFiles';
 import { notifications } from '@/services/notifications/notifications';
 import { clearPreferences } from '@/services/preferences';
-import { cutLine, line } from '@/services/provider/gateway/providerLine';
+import { endGateway } from '@/services/provider/gateway/lifetime';
 import { clearSecrets } from '@/services/secrets/secrets';
 import { causeOf, ExplainedError } from '@/utils/explainedError';
 
 /** Wipes everything local. The subscription belongs to the store, and comes back from it. */
 export function deleteAllData(): Promise<void> {
-  return cutLine(wipe);
+  return endGateway(wipe);
 }
 
 async function wipe(): Promise<void> {
-  line.queues.clear();
   // First, so that an alert check under way finds nothing left to trigger.
   await eraseDatabase();
   const results = await Promise.allSettled([
