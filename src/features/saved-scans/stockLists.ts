@@ -10,8 +10,6 @@ import type { ListView } from './listView';
 import { selectListed, selectSummaries, type ScanSummary } from './scanSummary';
 import { SEARCHED, searchPatterns } from './searchPatterns';
 
-export { readNewestOf } from './scanStore';
-
 type Clause = [sql: string, ...params: string[]];
 
 const IS_COMPLIANT = "(halalStatus IS 'COMPLIANT' AND NOT needsRecheck)";
