@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { GlyphButton } from '@/components/ui/Button';
+import { Button, GlyphButton } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { ListScreen } from '@/components/ui/Screen';
 import { useConfirm } from '@/components/ui/useConfirm';
@@ -20,6 +20,8 @@ import { MAX_SEARCH_LENGTH } from '@/features/saved-scans/searchPatterns';
 import { readNewestScans } from '@/features/saved-scans/stockLists';
 import { useFirstRowsFirst } from '@/features/saved-scans/useFirstRowsFirst';
 import { useListView } from '@/features/saved-scans/useListView';
+import { ScanListCard } from '@/features/ticker-lists/components/ScanListCard';
+import { useScanList } from '@/features/ticker-lists/useScanList';
 import { useStored, useStoredPages } from '@/services/queries/useStored';
 import { countText } from '@/utils/numberText';
 
@@ -48,6 +50,7 @@ export function HistoryScreen() {
   const shown = useFirstRowsFirst(query.data, view, query.isSuccess && !query.isPlaceholderData);
   const { data: saved } = useStored(['historyCounts'], countHistory);
   const [isSearching, setIsSearching] = useState(false);
+  const listForm = useScanList();
   const clearing = useMutation({ mutationFn: clearHistory });
   const { ask, dialog } = useConfirm();
   const isRoomy = useIsRoomy();
@@ -76,16 +79,17 @@ export function HistoryScreen() {
       title="History"
       subtitle={saved && `${countText(saved.stocks, 'stock')}${sortText(view)}`}
       control={
-        hasScans && (
-          <>
+        <>
+          <Button kind="filled" label="Scan a list" onPress={listForm.open} />
+          {hasScans && (
             <GlyphButton
               label={isSearching ? 'Close the search' : 'Find a stock'}
               icon={isSearching ? 'close' : 'search'}
               onPress={toggleSearch}
             />
-            {isRoomy && clearButton}
-          </>
-        )
+          )}
+          {hasScans && isRoomy && clearButton}
+        </>
       }
       query={{ data: saved || shown?.length ? shown : undefined, error: query.error, refetch: query.refetch }}
       empty={
@@ -99,6 +103,8 @@ export function HistoryScreen() {
       onEndReached={() => shown === query.data && readMore()}
       renderItem={({ item }) => <StockRow scan={item} factor={factor} />}
     >
+      <ScanListCard {...listForm} />
+      <RoundStatus list="list" />
       {hasScans && isSearching && (
         <Field
           label="Ticker or name"
@@ -111,7 +117,6 @@ export function HistoryScreen() {
       )}
       {hasScans && <ListFilters controls={controls}>{!isRoomy && clearButton}</ListFilters>}
       {hasScans && isFiltered(view) && <Matches view={view} />}
-      <RoundStatus list="list" />
       <ListNotices hasRows={hasScans} />
       {dialog}
     </ListScreen>

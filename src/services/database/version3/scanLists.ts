@@ -85,7 +85,8 @@ export const SCAN_LISTS = `
 
   CREATE VIEW underHalalPrice AS
     SELECT seq FROM scans JOIN quotes USING (ticker, currency)
-    WHERE quotes.price <= halalAbove AND fetchedAt >= min(ifnull(scans.quotedAt, scannedAt), scannedAt);
+    WHERE quotes.price <= halalAbove
+      AND quotes.fetchedAt >= min(ifnull(scans.quotedAt, scans.scannedAt), scans.scannedAt);
 
   -- The one definition of "the scan before": a rated scan passes over those with insufficient data, if it can.
   CREATE VIEW comparedScans AS
