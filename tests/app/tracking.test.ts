@@ -2,7 +2,8 @@ import { definedTasks } from 'expo-task-manager';
 
 import { readAlerts, setAlertActive } from '@/features/alerts/alertStore';
 import { readHoldings } from '@/features/portfolio/holdingStore';
-import { HOUR_MS } from '@/utils/time';
+import { readNewestOf } from '@/features/saved-scans/scanStore';
+import { DAY_MS, HOUR_MS } from '@/utils/time';
 
 import { eventually, fireEvent, foreground, gone, open, press, screen, sees, type } from '../support/app';
 import { clock } from '../support/clock';
@@ -70,6 +71,97 @@ describe('Portfolio', () => {
     await sees('Leaves out 2 holdings with no price in USD.');
     expect(screen.getAllByText('$3,502.00')).toHaveLength(2);
   });
+
+  test('a price’s age keeps counting after it was fetched', async () => {
+    await givenScan('ACME', { quotedAt: new Date(clock.now().getTime() - 12 * DAY_MS).toISOString() });
+    await givenHolding();
+    clock.pass(3 * DAY_MS);
+    provider.close();
+    await open('/portfolio');
+    expect(await sees(/15 days old/)).toBeTruthy();
+  });
+
+  test('under Halal only the total holds only what is shown, and says so', async () => {
+    await givenScan('ACME');
+    await givenScan('BANK', { industry: 'Banks' });
+    for (const ticker of ['ACME', 'BANK']) {
+      await givenHolding({ ticker });
+      provider.stock(ticker);
+    }
+    await open('/portfolio');
+    await sees('$2,000.00');
+    await press('Halal only', 'checkbox');
+    await sees('Total in USD, Halal only');
+    await eventually(() => expect(screen.getAllByText('$1,000.00')).toHaveLength(2));
+    expect(screen.queryByText('$2,000.00')).toBeNull();
+  });
+
+  test('a compliant stock whose price falls under its edge reads Re-check, and a tap scans it again', async () => {
+    const figures = {
+      marketCap: 1000e6,
+      debt: 250e6,
+      cashAndSecurities: 50e6,
+      revenue: 400e6,
+      impureIncome: 1e6,
+    };
+    await givenScan('ACME', figures);
+    await givenHolding();
+    provider.stock('ACME', { ...figures, price: 75, marketCap: 750e6 });
+    await open('/portfolio');
+    await sees(/^0 compliant, 1 to re-check/);
+    await press(/Re-check/);
+    await sees('The six factors');
+    expect((await readNewestOf(['ACME'])).ACME).toMatchObject({ price: 75, halalStatus: 'NON_COMPLIANT' });
+  });
+});
+
+describe('Splits', () => {
+  beforeEach(async () => {
+    await givenScan('ACME', { price: 120 });
+    await givenHolding();
+    provider.stock('ACME', { price: 31 });
+  });
+
+  test('a jump withholds the gain, and recording the split once scales the holding and its alert', async () => {
+    await givenAlert();
+    await open('/portfolio');
+    await sees('The price went from $120.00 to $31.00, which may be a split.');
+    await sees('Leaves out 1 holding that may have split.');
+    expect(screen.queryByText(/69%/)).toBeNull();
+    await press('Record a split');
+    await type('New shares', '4');
+    await sees('Becomes 40 shares at $25.00');
+    await sees('Becomes at or above $37.50');
+    const button = await screen.findByRole('button', { name: 'Record the split' });
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await sees('+240.00 (+24%)');
+    expect([await readHoldings(), await readAlerts()]).toMatchObject([
+      [{ shares: '40' }],
+      [{ target: '37.5' }],
+    ]);
+  });
+
+  test('with no split, the loss shows', async () => {
+    await open('/portfolio');
+    await press('There was no split');
+    expect(await sees('−690.00 (−69%)')).toBeTruthy();
+  });
+
+  test('any holding can record one, and a lot that is left out stays as it is', async () => {
+    await givenHolding({ shares: '7', boughtOn: '2027-03-01' });
+    provider.stock('ACME', { price: 80 });
+    await open('/portfolio');
+    fireEvent.press((await screen.findAllByRole('button', { name: 'Edit ACME holding' }))[0]);
+    await press('Record a split');
+    await type('New shares', '3');
+    await type('For old shares', '2');
+    await press(/^7 shares/, 'checkbox');
+    await sees('Stays as it is');
+    await press('Record the split');
+    await sees('+200.00 (+20%)');
+    expect((await readHoldings()).map(({ shares }) => shares)).toEqual(['15', '7']);
+  });
 });
 
 describe('Alerts', () => {
@@ -112,15 +204,28 @@ describe('Alerts', () => {
     expect(await readAlerts()).toMatchObject([{ ticker: 'ACME', target: '150' }]);
   });
 
-  test('a new alert says when the price turns out to be in another currency, and is not made twice', async () => {
+  test('a new alert on a stock quoted in pence is in pounds, and fires', async () => {
+    provider.stock('VOD.L', { price: 72.5, currency: 'GBp' });
+    await open('/alerts');
+    await type('Ticker', 'vod.l');
+    await type('Target price', '0.70');
+    await press('Create alert');
+    await sees('The VOD.L alert was already met, so it has triggered.');
+    expect(await readAlerts()).toMatchObject([{ currency: 'GBP', triggeredPrice: 0.725 }]);
+  });
+
+  test('an alert whose price turns out to be in another currency is not kept, and none is made twice', async () => {
     provider.stock('ACME', { currency: 'EUR' });
     await givenAlert({ ticker: 'KILN.DEMO' });
     await open('/alerts?ticker=ACME');
     await type('Target price', '150');
     await press('Create alert');
-    await eventually(() =>
-      expect(screen.getAllByText(/^ACME is priced in EUR, so an alert in USD/)).toHaveLength(2),
-    );
+    await sees(/^ACME is priced in EUR, so an alert in USD/);
+    await eventually(async () => expect(await readAlerts()).toHaveLength(1));
+    await screen.findByDisplayValue('150');
+    await type('Currency', 'EUR');
+    await gone(/^ACME is priced in EUR/);
+    await type('Currency', 'USD');
     await type('Ticker', 'kiln.demo');
     await type('Target price', '150.00');
     await screen.findByDisplayValue('USD');

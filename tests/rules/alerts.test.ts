@@ -1,8 +1,10 @@
-import { deleteAlert, readAlerts, setAlertActive } from '@/features/alerts/alertStore';
+import { deleteAlert, readAlerts, restoreAlert, setAlertActive } from '@/features/alerts/alertStore';
 import { checkAlerts } from '@/features/alerts/checkAlerts';
 import { createAlert } from '@/features/alerts/createAlert';
 import { readBannerAlerts } from '@/features/alerts/dueAlerts';
 import { readPriceFailures } from '@/features/prices/priceChecks';
+import { recordQuote } from '@/features/prices/recordQuote';
+import { refreshPriceNow } from '@/features/rounds/refreshPrices';
 import { runScan } from '@/features/scan/runScan';
 import { deleteAllData } from '@/features/settings/deleteAllData';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
@@ -49,6 +51,54 @@ test('a saved price never fires an alert', async () => {
   provider.drop('ACME');
   await checkAlerts();
   expect(await readPriceFailures()).toEqual({ ACME: 'No connection to the data provider' });
+  expect(await states()).toEqual(['ACTIVE']);
+});
+
+test.each([
+  [10, 'TRIGGERED'],
+  [10.1, 'ACTIVE'],
+  [200, 'ACTIVE'],
+])('after a quote %d days old the alert is %s', async (days, state) => {
+  const quotedAt = new Date(clock.now().getTime() - days * DAY_MS).toISOString();
+  provider.stock('ACME', { price: 151, quotedAt });
+  await checkAlerts();
+  expect(await states()).toEqual([state]);
+});
+
+test('a quote that is discarded for a later one fires nothing', async () => {
+  const quote = (price, time) => ({ price, currency: 'USD', quotedAt: time && `2027-03-09T${time}:00.000Z` });
+  const slow = deferred();
+  const overtaken = recordQuote('ACME', slow.promise);
+  await recordQuote('ACME', Promise.resolve(quote(149, '14:30')));
+  slow.resolve(quote(152, null));
+  await overtaken;
+  await recordQuote('ACME', Promise.resolve(quote(151, '14:00')));
+  expect(await readAlerts()).toMatchObject([{ state: 'ACTIVE', lastPrice: { price: 149 } }]);
+});
+
+test('Undo brings back an alert with its banner, its price, its jump and its last failure', async () => {
+  device.permission = 'denied';
+  await recordQuote('ACME', Promise.resolve({ price: 15, currency: 'USD', quotedAt: null }));
+  await checkAlerts();
+  provider.fail('ACME', 404);
+  await refreshPriceNow('ACME');
+  const everything = () => Promise.all([readAlerts(), readBannerAlerts(), readPriceFailures()]);
+  const before = await everything();
+  expect(before).toMatchObject([
+    [{ lastPrice: { jump: { jumpedFrom: 15 } } }],
+    [{}],
+    { ACME: 'Symbol not found' },
+  ]);
+  const deleted = await deleteAlert(before[0][0].id);
+  expect(await everything()).toEqual([[], [], {}]);
+  await restoreAlert(deleted);
+  expect(await everything()).toEqual(before);
+});
+
+test('Undo does not double an alert that was made again meanwhile', async () => {
+  const deleted = await deleteAlert((await readAlerts())[0].id);
+  await givenAlert();
+  await restoreAlert(deleted);
   expect(await states()).toEqual(['ACTIVE']);
 });
 

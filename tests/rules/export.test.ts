@@ -2,12 +2,15 @@ import { marked } from 'marked';
 import { parse } from 'papaparse';
 
 import { runExport } from '@/features/export/runExport';
+import { recordQuote } from '@/features/prices/recordQuote';
 import { refreshPriceNow } from '@/features/rounds/refreshPrices';
 import { clearHistory, deleteScan } from '@/features/saved-scans/scanHistory';
+import { viewOf } from '@/features/saved-scans/viewLink';
 import { watch } from '@/features/watchlist/watchStore';
 import { change } from '@/services/database/database';
 
 import { device } from '../support/device';
+import { givenEnteredScan } from '../support/enteredScan';
 import { SPARSE } from '../support/loopbackProvider';
 import { givenHolding, givenScan } from '../support/records';
 
@@ -15,19 +18,23 @@ const NOTE = 'Long, "term"\nhold | <b>maybe</b> *not* [x](y) www.example.com a\\
 const ENTITIES = { '&quot;': '"', '&#39;': "'", '&lt;': '<', '&gt;': '>', '&amp;': '&' };
 const VERDICT = 'companyName scannedAt rating score insufficientData undervalued price currency';
 const HEADINGS = {
-  watchlist: `ticker addedAt ${VERDICT} halalStatus sample analystTarget upsidePct`,
+  watchlist: `ticker addedAt ${VERDICT} halalStatus sample analystTarget upsidePct
+    lastPrice lastPriceCurrency lastPricedAt source asOf`,
   history: `ticker ${VERDICT} analystTarget revenueGrowthPct revenueGrowthScore profitMarginPct profitMarginScore
     peRatio peRatioScore roePct roeScore upsidePct upsideScore momentum6mPct momentumScore factorsReported
     beta eps low52 high52 dividendYieldPct halalStatus debtRatio cashInterestRatio impureIncomeRatio
-    sector industry cautions quotedAt source`,
-  portfolio:
-    'ticker shares avgCost currency boughtOn price priceCurrency pricedAt value gain gainPct note sample',
+    sector industry cautions quotedAt source asOf`,
+  portfolio: `ticker shares avgCost currency boughtOn price priceCurrency pricedAt value gain gainPct note sample
+    companyName scannedAt rating score insufficientData undervalued halalStatus source asOf mayHaveSplit`,
 };
 
 async function exported(dataSet, format) {
   await runExport(dataSet, format, () => undefined);
   return device.shared.at(-1).text;
 }
+
+const quote = (ticker, price) =>
+  recordQuote(ticker, Promise.resolve({ price, currency: 'USD', quotedAt: null }));
 
 // Each table is read back by a parser that the app does not use to write it.
 const TABLES = {
@@ -104,6 +111,64 @@ describe.each(['csv', 'md'])('%s', (format) => {
       { ticker: 'MUV2.DE', avgCost: '120.5', gain: '-205', gainPct: '-17.01', note: '' },
     ]);
   });
+
+  test('the watchlist has the last price apart from the scan’s, and the portfolio its verdicts', async () => {
+    await quote('MUV2.DE', 104.5);
+    expect((await table('watchlist'))[0]).toMatchObject({
+      price: '100',
+      lastPrice: '104.5',
+      lastPriceCurrency: 'USD',
+      lastPricedAt: scans[0].scannedAt,
+    });
+    expect(await table('portfolio')).toMatchObject([
+      { companyName: '', rating: '', halalStatus: '' },
+      { price: '104.5', companyName: 'Münchener Rück', rating: 'Strong Buy', halalStatus: 'COMPLIANT' },
+    ]);
+  });
+});
+
+const lastRows = async (ticker) => {
+  const rows = [];
+  for (const dataSet of Object.keys(HEADINGS))
+    rows.push(TABLES.csv(await exported(dataSet, 'csv')).findLast((row) => row.ticker === ticker));
+  return rows;
+};
+
+test('entered figures carry their source and their day into every table', async () => {
+  await givenEnteredScan('MUV2.DE', { quotedAt: '2027-03-05T00:00:00.000Z' });
+  expect(await lastRows('MUV2.DE')).toMatchObject(Array(3).fill({ source: 'Typed in', asOf: '2027-03-05' }));
+});
+
+test('a stock to be re-checked is compliant in no file, and one that may have split has no gain', async () => {
+  await quote('MUV2.DE', 25);
+  const rows = await lastRows('MUV2.DE');
+  expect(rows).toMatchObject(Array(3).fill({ halalStatus: 'RECHECK' }));
+  expect(rows[2]).toMatchObject({ price: '25', value: '', gain: '', gainPct: '', mayHaveSplit: 'true' });
+  expect(JSON.parse(await exported('history', 'json')).history[0].halalStatusToday).toBe('RECHECK');
+});
+
+test('an older pass on a label that is now refused is not exported as compliant', async () => {
+  await change(
+    "UPDATE scanRecords SET record = json_set(record, '$.rulesVersion', 2, '$.industry', 'Shipbuilding') WHERE seq = 1",
+  );
+  expect(TABLES.csv(await exported('history', 'csv'))[0].halalStatus).toBe('DOUBTFUL');
+  expect(JSON.parse(await exported('history', 'json')).history[0]).toMatchObject({
+    halal: { status: 'COMPLIANT' },
+    halalStatusToday: 'DOUBTFUL',
+  });
+});
+
+test('History’s matches are each stock’s newest scan, in the view’s order', async () => {
+  await givenScan('LOW', { analystTarget: 150 });
+  await givenScan('HIGH', { analystTarget: 140 });
+  await givenScan('LOW', { analystTarget: 125 });
+  const view = viewOf({ undervaluedOnly: true, sort: 'upside' });
+  const { fileName } = await runExport('history', 'csv', () => undefined, view);
+  expect(fileName).toBe('history-matches-2027-03-10.csv');
+  expect(TABLES.csv(device.shared[0].text)).toMatchObject([
+    { ticker: 'HIGH', upsidePct: '40' },
+    { ticker: 'LOW', upsidePct: '25' },
+  ]);
 });
 
 test('JSON mirrors the entities under the data set’s name', async () => {

@@ -8,7 +8,8 @@ import { Decimal } from '@/utils/decimal';
 import { amountText, priceTextFor } from '@/utils/money';
 import { allValues } from '@/utils/reading';
 
-import { givenHolding, withProvider } from '../support/records';
+import { givenEnteredScan } from '../support/enteredScan';
+import { givenHolding, givenScan, withProvider } from '../support/records';
 
 const provider = withProvider();
 const TYPED = {
@@ -63,6 +64,19 @@ test.each([
 ])('%j at %j is worth %s', async (holding, quote, value) => {
   const row = await priced(holding, quote);
   expect(amountText(valueHolding(row).value, row.currency)).toBe(value);
+});
+
+test('a note is stored whole past a NUL character', async () => {
+  await givenHolding(allValues(read({ note: 'first\0 second' })));
+  expect(await readHoldings()).toMatchObject([{ note: 'first second' }]);
+});
+
+test('entered figures give a holding no price, and do not hide a quoted one', async () => {
+  await givenEnteredScan('ACME', { price: 500 });
+  await givenScan('OTHER', { price: 90 });
+  await givenEnteredScan('OTHER', { price: 500 });
+  for (const ticker of ['ACME', 'OTHER']) await givenHolding({ ticker });
+  expect(await readHoldings()).toMatchObject([{ lastPrice: null }, { lastPrice: { price: 90 } }]);
 });
 
 test('a cost of 0 has no percent gain', async () => {

@@ -25,7 +25,7 @@ type Props = {
   onScan: (ticker: string) => void;
 };
 
-/** Opens the stock's result, or scans it when there is none. */
+/** Opens the stock's result, or scans it when there is none or it needs a re-check. */
 export function HoldingRow({ holding, scan, failure, onScan }: Props) {
   const { id, ticker, shares, avgCost, currency, boughtOn, note, lastPrice } = holding;
   const now = useNow();
@@ -35,7 +35,7 @@ export function HoldingRow({ holding, scan, failure, onScan }: Props) {
     <Row
       dense
       edge={scan && ratingBadge(scan).tone}
-      onPress={() => (scan ? router.navigate(`/result/${scan.id}`) : onScan(ticker))}
+      onPress={() => (scan && !scan.needsRecheck ? router.navigate(`/result/${scan.id}`) : onScan(ticker))}
       control={
         <GlyphButton
           label={`Edit ${ticker} holding`}

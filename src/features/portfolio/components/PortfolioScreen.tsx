@@ -127,7 +127,7 @@ function HoldingList() {
       {prices.error && <Callout message={causeOf(prices.error)} />}
       <RoundStatus list="prices" />
       <RoundStatus list="portfolio" />
-      <ScanStatus scanner={scanner} rows={tickers.filter((ticker) => !scans[ticker])} />
+      <ScanStatus scanner={scanner} rows={tickers.filter((ticker) => scans[ticker]?.needsRecheck ?? true)} />
     </ListScreen>
   );
 }

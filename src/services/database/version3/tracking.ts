@@ -8,6 +8,5 @@ export const TRACKING = `
 
   -- A held or alerted stock keeps a price of its own, to compare the next one with.
   INSERT OR IGNORE INTO quotes (ticker, price, currency, quotedAt, fetchedAt)
-    SELECT scans.ticker, price, currency, quotedAt, scannedAt FROM stocks JOIN scans ON scans.seq = stocks.newestSeq
-    WHERE scans.ticker IN trackedTickers;
+    SELECT ticker, price, currency, quotedAt, scannedAt FROM newestScans WHERE ticker IN trackedTickers;
 `;
