@@ -1,85 +1,88 @@
-// Rates tickers at the terminal with the app's own source, rating and Halal code. It stores nothing.
+// Rates stocks at the terminal with the app's own sources, readers, rating and Halal code. It stores nothing.
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { SHORT_NOTICE } from '@/features/disclaimer/wording';
-import { lookUpStock } from '@/features/scan/lookUpStock';
+import { buildScan, type Scan } from '@/features/saved-scans/scanRecord';
+import { leftOutLines } from '@/features/ticker-lists/leftOut';
+import { readTickerList } from '@/features/ticker-lists/readTickerList';
 import { MarketDataError } from '@/services/market-data/failures';
-import { FakeMarketDataSource } from '@/services/market-data/FakeMarketDataSource';
-import { ProfileMarketDataSource, readProfile } from '@/services/provider/gateway/providerKit';
-import { fileText } from '@/services/files/fileText';
-import { readKey } from '@/services/provider/gateway/readKey';
-import type { NamedSource } from '@/services/market-data/types';
-import { BUNDLED_PROFILE } from '@/services/provider/profile/bundledProfile';
+import { requestStock, type Sources } from '@/services/market-data/stockRequests';
+import type { StockData } from '@/services/market-data/types';
+import { tableText } from '@/services/tables/tableText';
 import { ExplainedError, explainFailure } from '@/utils/explainedError';
-import type { Reading } from '@/utils/reading';
 import { readTicker } from '@/utils/ticker';
 
+import { rateFigures } from './rateFigures';
 import { scanJson, scanReport } from './scanReport';
+import { bytesOf } from './terminalFiles';
+import { terminalSources } from './terminalProvider';
 
-const USAGE = 'Usage: npm run -s rate -- [--profile FILE] [--json] TICKER...   (key in PROVIDER_KEY)';
+const USAGE = `Usage: npm run -s rate -- [--profile FILE] [--json] TICKER...   (key in PROVIDER_KEY)
+       npm run -s rate -- [--profile FILE] [--json] --list FILE
+       npm run -s rate -- [--json] --figures FILE [--ticker T] [--currency C] [--as-of YYYY-MM-DD]`;
 
-const now = () => new Date();
+const TEXT = { type: 'string' } as const;
+const OPTIONS = {
+  json: { type: 'boolean' },
+  profile: TEXT,
+  list: TEXT,
+  figures: TEXT,
+  ticker: TEXT,
+  currency: TEXT,
+  'as-of': TEXT,
+} as const;
 
-function required<T>({ value, problem }: Reading<T>, place: string): T {
-  if (problem !== undefined) throw new ExplainedError(`${place}: ${problem}`);
-  return value;
+function printer(isJson = false) {
+  (isJson ? console.error : console.log)(SHORT_NOTICE);
+  return {
+    scan: (scan: Scan, data: StockData) =>
+      console.log(isJson ? JSON.stringify(scanJson(scan)) : `\n${scanReport(scan, data)}`),
+    failure: (ticker: string, { kind, message }: MarketDataError) =>
+      console.log(isJson ? JSON.stringify({ ticker, error: kind }) : `\n${ticker}: ${message}`),
+  };
 }
 
-async function openProvider(file: string | undefined): Promise<NamedSource | null> {
-  // npm runs scripts from the project's root; INIT_CWD is where the command was typed.
-  const readText = async (path: string) =>
-    fileText(await readFile(resolve(process.env.INIT_CWD ?? '.', path)));
-  const text = file
-    ? await explainFailure(`${file}: the file could not be read.`, () => readText(file))
-    : BUNDLED_PROFILE;
-  if (text === null) return null;
-  const profile = required(readProfile(text), file ?? 'provider-profile.json');
-  const typedKey = process.env.PROVIDER_KEY;
-  if (profile.key && !typedKey) return null;
-  const key = typedKey ? required(readKey(typedKey), 'PROVIDER_KEY') : '';
-  return { name: profile.name, source: new ProfileMarketDataSource(profile, key, now) };
+async function tickersIn(file: string): Promise<string[]> {
+  const { tickers, leftOut } = await readTickerList(tableText(await bytesOf(file)));
+  for (const line of leftOutLines(leftOut)) console.error(line);
+  return tickers;
 }
 
-async function rate(ticker: string | undefined, provider: NamedSource | null) {
-  if (!ticker) throw new MarketDataError('badTicker');
-  const connectProvider = async () =>
-    provider ??
-    Promise.reject(new MarketDataError('noProvider', 'A real ticker needs --profile FILE and PROVIDER_KEY'));
-  return lookUpStock(ticker, {
-    samples: new FakeMarketDataSource(),
-    connectProvider,
-    now,
-    newId: randomUUID,
-  });
+async function rateTickers(typedTickers: string[], sources: Sources, print: ReturnType<typeof printer>) {
+  for (const typed of typedTickers) {
+    const ticker = readTicker(typed).value;
+    try {
+      if (!ticker) throw new MarketDataError('badTicker');
+      const { source, data } = await requestStock(sources, ticker);
+      print.scan(
+        buildScan({ id: randomUUID(), ticker, scannedAt: new Date().toISOString(), source }, data),
+        data,
+      );
+    } catch (error) {
+      if (!(error instanceof MarketDataError)) throw error;
+      print.failure(ticker ?? typed, error);
+      process.exitCode = 1;
+    }
+  }
 }
 
 async function main() {
   const { values, positionals } = await explainFailure(USAGE, async () =>
-    parseArgs({
-      options: { profile: { type: 'string' }, json: { type: 'boolean' } },
-      allowPositionals: true,
-    }),
+    parseArgs({ options: OPTIONS, allowPositionals: true }),
   );
-  if (positionals.length === 0) throw new ExplainedError(USAGE);
-  const provider = await openProvider(values.profile);
+  const { json, profile, list, figures, ...ofFigures } = values;
+  const inputs = [positionals[0], list, figures].filter((input) => input !== undefined);
+  const isMixed = figures === undefined ? Object.keys(ofFigures).length > 0 : profile !== undefined;
+  if (inputs.length !== 1 || isMixed) throw new ExplainedError(USAGE);
 
-  (values.json ? console.error : console.log)(SHORT_NOTICE);
-  // One at a time, to stay within a provider's rate limit.
-  for (const typed of positionals) {
-    const ticker = readTicker(typed).value;
-    try {
-      const { scan, data } = await rate(ticker, provider);
-      console.log(values.json ? JSON.stringify(scanJson(scan)) : `\n${scanReport(scan, data)}`);
-    } catch (error) {
-      if (!(error instanceof MarketDataError)) throw error;
-      const failed = { ticker: ticker ?? typed, error: error.kind };
-      console.log(values.json ? JSON.stringify(failed) : `\n${failed.ticker}: ${error.message}`);
-      process.exitCode = 1;
-    }
+  if (figures === undefined) {
+    const sources = await terminalSources(profile);
+    return rateTickers(list === undefined ? positionals : await tickersIn(list), sources, printer(json));
   }
+  const scans = await rateFigures(figures, ofFigures, new Date());
+  const print = printer(json);
+  for (const scan of scans) print.scan(scan, scan.entered);
 }
 
 main().catch((error) => {

@@ -18,9 +18,11 @@ export type Figure = Place &
     blank: boolean;
     /** The same for the figures of one table, or of the undated part of one reply. */
     scope: string;
+    /** Its reader has found the unit written out, so `number` is in percent or in whole units. */
+    hasUnit?: boolean;
   };
 
-const PERIOD_ORDER = ['trailing', undefined, 'day', 'year', 'quarter'];
+export const PERIOD_ORDER = ['trailing', undefined, 'day', 'year', 'quarter'];
 const MOST_FIGURES = 40;
 const FUTURE_MS = 7 * DAY_MS;
 const STALE_MS = 500 * DAY_MS;

@@ -84,6 +84,22 @@ export function writtenIn(cell: string): Written | null {
   };
 }
 
+const RANGE = /^(.*?\d\D{0,4}?) ?(?:-|to) ?(\D{0,4}\d.*)$/;
+const WITH_CHANGE = /^(.*?\d[^ (]*(?: [A-Z]{3})?)(?: ?\( ?([-+]?[\d.,]+ ?%) ?\)| ([-+]?[\d.,]+ ?%))$/;
+
+function partsOf(pattern: RegExp, cell: string): [string, string] | null {
+  const parts = cell.length > LONGEST_CELL ? null : pattern.exec(tidyCell(cell));
+  const [first = '', second = ''] = parts?.slice(1).filter(Boolean) ?? [];
+  const lead = writtenIn(first);
+  return lead && !lead.isPercent && writtenIn(second) ? [first, second] : null;
+}
+
+/** The two ends of "164.08 - 237.49". */
+export const rangeIn = (cell: string) => (/%/.test(cell) ? null : partsOf(RANGE, cell));
+
+/** The amount and the percentage of "245.50 (+6.8%)". */
+export const amountAndPercentIn = (cell: string) => partsOf(WITH_CHANGE, cell);
+
 const NOTATIONS: Record<DecimalMark, RegExp> = {
   '.': /^(\d*|[1-9]\d{0,2}(?:[,٬'’ ]\d{3})+|[1-9]\d?(?:,\d{2})+,\d{3})(?:[.٫](\d*))?$/,
   ',': /^(\d*|[1-9]\d{0,2}(?:[.'’ ]\d{3})+)(?:,(\d*))?$/,

@@ -1,4 +1,5 @@
-import { isCurrencyCode } from '@/utils/money';
+import { isCurrencyCode, quotedUnit } from '@/utils/money';
+import { isIsoCurrency } from '@/utils/typedCurrency';
 
 /** Each sign with the currencies that it can stand for, the commonest first. */
 const SIGNS = new Map(
@@ -36,13 +37,19 @@ const SIGNS = new Map(
   }).map(([sign, codes]) => [sign, codes.split(' ')]),
 );
 
+// The library searches its whole list each time.
+const KNOWN_CODES = new Map<string, string[]>();
+
 /** What may be a sign or a code, as part of a pattern that ignores case. `isCurrencyMark` decides. */
 export const CURRENCY_MARK = String.raw`[a-z]{0,2}[$¥]|[£€₹₩₺₪₽฿]|pence|[a-z]{3}|zł|(?:kr|r[smp])\.?|p`;
 
 /** The codes that a sign or a code can mean. Pence are GBX. */
 export function currenciesOf(mark: string): string[] {
   const signed = SIGNS.get(mark.toLowerCase().replace(/\.$/, ''));
-  return signed ?? (isCurrencyCode(mark) ? [mark === 'GBp' ? 'GBX' : mark.toUpperCase()] : []);
+  if (signed || !isCurrencyCode(mark)) return signed ?? [];
+  const code = mark === 'GBp' ? 'GBX' : mark.toUpperCase();
+  if (!KNOWN_CODES.has(code)) KNOWN_CODES.set(code, isIsoCurrency(quotedUnit(code).currency) ? [code] : []);
+  return KNOWN_CODES.get(code)!;
 }
 
 export const isCurrencyMark = (mark: string) => currenciesOf(mark).length > 0;

@@ -14,6 +14,8 @@ export const TEXT_FIGURES = [
 export type NumberFigure = (typeof NUMBER_FIGURES)[number];
 export type FigureName = NumberFigure | (typeof TEXT_FIGURES)[number];
 
+export const FIGURE_NAMES: FigureName[] = [...TEXT_FIGURES, ...NUMBER_FIGURES];
+
 export type DecimalMark = '.' | ',';
 
 /** Where a figure comes from. Plain JSON, so that it can be remembered. */
@@ -64,6 +66,6 @@ export type Review = {
   figures: Record<FigureName, FigureReview>;
   /** Why no stock can be rated yet: the ticker, the price or the currency is not settled. */
   problem: string | null;
-  /** One for each row. Rows are read as they are asked for, and a ticker's second row is a problem. */
+  /** One for each row. Rows are read as they are asked for, and no ticker comes twice. */
   stocks(quotedAt: string): Generator<StockRow>;
 };

@@ -226,6 +226,7 @@ export const CONCEPTS = {
     may: `year quarter ${SCALE}`,
     notUnder: NOT_BALANCES,
   },
+  interestExpense: { names: 'interest expense', may: AMOUNT, notUnder: NOT_BALANCES },
   revenuePerShare: { names: 'revenue pershare', may: PERIOD, notUnder: 'growth change' },
   bookPerShare: {
     names: 'bookvalue pershare, bvps, equity pershare, bookvalue',

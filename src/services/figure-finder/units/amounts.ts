@@ -35,8 +35,8 @@ export const isTotal = ({ naming }: Figure) =>
   !naming.own.some((word) => ['pershare', 'bookvalue', 'bvps'].includes(word));
 
 /** From its own name, a suffix such as "3.2B", or a note beside it such as `unit: 'millions'`. */
-function statedFactor({ naming, value, record = {} }: Figure): number | undefined {
-  if (/\d ?[KMBT]$/.test(String(value))) return 1;
+function statedFactor({ naming, value, hasUnit, record = {} }: Figure): number | undefined {
+  if (hasUnit || /\d ?[KMBT]$/.test(String(value))) return 1;
   const notes = Object.keys(record)
     .slice(0, 200)
     .flatMap((key) =>

@@ -11,7 +11,7 @@ export const PERCENT_FACTORS = [100, 1];
 export type Ratio = 'margin' | 'roe' | 'growth' | 'dividendYield' | 'momentum';
 
 // Ratios from the statements are written alike within one reply. Yields and price changes often are not.
-const ALIKE: Ratio[] = ['margin', 'roe', 'growth'];
+export const ALIKE: Ratio[] = ['margin', 'roe', 'growth'];
 // Above these sizes a number is more likely a percentage than a fraction. That orders a question and settles none.
 const LIKELY_PERCENT: Record<Ratio, number> = {
   margin: 1,
@@ -22,6 +22,7 @@ const LIKELY_PERCENT: Record<Ratio, number> = {
 };
 
 const SURELY_PERCENT = 10;
+const RANGE_SLACK = 1.2;
 
 /** The profit over another total of the same statement. Equity needs a whole year's. */
 function profitOver(concept: 'revenue' | 'equity', { figures }: Market): number[] {
@@ -76,17 +77,50 @@ function workedOut(ratio: Ratio, market: Market): number[] {
   }
 }
 
-const likelyFactor = (ratio: Ratio, { number }: Figure) =>
+/** The reading of a change, as a fraction, when only one of the two starts within the 52-week range. */
+export function changeInRange({ number }: Figure, { figures, quotedPrice }: Market): number[] {
+  const [low, high] = [figures.firm('low52')[0]?.number ?? NaN, figures.firm('high52')[0]?.number ?? NaN];
+  const possible = [number ?? NaN, (number ?? NaN) / 100].filter((change) => {
+    const start = quotedPrice / (1 + change);
+    return start >= low / RANGE_SLACK && start <= high * RANGE_SLACK;
+  });
+  return possible.length === 1 ? possible : [];
+}
+
+/** A bare "change" may be in money. */
+export const namesRelativeChange = (name: string) => /percent|pct|%|return|perf|momentum/i.test(name);
+
+export const likelyFactor = (ratio: Ratio, { number }: Pick<Figure, 'number'>) =>
   Math.abs(number ?? 0) > LIKELY_PERCENT[ratio] ? 1 : 100;
 
 /** From a percent sign on the value, or on its twin that is written for people. */
-function writtenFactor({ value, number, record = {}, naming }: Figure): number | undefined {
-  if (String(value).endsWith('%')) return 1;
+function writtenFactor({ value, number, hasUnit, record = {}, naming }: Figure): number | undefined {
+  if (hasUnit || String(value).endsWith('%')) return 1;
   if (!naming.own.includes('value') || !number) return undefined;
   const twin = Object.values(record).find((other) => typeof other === 'string' && other.endsWith('%'));
   if (twin === '%') return 1;
   return PERCENT_FACTORS.find((factor) => isNear(number * factor, numberIn(twin), 1.5));
 }
+
+/** The factors with which a ratio agrees with what other figures say that it is. */
+export function confirmedFactors(
+  ratio: Ratio,
+  figure: Figure,
+  market: Market,
+  more: number[] = [],
+): number[] {
+  const likely = likelyFactor(ratio, figure);
+  const fractions = [...workedOut(ratio, market), ...more];
+  // An unlikely reading needs a close match, since growth near zero can be a hundredth of another period's by chance.
+  return PERCENT_FACTORS.filter((factor) =>
+    fractions.some((fraction) =>
+      isNear((figure.number ?? NaN) * factor, fraction * 100, factor === likely ? 2.5 : 1.1),
+    ),
+  );
+}
+
+/** Gross profit cannot exceed revenue. */
+export const isPercentGrossMargin = ({ number }: Figure) => (number ?? 0) > 1.5;
 
 /** Every factor that the figure's own evidence speaks for. More than one is a contradiction. */
 function ownFactors(ratio: Ratio, figure: Figure, market: Market, more: number[] = []): number[] {
@@ -94,12 +128,7 @@ function ownFactors(ratio: Ratio, figure: Figure, market: Market, more: number[]
   if (written) return [written];
   const { number, naming } = figure;
   if (!number) return [];
-  const likely = likelyFactor(ratio, figure);
-  const fractions = [...workedOut(ratio, market), ...more];
-  // An unlikely reading needs a close match, since growth near zero can be a hundredth of another period's by chance.
-  const confirmed = PERCENT_FACTORS.filter((factor) =>
-    fractions.some((fraction) => isNear(number * factor, fraction * 100, factor === likely ? 2.5 : 1.1)),
-  );
+  const confirmed = confirmedFactors(ratio, figure, market, more);
   // Some providers call a fraction "percent", so the name counts only where the size agrees.
   const named = naming.own.includes('fraction')
     ? [100]
@@ -118,8 +147,7 @@ function factorsAround({ request, table }: Figure, market: Market): number[] {
       .slice(0, 3)
       .flatMap((figure) => ownFactors(ratio, figure, market)),
   );
-  // Gross profit cannot exceed revenue.
-  const overOne = inReply('grossMargin').some(({ number }) => (number ?? 0) > 1.5);
+  const overOne = inReply('grossMargin').some(isPercentGrossMargin);
   return [...new Set([...confirmed, ...(overOne ? [1] : [])])];
 }
 

@@ -1,0 +1,139 @@
+import { periodIn, type Period } from '@/services/figure-finder/periods';
+import { agreedAmong } from '@/services/figure-finder/units/columns';
+import { oneLine } from '@/utils/reportedValues';
+import { shortened } from '@/utils/words';
+
+import { amountAndPercentIn, decimalMarkOf, isBlank, rangeIn, writtenIn, type Written } from './cells';
+import type { Grid, GridColumn } from './grid';
+import { readHeading, unitsIn, type Heading, type Units } from './headings';
+import type { DecimalMark } from './types';
+
+export type Column = Heading & {
+  /** Tells it from the others in any file with the same headings. */
+  key: string;
+  heading: string;
+  sample: string;
+  /** Its place in a row. */
+  at: number;
+  period?: Period;
+  doubt?: string;
+  cellOf(cells: string[]): string;
+  /** Of the sampled cells: how many hold anything, and the numbers among them. */
+  filled: number;
+  numbers: Written[];
+  /** Unset where neither its cells nor the file's others tell. */
+  decimalMark?: DecimalMark;
+  /** What a row says of its units, in the heading or in a column for the purpose. */
+  unitsOf(cells: string[]): Units;
+};
+
+const SHOWN_CHARACTERS = 60;
+
+export const shown = (text: string) =>
+  shortened(oneLine(text.slice(0, 4 * SHOWN_CHARACTERS)), SHOWN_CHARACTERS);
+
+/** Up to `count` rows from all over the table, since it may be sorted by size. */
+export function spreadOf<Row>(rows: Row[], count: number): Row[] {
+  const step = Math.max(1, rows.length / count);
+  return Array.from({ length: Math.min(count, rows.length) }, (_, at) => rows[Math.floor(at * step)]!);
+}
+
+type Draft = Omit<Column, 'key' | 'unitsOf'>;
+
+function draftOf(column: GridColumn, at: number, sample: string[][], part = (cell: string) => cell): Draft {
+  const heading = readHeading(column.name ?? column.heading, column.above);
+  const cellOf = (cells: string[]) => part(cells[at] ?? '');
+  const filled = sample.map(cellOf).filter((cell) => !isBlank(cell));
+  return {
+    ...heading,
+    heading: shown(column.heading) || `Column ${at + 1}`,
+    sample: shown(filled[0] ?? ''),
+    at,
+    period: periodIn(heading.naming.own),
+    doubt: column.doubt,
+    cellOf,
+    filled: filled.length,
+    numbers: filled.flatMap((cell) => writtenIn(cell) ?? []),
+  };
+}
+
+/** A cell with two numbers, a range or an amount with its percentage, makes two columns. */
+function draftsOf(column: GridColumn, at: number, sample: string[][]): Draft[] {
+  const whole = draftOf(column, at, sample);
+  if (whole.numbers.length > whole.filled / 2) return [whole];
+  const holds = (split: typeof rangeIn) => sample.some((cells) => split(cells[at] ?? ''));
+  const half = (split: typeof rangeIn, part: 0 | 1, words: string, name = column.name ?? column.heading) =>
+    draftOf(
+      { ...column, heading: `${column.heading}, ${words}`, name },
+      at,
+      sample,
+      (cell) => split(cell)?.[part] ?? cell,
+    );
+  if (whole.fits.get('range52')?.doubtful === false && holds(rangeIn)) {
+    const ends = (cell: string) =>
+      /high.*low/i.test(column.heading)
+        ? ((rangeIn(cell)?.reverse() as [string, string] | undefined) ?? null)
+        : rangeIn(cell);
+    return [half(ends, 0, 'low end', '52 week low'), half(ends, 1, 'high end', '52 week high')];
+  }
+  return holds(amountAndPercentIn)
+    ? [half(amountAndPercentIn, 0, 'amount'), half(amountAndPercentIn, 1, 'percent')]
+    : [whole];
+}
+
+/** "Target price - Currency" is for "Target price", and a column of "millions" or "thousands" for every amount. */
+function unitsReader(column: Draft, all: Draft[]): Column['unitsOf'] {
+  const subjectOf = ({ naming }: Draft) =>
+    naming.own.filter((word) => word !== 'currency' && word !== 'code');
+  const ofCurrency = all
+    .filter((other) => other !== column && other.naming.own.includes('currency'))
+    .filter(
+      (other) =>
+        subjectOf(other).length > 0 && subjectOf(other).every((word) => column.naming.own.includes(word)),
+    )
+    .sort((a, b) => subjectOf(b).length - subjectOf(a).length)[0];
+  const ofScale = all.find(({ naming, numbers }) => naming.own.at(-1) === 'unit' && numbers.length === 0);
+  const scales = new Map<string, number | undefined>();
+  return (cells) => {
+    const scale = ofScale?.cellOf(cells) ?? '';
+    if (!scales.has(scale)) scales.set(scale, unitsIn(scale).power);
+    const code = ofCurrency?.cellOf(cells) ?? '';
+    return {
+      currencyMark: isBlank(code) ? column.currencyMark : code,
+      power: column.power ?? scales.get(scale),
+    };
+  };
+}
+
+const marksOf = ({ numbers }: Draft) => numbers.flatMap((written) => decimalMarkOf(written) ?? []);
+
+/** Each column with its meaning and what its cells are like, judged from `sample`. */
+export async function columnsOf(
+  grid: Grid,
+  sample: string[][],
+  pause: () => Promise<void>,
+): Promise<Column[]> {
+  const drafts: Draft[] = [];
+  for (const [at, column] of grid.columns.entries()) {
+    drafts.push(...draftsOf(column, at, sample));
+    await pause();
+  }
+  const ownMarks = drafts.map(marksOf);
+  const fileMarks = ownMarks.flatMap((marks) => agreedAmong(marks) ?? []);
+  const unitColumns = drafts.filter(
+    ({ naming }) => naming.own.includes('currency') || naming.own.includes('unit'),
+  );
+  const seen = new Map<string, number>();
+  return drafts.map((draft, at) => {
+    const name = draft.heading.toLowerCase();
+    seen.set(name, (seen.get(name) ?? 0) + 1);
+    const marks = ownMarks[at]!.length > 0 ? ownMarks[at]! : fileMarks;
+    const hasCommas = draft.numbers.some(({ digits }) => digits.includes(','));
+    return {
+      ...draft,
+      key: `${seen.get(name)} ${name}`,
+      decimalMark: marks.length === 0 && !hasCommas ? '.' : agreedAmong(marks),
+      unitsOf: unitsReader(draft, unitColumns),
+    };
+  });
+}
