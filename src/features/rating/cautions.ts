@@ -27,7 +27,7 @@ export function cautionsFor(stock: Stock, oldQuote: string | null): string[] {
   const cautions: [boolean, string][] = [
     [
       oldQuote !== null,
-      `The price is ${oldQuote}. The stock may be delisted or suspended, and every figure here out of date.`,
+      `The price is ${oldQuote}. Every figure here may be out of date and, if there is no newer price, the stock may be delisted or suspended.`,
     ],
     [word === 'buy' && upside < 0, 'The rating is in a buy band, yet analysts’ target is below the price.'],
     [
