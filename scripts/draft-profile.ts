@@ -2,10 +2,13 @@
 import { parseArgs } from 'node:util';
 
 import { MarketDataError } from '@/services/market-data/failures';
+import { ProviderHost } from '@/services/provider/gateway/ProviderHost';
 import { assembleProfile } from '@/services/provider/set-up/assembleProfile';
-import { draftProvider, noAttempts } from '@/services/provider/set-up/draftProvider';
+import { addressOfExamples, draftProvider, noAttempts } from '@/services/provider/set-up/draftProvider';
 import { readExamples } from '@/services/provider/set-up/readExamples';
 import { ExplainedError, explainFailure } from '@/utils/explainedError';
+
+import { terminalQueue } from './terminalProvider';
 
 const USAGE = 'Usage: npm run -s draft-profile -- --ticker TICKER ADDRESS...   (key in PROVIDER_KEY)';
 
@@ -23,7 +26,8 @@ async function main() {
   if (examples.keyPlace && !examples.key)
     throw new ExplainedError('These addresses need your key in PROVIDER_KEY.');
 
-  const draft = await draftProvider(examples, { now: new Date(), attempts: noAttempts() });
+  const host = new ProviderHost(addressOfExamples(examples), examples.key, terminalQueue());
+  const draft = await draftProvider(examples, { now: new Date(), attempts: noAttempts(), host });
   for (const note of draft.leftOut) console.error(note);
   const findings = Object.entries(draft.findings);
   const likeliest = Object.fromEntries(findings.map(([field, { choices }]) => [field, choices[0]]));

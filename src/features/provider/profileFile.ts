@@ -1,7 +1,7 @@
 import { exportFiles } from '@/services/files/exportFiles';
 import { fileText } from '@/services/files/fileText';
 import { pickFile } from '@/services/files/pickFile';
-import { holdsKey } from '@/services/provider/gateway/keyEchoes';
+import { KEY_IN_PROFILE, profileHoldsKey } from '@/services/provider/gateway/keyInProfile';
 import { readProfileText, readSetup } from '@/services/provider/gateway/providerSetup';
 import { MAX_PROFILE_BYTES, readProfile, TOO_LARGE } from '@/services/provider/profile/readProfile';
 import { ExplainedError, explainFailure } from '@/utils/explainedError';
@@ -12,8 +12,8 @@ const MAX_FILE_BYTES = 2 * MAX_PROFILE_BYTES + 2;
 /** Shares the saved profile. The key is stored apart from it, unless its writer put it in a path. */
 export async function shareProfile(): Promise<void> {
   const [text, setup] = [(await readProfileText()) ?? '', await readSetup()];
-  if (holdsKey(text, setup?.key ?? ''))
-    throw new ExplainedError('The profile’s text holds your key. Take it out and save, then share.');
+  if (setup && profileHoldsKey(text, setup.profile, [setup.key ?? '']))
+    throw new ExplainedError(KEY_IN_PROFILE);
   await explainFailure('The file could not be shared.', () =>
     exportFiles.share({
       name: 'provider-profile.json',

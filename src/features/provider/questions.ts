@@ -1,7 +1,6 @@
+import { FIGURE_ORDER } from '@/features/figures/figureNames';
 import { choicesLeft, openFields, type Answers } from '@/services/provider/set-up/answers';
 import type { FieldChoice, FieldName, Findings } from '@/services/provider/set-up/findings/types';
-
-import { FIGURE_ORDER } from './figureNames';
 
 export type FigureQuestion = { field: FieldName; choices: FieldChoice[] };
 

@@ -1,13 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { isLongWait, type Errand } from '@/services/provider/gateway/errand';
+import { isLongWait, type JobOptions } from '@/services/provider/gateway/job';
 import { useAction } from '@/services/queries/useAction';
 
 export type ProviderCall = { isPending: boolean; isWaiting: boolean; error: unknown; cancel: () => void };
 
 /** Asks the provider on the user's word, once at a time. Cancelling or leaving stops the requests and drops the answer. */
 export function useProviderCall<Input, Result>(
-  call: (input: Input, errand: Errand) => Promise<Result>,
+  call: (input: Input, job: JobOptions) => Promise<Result>,
   onAnswer?: (result: Result, input: Input) => void,
 ) {
   const current = useRef<AbortController | null>(null);

@@ -1,22 +1,22 @@
-import type { Limits } from '@/services/provider/gateway/allowance';
 import { readSetup, type ProviderSetup } from '@/services/provider/gateway/providerSetup';
+import type { ProviderProfile } from '@/services/provider/profile/profileSchema';
 import { useStored } from '@/services/queries/useStored';
 import { causeOf } from '@/utils/explainedError';
 
-type SetupStatus = {
+export type SetupStatus = {
   name: string;
   host: string;
   key: 'present' | 'missing' | 'unneeded';
-  limits?: Limits;
+  profile: ProviderProfile;
 } | null;
 
 /** What screens may know of the set-up. The key itself stays out of the cache. */
 function statusOf(setup: ProviderSetup | null): SetupStatus {
   if (!setup) return null;
-  const { name, baseUrl, key, limits } = setup.profile;
+  const { name, baseUrl, key } = setup.profile;
   return {
     name,
-    limits,
+    profile: setup.profile,
     host: new URL(baseUrl).host,
     key: setup.key ? 'present' : key ? 'missing' : 'unneeded',
   };

@@ -8,13 +8,14 @@ import { Field } from '@/components/ui/Field';
 import { LinkRow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { readExamples, type TypedExamples } from '@/services/provider/set-up/readExamples';
+import { KeyField } from '@/features/provider-key/components/KeyField';
+import type { TypedExamples } from '@/services/provider/set-up/readExamples';
 import { countText } from '@/utils/numberText';
 
 import type { GuidedSetup } from '../useGuidedSetup';
 import { useProviderSetup } from '../useProviderSetup';
 import { CallStatus } from './CallStatus';
-import { KeyField } from './KeyField';
+import { LimitFields } from './LimitFields';
 
 const TO_LOOK_FOR = [
   'A quote: the latest price',
@@ -27,11 +28,10 @@ const TO_LOOK_FOR = [
 const openProfile = () => router.navigate('/settings/provider');
 
 export function ExamplesStep({ setup }: { setup: GuidedSetup }) {
-  const { typed, finding } = setup;
+  const { typed, finding, host, limits } = setup;
   const { status, summary } = useProviderSetup();
   const [submits, setSubmits] = useState(0);
-  const { examples, problem } = readExamples(typed);
-  const host = examples && new URL(examples.origin).host;
+  const { examples, problem } = setup.reading;
   const hasSavedKey = status?.key === 'present' && status.host === host;
   const lacksKey = examples?.keyPlace && !examples.key && !hasSavedKey;
   const keyAtHand = examples?.key ? 'the key in your addresses' : hasSavedKey && 'your saved key';
@@ -48,7 +48,7 @@ export function ExamplesStep({ setup }: { setup: GuidedSetup }) {
   });
   const find = () => {
     setSubmits(submits + 1);
-    if (examples && !lacksKey) finding.run(typed);
+    if (limits.submit() && examples && !lacksKey) finding.run(typed);
   };
 
   return (
@@ -90,9 +90,17 @@ export function ExamplesStep({ setup }: { setup: GuidedSetup }) {
         <KeyField
           {...field('key')}
           host={host}
+          isRemembered={setup.isRemembered}
+          onRemember={setup.setIsRemembered}
           note={keyAtHand && typed.key === '' ? `Leave it empty to use ${keyAtHand}.` : undefined}
           onSubmitEditing={find}
         />
+      </Card>
+      <Card title="Your plan’s limits">
+        <Text muted>
+          They are on the provider’s pricing page. The app stays within them, starting with these examples.
+        </Text>
+        <LimitFields limits={limits} />
         {examples && (
           <Text>
             Sends {countText(examples.requests.length + (examples.search ? 1 : 0), 'request')} to{' '}

@@ -1,46 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-
-import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
-import { Tappable } from '@/components/ui/Tappable';
-import { Text } from '@/components/ui/Text';
-import { palette, radius, space, tones } from '@/constants/theme';
+import { Option } from '@/components/ui/Option';
+import { FIGURES, REQUIRED_FIGURES } from '@/features/figures/figureNames';
+import { figureText } from '@/features/figures/figureText';
 import type { FieldChoice, FieldName } from '@/services/provider/set-up/findings/types';
 import { numberText } from '@/utils/numberText';
-
-import { FIGURES, REQUIRED_FIGURES } from '../figureNames';
-import { figureText } from '../figureText';
-
-type OptionProps = { label: string; detail?: string; checked: boolean; onPress: () => void };
-
-function Option({ label, detail, checked, onPress }: OptionProps) {
-  return (
-    <Tappable
-      role="radio"
-      aria-checked={checked}
-      onPress={onPress}
-      style={[styles.option, checked && styles.checked]}
-    >
-      <Column gap="xxs" grow>
-        <Text
-          tabular={detail !== undefined}
-          variant={detail === undefined ? 'body' : 'strong'}
-          tone={checked ? 'action' : undefined}
-        >
-          {label}
-        </Text>
-        {detail !== undefined && (
-          <Text variant="small" tone="neutral">
-            {detail}
-          </Text>
-        )}
-      </Column>
-      <View style={!checked && styles.unseen}>
-        <Icon name="check" tone="action" />
-      </View>
-    </Tappable>
-  );
-}
 
 type Props = {
   field: FieldName;
@@ -76,19 +39,3 @@ export function FigureOptions({ field, choices, chosen, unitless, leaveOutLabel,
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    alignItems: 'center',
-    borderColor: palette.fieldBorder,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    flexDirection: 'row',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-  },
-  // It keeps its room, so that choosing moves nothing.
-  unseen: { opacity: 0 },
-  checked: { backgroundColor: tones.action.fill, borderColor: tones.action.line },
-});

@@ -3,13 +3,14 @@ import { useMemo, useState } from 'react';
 import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
 import { Heading, Text } from '@/components/ui/Text';
+import { figureText } from '@/features/figures/figureText';
 import type { ProviderDraft } from '@/services/provider/set-up/draftProvider';
 import { pickableValues, unitVariants } from '@/services/provider/set-up/findings/pickableValues';
 import type { FieldChoice, FieldName } from '@/services/provider/set-up/findings/types';
 import { isCurrencyCode } from '@/utils/money';
 import { numberText } from '@/utils/numberText';
 
-import { figureText, questionText } from '../figureText';
+import { questionText } from '../questionText';
 import { FigureOptions } from './FigureOptions';
 
 const MOST_SHOWN = 6;

@@ -1,13 +1,11 @@
 import type { PropsWithChildren } from 'react';
 
-import { Bullets } from '@/components/ui/Bullets';
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
+import { FigureList, type FigureListProps } from '@/features/figures/components/FigureList';
+import { GapsCard } from '@/features/figures/components/GapsCard';
+import { costsOf, FIGURE_ORDER } from '@/features/figures/figureNames';
 import type { FieldName } from '@/services/provider/set-up/findings/types';
 
-import { costsOf, FIGURE_ORDER } from '../figureNames';
 import type { Figures } from '../readFigures';
-import { FigureList, type FigureListProps } from './FigureList';
 import { RatingPreview } from './RatingPreview';
 
 type Props = PropsWithChildren<Figures & FigureListProps> & {
@@ -27,14 +25,7 @@ export function FiguresReview({ preview, setAside, open = [], leftOut = [], chil
     <>
       {preview && open.length === 0 && <RatingPreview scan={preview} />}
       <FigureList {...list} />
-      <Card title="What is missing" stripe={gaps.length > 0 ? 'caution' : 'positive'}>
-        {gaps.length > 0 ? (
-          <Bullets lines={gaps} tone="caution" />
-        ) : (
-          <Text>Nothing that the rating or the Halal screen needs.</Text>
-        )}
-        {children}
-      </Card>
+      <GapsCard gaps={gaps}>{children}</GapsCard>
     </>
   );
 }

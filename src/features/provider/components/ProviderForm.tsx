@@ -7,29 +7,30 @@ import { Field } from '@/components/ui/Field';
 import { showToast } from '@/components/ui/Toasts';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { KeyField } from '@/features/provider-key/components/KeyField';
 import { saveSetup } from '@/services/provider/gateway/providerSetup';
-import { readProfile } from '@/services/provider/profile/readProfile';
+import { readSavedProfile } from '@/services/provider/profile/readProfile';
 import { useAction } from '@/services/queries/useAction';
 import { causeOf } from '@/utils/explainedError';
 
 import { pickProfile } from '../profileFile';
 import { useProviderSetup } from '../useProviderSetup';
-import { KeyField } from './KeyField';
 import { ProviderTest } from './ProviderTest';
 
 export function ProviderForm({ savedText }: { savedText: string }) {
   const { status } = useProviderSetup();
   const [edited, setEdited] = useState<string | null>(null);
   const [key, setKey] = useState('');
+  const [isRemembered, setIsRemembered] = useState(false);
   const [submits, setSubmits] = useState(0);
   // Once it is saved, an edit is no edit, and the box follows the saved profile again.
   if (edited === savedText) setEdited(null);
   const text = edited ?? savedText;
-  const { value: profile } = readProfile(text);
+  const { value: profile } = readSavedProfile(text);
   const host = profile && new URL(profile.baseUrl).host;
 
   const save = useAction({
-    mutationFn: () => saveSetup(text, key),
+    mutationFn: () => saveSetup(text, key, isRemembered),
     onSuccess: (problems) => {
       setSubmits(submits + 1);
       if (problems) return;
@@ -81,6 +82,8 @@ export function ProviderForm({ savedText }: { savedText: string }) {
             status?.key === 'present' && status.host === host ? 'Type a new key to replace it.' : undefined
           }
           value={key}
+          isRemembered={isRemembered}
+          onRemember={setIsRemembered}
           problem={save.data?.key}
           submits={submits}
           onChangeText={(typed) => change({ key: typed })}

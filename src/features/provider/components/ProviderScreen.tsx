@@ -18,7 +18,11 @@ export function ProviderScreen() {
       <SavedProviderCard savedText={savedText.data ?? null} />
       <LinkRow
         title="Guided set-up"
-        detail="Connect a provider from its example addresses, with no JSON."
+        detail={
+          savedText.data
+            ? 'Change your limits, an address or a figure, with no JSON.'
+            : 'Connect a provider from its example addresses, with no JSON.'
+        }
         onPress={() => router.navigate('/settings/connect')}
       />
       <Loaded query={savedText} height={FORM_HEIGHT}>

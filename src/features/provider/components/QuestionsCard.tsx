@@ -3,7 +3,7 @@ import { Column } from '@/components/ui/Layout';
 import { Heading, Text } from '@/components/ui/Text';
 import type { Findings } from '@/services/provider/set-up/findings/types';
 
-import { questionText } from '../figureText';
+import { questionText } from '../questionText';
 import { questionsOf } from '../questions';
 import type { GuidedSetup } from '../useGuidedSetup';
 import { FigureOptions } from './FigureOptions';

@@ -61,9 +61,8 @@ export function ReviewStep({ setup, draft, onSaved }: Props) {
         draft={draft}
         chosen={chosen}
         open={open}
-        limits={setup.limits}
+        setup={setup}
         hasQuote={figures.preview !== null}
-        onSkip={(field) => answer(field, null)}
         onSaved={onSaved}
       />
       <Button label="Change the addresses" onPress={setup.changeAddresses} />

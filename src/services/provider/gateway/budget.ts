@@ -27,30 +27,31 @@ export type Forecast = {
   leastMs: number;
 };
 
-export function costsOf({ requests, quoteRequests }: ProviderProfile): Budget['costs'] {
-  const forQuote = Object.entries(requests).filter(([name]) => quoteRequests?.includes(name) ?? true);
-  return {
-    scan: totalCost(Object.values(requests)),
-    quote: totalCost(forQuote.map(([, request]) => request)),
-  };
+export function quoteRequestsOf({ requests, quoteRequests }: ProviderProfile): string[] {
+  return quoteRequests ?? Object.keys(requests);
+}
+
+export function costsOf(profile: ProviderProfile): Budget['costs'] {
+  const { requests } = profile;
+  const forQuote = quoteRequestsOf(profile).map((name) => requests[name]!);
+  return { scan: totalCost(Object.values(requests)), quote: totalCost(forQuote) };
+}
+
+export function usedOf(count: RequestCount, limits: Limits): Budget['used'] {
+  const used = (period: Period) => count.used(period, limits).all;
+  return { perHour: used('perHour'), perDay: used('perDay'), perMonth: used('perMonth') };
 }
 
 export function budgetOf(profile: ProviderProfile, count: RequestCount): Budget {
   const { limits = {} } = profile;
-  const used = (period: Period) => count.used(period, limits).all;
-  return {
-    costs: costsOf(profile),
-    limits,
-    used: { perHour: used('perHour'), perDay: used('perDay'), perMonth: used('perMonth') },
-    at: count.now(),
-  };
+  return { costs: costsOf(profile), limits, used: usedOf(count, limits), at: count.now() };
 }
 
 function leftIn({ limits, used }: Pick<Budget, 'limits' | 'used'>, periods: readonly Period[]): number {
   return Math.max(0, Math.min(...periods.map((period) => (limits[period] ?? Infinity) - used[period])));
 }
 
-export function leftToday(budget: Budget): number | null {
+export function leftToday(budget: Pick<Budget, 'limits' | 'used'>): number | null {
   const left = leftIn(budget, ['perDay', 'perMonth']);
   return left === Infinity ? null : left;
 }

@@ -2,7 +2,7 @@ import { MarketDataError } from '../../market-data/failures';
 import type { NamedSource } from '../../market-data/types';
 import { anySignal, type Errand } from './errand';
 import { lineSignal } from './providerLine';
-import { loadProviderKit, readSetup } from './providerSetup';
+import { readSetup } from './providerSetup';
 import type { SearchResult } from './searchProvider';
 
 export type ProviderConnection = NamedSource & {
@@ -17,7 +17,7 @@ export async function connectProvider(now: () => Date, asked: Errand = {}): Prom
   const errand = { ...asked, signal: anySignal(await lineSignal(), asked.signal) };
   const setup = await readSetup();
   if (!setup || (setup.profile.key && setup.key === null)) throw new MarketDataError('noProvider');
-  const { ProfileMarketDataSource, searchProvider, forcedMs, scansADay } = await loadProviderKit();
+  const { ProfileMarketDataSource, searchProvider, forcedMs, scansADay } = await import('./providerKit');
   const { profile } = setup;
   const key = setup.key ?? '';
   const requestsAScan = Object.keys(profile.requests).length;

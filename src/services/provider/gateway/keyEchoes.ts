@@ -1,5 +1,5 @@
 // A shorter key, such as "demo", turns up inside ordinary words, and a still shorter one as a word of its own.
-const DISTINCTIVE_LENGTH = 8;
+export const DISTINCTIVE_LENGTH = 8;
 const WORD_LENGTH = 4;
 
 function holdsWord(text: string, word: string): boolean {

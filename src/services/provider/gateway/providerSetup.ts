@@ -7,7 +7,7 @@ import { readPreference, removePreference, writePreference } from '../../prefere
 import { readSecret, removeSecret, writeSecret } from '../../secrets/secrets';
 import { BUNDLED_PROFILE } from '../profile/bundledProfile';
 import type { ProviderProfile } from '../profile/profileSchema';
-import { cutLine } from './providerLine';
+import { endGateway } from './lifetime';
 import { readKey } from './readKey';
 
 /** A key is stored with the host it was given for, and is used for no other. */
@@ -27,11 +27,11 @@ export function onSetupChange(listener: () => void): () => void {
 }
 
 function changeSetup(work: () => Promise<void>): Promise<void> {
-  return cutLine(work).finally(() => listeners.forEach((listener) => listener()));
+  return endGateway(work).finally(() => listeners.forEach((listener) => listener()));
 }
 
-export function loadProviderKit() {
-  return loadLateCode(() => import('./providerKit'));
+function loadProfileChecks() {
+  return loadLateCode(() => import('./profileChecks'));
 }
 
 export async function readProfileText(): Promise<string | null> {
@@ -46,7 +46,7 @@ export async function hasProvider(): Promise<boolean> {
 export async function readSetup(): Promise<ProviderSetup | null> {
   const text = await readProfileText();
   if (text === null) return null;
-  const { value: profile, problem } = (await loadProviderKit()).readSavedProfile(text);
+  const { value: profile, problem } = (await loadProfileChecks()).readSavedProfile(text);
   if (!profile) throw new ExplainedError(`The saved provider profile cannot be used. ${problem}`);
   const stored = await readSecret<StoredKey>('providerKey');
   hideFromLog(stored?.key ?? '');
@@ -54,20 +54,32 @@ export async function readSetup(): Promise<ProviderSetup | null> {
 }
 
 /** Saves nothing unless both are valid. A blank key keeps the stored one while the host is the same. */
-export async function saveSetup(profileText: string, typedKey: string): Promise<SetupProblems | null> {
-  const profile = (await loadProviderKit()).readProfile(profileText);
+export async function saveSetup(
+  profileText: string,
+  typedKey: string,
+  isRemembered = false,
+): Promise<SetupProblems | null> {
+  const checks = await loadProfileChecks();
+  const isUnchanged = profileText === (await readProfileText());
+  const profile = isUnchanged ? checks.readSavedProfile(profileText) : checks.readProfile(profileText);
   const key: Reading<string | null> = typedKey.trim() === '' ? { value: null } : readKey(typedKey);
   if (!profile.value || key.problem) return { profile: profile.problem, key: key.problem };
+  const stored = await readSecret<StoredKey>('providerKey');
+  if (checks.profileHoldsKey(profileText, profile.value, [key.value ?? '', stored?.key ?? '']))
+    return { profile: checks.KEY_IN_PROFILE };
 
   const origin = originOf(profile.value);
   hideFromLog(key.value ?? '');
   await changeSetup(async () => {
-    const stored = await readSecret<StoredKey>('providerKey');
     // An untouched built-in profile is not copied, so that a later build's version replaces it.
     if (profileText === BUNDLED_PROFILE) await removePreference('providerProfile');
     else await writePreference('providerProfile', profileText);
-    if (key.value) await writeSecret('providerKey', { origin, key: key.value });
+    if (key.value) await writeSecret('providerKey', { origin, key: key.value }, isRemembered);
     else if (stored && stored.origin !== origin) await removeSecret('providerKey');
+    else if (isRemembered) {
+      const kept = await readSecret<StoredKey>('providerKey');
+      if (kept) await writeSecret('providerKey', kept, true);
+    }
   });
   return null;
 }

@@ -2,12 +2,14 @@
 import { ExplainedError } from '@/utils/explainedError';
 
 import { selectFirst } from '../../database/database';
+import { hideFromLog } from '../../failureLog';
 import { KeyMissingError, MarketDataError } from '../../market-data/failures';
-import { budgetOf, type Budget } from './budget';
+import { budgetOf, usedOf, type Budget } from './budget';
 import type { ProviderAddress } from './fetchReply';
 import { JobQueue } from './JobQueue';
+import { openKnownCurrencies } from './knownCurrencies';
 import { gatewayLifetime } from './lifetime';
-import { tightened } from './limits';
+import { tightened, type Limits } from './limits';
 import { ProviderGateway } from './ProviderGateway';
 import { ProviderHost } from './ProviderHost';
 import { readSetup, type ProviderSetup } from './providerSetup';
@@ -16,8 +18,9 @@ import { openStoredSpending } from './storedSpending';
 
 type Opened = {
   setup: ProviderSetup | null;
+  /** Null with no provider, or without the key that it needs. */
+  gateway: ProviderGateway | null;
   queueFor: (baseUrl: string) => JobQueue;
-  gateway?: ProviderGateway;
 };
 
 const opened = new WeakMap<AbortSignal, Promise<Opened>>();
@@ -35,7 +38,14 @@ async function open(lifetime: AbortSignal, now: () => Date): Promise<Opened> {
     }
     return queues.get(origin)!;
   };
-  return { setup, queueFor };
+  if (!setup || (setup.profile.key && setup.key === null)) return { setup, gateway: null, queueFor };
+  const { profile, key } = setup;
+  const currencies = await openKnownCurrencies(profile, now, lifetime);
+  return {
+    setup,
+    gateway: new ProviderGateway(profile, key ?? '', queueFor(profile.baseUrl), currencies),
+    queueFor,
+  };
 }
 
 /** What is stored is read once, and stands until the gateway is ended. */
@@ -48,17 +58,20 @@ async function current(now: () => Date): Promise<Opened> {
 }
 
 export async function openSavedGateway(now: () => Date): Promise<ProviderGateway> {
-  const saved = await current(now);
-  if (!saved.setup) throw new MarketDataError('noProvider');
-  const { profile, key } = saved.setup;
-  if (profile.key && key === null) throw new KeyMissingError(new URL(profile.baseUrl).host);
-  return (saved.gateway ??= new ProviderGateway(profile, key ?? '', saved.queueFor(profile.baseUrl)));
+  const { setup, gateway } = await current(now);
+  if (gateway) return gateway;
+  throw setup ? new KeyMissingError(new URL(setup.profile.baseUrl).host) : new MarketDataError('noProvider');
 }
 
 /** Null with no provider. It needs no key, and sends nothing. */
 export async function readSavedBudget(now: () => Date): Promise<Budget | null> {
   const { setup, queueFor } = await current(now);
   return setup && budgetOf(setup.profile, queueFor(setup.profile.baseUrl).count);
+}
+
+/** What a host has been sent this hour, day and month, by the day that `limits` give. */
+export async function readUsed(baseUrl: string, limits: Limits, now: () => Date): Promise<Budget['used']> {
+  return usedOf((await current(now)).queueFor(baseUrl).count, limits);
 }
 
 /**
@@ -74,6 +87,7 @@ export async function openTrialHost(
   const { origin, host } = new URL(address.baseUrl);
   const saved = setup && new URL(setup.profile.baseUrl).origin === origin ? setup : null;
   const key = typedKey || saved?.key || '';
+  hideFromLog(key);
   if (address.key && key === '') throw new ExplainedError(`Enter your key for ${host} first.`);
   const limits = saved?.profile.limits
     ? tightened(saved.profile.limits, address.limits ?? {})

@@ -6,7 +6,7 @@ import type { Period } from './limits';
 
 type Ending = { period: Period; endsAt: number };
 
-const WORDS: Record<Period, { present: string; each: string }> = {
+export const PERIOD_WORDS: Record<Period, { present: string; each: string }> = {
   perHour: { present: 'this hour', each: 'an hour' },
   perDay: { present: 'today', each: 'a day' },
   perMonth: { present: 'this month', each: 'a month' },
@@ -19,7 +19,7 @@ function spentUntil(cause: string, endsAt: number): AllowanceSpentError {
 
 export function planSpent(limit: Ending & { most: number; left: number; cost: number }): AllowanceSpentError {
   const { period, endsAt, most, left, cost } = limit;
-  const { present, each } = WORDS[period];
+  const { present, each } = PERIOD_WORDS[period];
   if (cost > most)
     return new AllowanceSpentError(
       `This takes ${countText(cost, 'request')}, and your provider plan allows ${most} ${each}`,
@@ -34,14 +34,17 @@ export function planSpent(limit: Ending & { most: number; left: number; cost: nu
 }
 
 export function keptBack(keptFor: 'scans' | 'alerts', { period, endsAt }: Ending): AllowanceSpentError {
-  return spentUntil(`The requests that are left ${WORDS[period].present} are kept for ${keptFor}`, endsAt);
+  return spentUntil(
+    `The requests that are left ${PERIOD_WORDS[period].present} are kept for ${keptFor}`,
+    endsAt,
+  );
 }
 
 /** The provider's own word, which may come with no limit saved. */
 export function providerSaysSpent({ period, endsAt }: Ending): AllowanceSpentError {
   const end = new Date(endsAt);
   return new AllowanceSpentError(
-    `The data provider says that your requests for ${WORDS[period].present} are used. ` +
+    `The data provider says that your requests for ${PERIOD_WORDS[period].present} are used. ` +
       `Its count should start again on ${momentText(end.toISOString())}`,
     end,
   );

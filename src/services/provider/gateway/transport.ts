@@ -50,6 +50,12 @@ function failureOf(error: unknown, wasReached: boolean): MarketDataError {
 
 /** One GET. Only a `MarketDataError` leaves here: axios errors hold the URL and the key. */
 export async function sendGet(url: string, extras: Extras): Promise<{ status: number; text: string }> {
+  // Browsers and Node convert such a name as they parse it. A phone's `URL` leaves it as it is.
+  if (/[^ -~]/.test(new URL(url).host))
+    throw new NoConnectionError(
+      'badReply',
+      'A phone cannot use a host name with accented or non-Latin letters. Write it in its “xn--” form',
+    );
   let wasReached = false;
   const fetchOptions = { onReached: () => (wasReached = true) };
   const { status, data } = await client.get<string>(url, { ...extras, fetchOptions }).catch((error) => {

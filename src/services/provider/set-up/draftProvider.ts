@@ -1,7 +1,8 @@
-import { failureKindOf, MarketDataError, type FailureKind } from '../../market-data/failures';
-import type { Errand } from '../gateway/errand';
-import { eraseKey } from '../gateway/keyEchoes';
-import { requestJson } from '../gateway/providerRequest';
+import { failureKindOf, MarketDataError } from '../../market-data/failures';
+import type { ProviderAddress } from '../gateway/fetchReply';
+import type { JobOptions } from '../gateway/job';
+import type { Limits } from '../gateway/limits';
+import type { PathRequest, ProviderHost } from '../gateway/ProviderHost';
 import { holds } from '../profile/expressions';
 import type { ProviderProfile } from '../profile/profileSchema';
 import { filledPath } from '../profile/requestPath';
@@ -10,7 +11,7 @@ import { findFields } from './findings/findFields';
 import { findSearchRows } from './findings/findSearchRows';
 import type { Findings, Replies } from './findings/types';
 import type { Examples } from './readExamples';
-import { requestFault } from './requestFault';
+import { isAboutOneRequest, requestFault } from './requestFault';
 
 export type ProviderDraft = {
   examples: Examples;
@@ -28,37 +29,38 @@ export type Attempts = Map<string, unknown>;
 export type Sending = {
   now: Date;
   attempts: Attempts;
-  /** The plan's, where they are known already. */
-  limits?: ProviderProfile['limits'];
-  errand?: Errand;
+  host: ProviderHost;
+  job?: JobOptions;
   onProgress?: (answered: number, total: number) => void;
 };
 
 export const noAttempts = (): Attempts => new Map();
 
-const SLOWEST_USUAL_PACE = { perSecond: 1 };
-const LASTING: (FailureKind | null)[] = ['notFound', 'notInPlan', 'badReply', 'badKey'];
+/** No usual plan allows less, so a provider is asked at this pace until the user gives its own. */
+export const SLOWEST_USUAL_PACE: Limits = { perSecond: 1 };
 
-async function exampleReply({ origin, key, keyPlace }: Examples, path: string, { limits, errand }: Sending) {
-  const body = await requestJson(
-    { baseUrl: origin, key: keyPlace, errors: NAMED_ERRORS, limits: { ...SLOWEST_USUAL_PACE, ...limits } },
-    key,
-    path,
-    errand,
-  );
+export function addressOfExamples(
+  { origin, keyPlace }: Examples,
+  limits = SLOWEST_USUAL_PACE,
+): ProviderAddress {
+  return { baseUrl: origin, key: keyPlace, errors: NAMED_ERRORS, limits };
+}
+
+async function exampleReply(request: PathRequest, { host, job }: Sending) {
+  const body = await host.sendOne(request, job);
   if (holds(OTHER_ERROR.when, { status: 200, body }))
     throw new MarketDataError('badReply', 'The data provider answered with an error in place of figures');
-  return eraseKey(body, key);
+  return body;
 }
 
 /**
  * Sends the examples one at a time, so that a refused key or a limit costs one request. Each gives its reply, or the
  * failure that only leaves it out. Any other failure stops the run.
  */
-async function sendAll(examples: Examples, requests: { number: number; path: string }[], sending: Sending) {
+async function sendAll(examples: Examples, requests: (PathRequest & { number: number })[], sending: Sending) {
   const { attempts, onProgress } = sending;
   const outcomes: unknown[] = [];
-  for (const { number, path } of requests) {
+  for (const { number, path, cost } of requests) {
     onProgress?.(outcomes.length, requests.length);
     const id = JSON.stringify([examples.origin, examples.keyPlace, examples.key, path]);
     const keepOrStop = (error: unknown) => {
@@ -66,14 +68,14 @@ async function sendAll(examples: Examples, requests: { number: number; path: str
       if (kind === null || kind === 'cancelled') throw error;
       const answered = outcomes.filter((outcome) => !(outcome instanceof MarketDataError)).length;
       // Some providers refuse a working key for data outside its plan.
-      if (LASTING.includes(kind) && (kind !== 'badKey' || answered > 0)) return error;
+      if (isAboutOneRequest(kind) || (kind === 'badKey' && answered > 0)) return error;
       const kept =
         answered > 0
           ? ` The ${answered === 1 ? 'reply' : 'replies'} so far will not be asked for again.`
           : '';
       throw new MarketDataError(kind, requestFault(`Address ${number}`, error) + kept);
     };
-    if (!attempts.has(id)) attempts.set(id, await exampleReply(examples, path, sending).catch(keepOrStop));
+    if (!attempts.has(id)) attempts.set(id, await exampleReply({ path, cost }, sending).catch(keepOrStop));
     outcomes.push(attempts.get(id));
   }
   onProgress?.(outcomes.length, requests.length);
@@ -99,7 +101,10 @@ export async function draftProvider(examples: Examples, sending: Sending): Promi
   const { ticker, classSeparator, requests, search } = examples;
   const { now } = sending;
   const toSend = [
-    ...requests.map(({ number, path }) => ({ number, path: filledPath(path, ticker, classSeparator, now) })),
+    ...requests.map((request) => ({
+      ...request,
+      path: filledPath(request.path, ticker, classSeparator, now),
+    })),
     ...(search ? [{ number: search.number, path: search.path.replace('{query}', () => search.text) }] : []),
   ];
   const outcomes = await sendAll(examples, toSend, sending);
@@ -111,7 +116,7 @@ export async function draftProvider(examples: Examples, sending: Sending): Promi
     if (outcome instanceof MarketDataError) faults.push(requestFault(`Address ${number}`, outcome));
     else replies[name] = outcome;
   }
-  if (faults.length === requests.length) {
+  if (faults.length > 0 && faults.length === requests.length) {
     sending.attempts.clear();
     throw new MarketDataError('badReply', faults.join('\n'));
   }

@@ -9,6 +9,11 @@ const SET_UP_CAUSES: Partial<Record<FailureKind, string>> = {
   rateLimit: 'The provider’s rate limit was reached. Try again in a minute, or tomorrow if it is a daily one',
 };
 
+/** The provider's other requests may still work. */
+export function isAboutOneRequest(kind: FailureKind): boolean {
+  return kind === 'notFound' || kind === 'notInPlan' || kind === 'badReply';
+}
+
 /** Names the request that failed and why, with none of the reply's own text. */
 export function requestFault(request: string, error: unknown): string {
   const kind = failureKindOf(error);
