@@ -48,10 +48,11 @@ export function useGuidedSetup() {
     },
   );
 
-  // A key that is removed or replaced meanwhile must not be put back by a later Save here.
+  // A key that is removed meanwhile must not be put back by a later Save here.
   useEffect(
     () =>
-      onSetupChange(() => {
+      onSetupChange((change) => {
+        if (change !== 'removed') return;
         setTyped((current) => ({ ...current, key: '' }));
         setDraft((current) => current && { ...current, examples: { ...current.examples, key: '' } });
       }),

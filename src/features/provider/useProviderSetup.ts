@@ -24,11 +24,22 @@ function statusOf(setup: ProviderSetup | null): SetupStatus {
 
 const KEY_TEXT = { present: 'Key present', missing: 'No key', unneeded: 'No key needed' };
 
-export function useProviderSetup(): { status: SetupStatus | undefined; summary: string } {
-  const { data: status, error } = useStored(['providerStatus'], async () => statusOf(await readSetup()));
-  if (error) return { status: undefined, summary: causeOf(error) };
-  if (status === undefined) return { status, summary: 'Checking' };
-  if (status === null) return { status, summary: 'No provider. No key.' };
+function summaryOf(status: SetupStatus): string {
+  if (status === null) return 'No provider. No key.';
   const { name, host, key } = status;
-  return { status, summary: `${name === host ? name : `${name} (${host})`}. ${KEY_TEXT[key]}.` };
+  return `${name === host ? name : `${name} (${host})`}. ${KEY_TEXT[key]}.`;
+}
+
+export function useProviderSetup(): {
+  status: SetupStatus | undefined;
+  summary: string;
+  isChecking: boolean;
+} {
+  const { data: status, error } = useStored(['providerStatus'], async () => statusOf(await readSetup()));
+  if (error) return { status: undefined, summary: causeOf(error), isChecking: false };
+  return {
+    status,
+    summary: status === undefined ? 'Checking' : summaryOf(status),
+    isChecking: status === undefined,
+  };
 }

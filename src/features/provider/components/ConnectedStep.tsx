@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { KeyPrompt } from '@/features/provider-key/components/KeyPrompt';
 import { ScanStatus } from '@/features/scan/components/ScanStatus';
 import { useScanner } from '@/features/scan/useScanner';
 
@@ -14,12 +15,20 @@ import { ShareProfileButton } from './ShareProfileButton';
 export function ConnectedStep({ ticker }: { ticker: string }) {
   const { status, summary } = useProviderSetup();
   const scanner = useScanner('replace');
+  const lacksKey = status?.key === 'missing';
   return (
     <Screen title="Provider saved">
       <Answer spoken="Provider saved">
-        <Card title="Ready for real stocks" stripe="positive">
+        <Card
+          title={lacksKey ? 'Enter your key' : 'Ready for real stocks'}
+          stripe={lacksKey ? 'caution' : 'positive'}
+        >
           <Text muted>{status ? summary : ' '}</Text>
-          <Button kind="filled" label={`Scan ${ticker}`} onPress={() => scanner.start(ticker)} />
+          {lacksKey ? (
+            <KeyPrompt host={status.host} />
+          ) : (
+            <Button kind="filled" label={`Scan ${ticker}`} onPress={() => scanner.start(ticker)} />
+          )}
           <ScanStatus scanner={scanner} />
           <Button label="Scan another stock" onPress={() => router.dismissTo('/')} />
         </Card>

@@ -29,7 +29,7 @@ const openProfile = () => router.navigate('/settings/provider');
 
 export function ExamplesStep({ setup }: { setup: GuidedSetup }) {
   const { typed, finding, host, limits } = setup;
-  const { status, summary } = useProviderSetup();
+  const { status } = useProviderSetup();
   const [submits, setSubmits] = useState(0);
   const { examples, problem } = setup.reading;
   const hasSavedKey = status?.key === 'present' && status.host === host;
@@ -53,14 +53,7 @@ export function ExamplesStep({ setup }: { setup: GuidedSetup }) {
 
   return (
     <Screen title="Connect a provider" subtitle="Real stocks need your own key from a market data provider.">
-      {status && (
-        <LinkRow
-          edge={status.key === 'missing' ? 'caution' : 'positive'}
-          title={status.key === 'missing' ? 'Enter your saved provider’s key' : 'Your saved provider'}
-          detail={summary}
-          onPress={openProfile}
-        />
-      )}
+      {status && <Text muted>{status.name} stays as it is until you save its replacement.</Text>}
       <Card title="Paste its example addresses">
         <Text muted>
           Open your provider’s API reference, and copy the example for each of these that it has:

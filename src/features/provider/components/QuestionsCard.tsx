@@ -3,8 +3,8 @@ import { Column } from '@/components/ui/Layout';
 import { Heading, Text } from '@/components/ui/Text';
 import type { Findings } from '@/services/provider/set-up/findings/types';
 
-import { questionText } from '../questionText';
 import { questionsOf } from '../questions';
+import { questionText } from '../questionText';
 import type { GuidedSetup } from '../useGuidedSetup';
 import { FigureOptions } from './FigureOptions';
 

@@ -18,16 +18,18 @@ type SetupProblems = { profile?: string; key?: string };
 
 const originOf = (profile: ProviderProfile) => new URL(profile.baseUrl).origin;
 
-const listeners = new Set<() => void>();
+type Change = 'saved' | 'removed';
+
+const listeners = new Set<(change: Change) => void>();
 
 /** Reports each change of the key or profile, after which what the old one answered no longer holds. */
-export function onSetupChange(listener: () => void): () => void {
+export function onSetupChange(listener: (change: Change) => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
 
-function changeSetup(work: () => Promise<void>): Promise<void> {
-  return endGateway(work).finally(() => listeners.forEach((listener) => listener()));
+function changeSetup(change: Change, work: () => Promise<void>): Promise<void> {
+  return endGateway(work).finally(() => listeners.forEach((listener) => listener(change)));
 }
 
 function loadProfileChecks() {
@@ -70,7 +72,7 @@ export async function saveSetup(
 
   const origin = originOf(profile.value);
   hideFromLog(key.value ?? '');
-  await changeSetup(async () => {
+  await changeSetup('saved', async () => {
     // An untouched built-in profile is not copied, so that a later build's version replaces it.
     if (profileText === BUNDLED_PROFILE) await removePreference('providerProfile');
     else await writePreference('providerProfile', profileText);
@@ -91,16 +93,18 @@ export async function saveKey(typedKey: string, isRemembered: boolean): Promise<
   const setup = await readSetup();
   if (!setup) throw new ExplainedError('No provider is saved.');
   hideFromLog(key);
-  await changeSetup(() => writeSecret('providerKey', { origin: originOf(setup.profile), key }, isRemembered));
+  await changeSetup('saved', () =>
+    writeSecret('providerKey', { origin: originOf(setup.profile), key }, isRemembered),
+  );
 }
 
 export function removeKey(): Promise<void> {
-  return changeSetup(() => removeSecret('providerKey'));
+  return changeSetup('removed', () => removeSecret('providerKey'));
 }
 
 /** A built-in profile comes back in place of a pasted one, with no key. */
 export function removeProvider(): Promise<void> {
-  return changeSetup(async () => {
+  return changeSetup('removed', async () => {
     await removeSecret('providerKey');
     await removePreference('providerProfile');
   });
