@@ -1,3 +1,4 @@
+import { tickersOf } from '../tests/support/loopbackProvider';
 import { expect, test } from './support/app';
 
 test.beforeEach(async ({ app }) => {
@@ -20,7 +21,8 @@ for (const [timezoneId, today] of [
       const holding = { Ticker: 'ORRIN.DEMO', Shares: '1', 'Average cost': '1' };
       await app.addHolding({ ...holding, 'Bought on': '2024-08-15' });
       await app.addHolding({ ...holding, 'Bought on': today });
-      await app.sees('Bought 15 Aug 2024');
+      await app.button('Edit ORRIN.DEMO holding').first().click();
+      await expect(page.getByLabel('Bought on')).toHaveValue('2024-08-15');
       const { portfolio } = JSON.parse(await app.download('Portfolio', 'JSON'));
       expect(portfolio.map(({ boughtOn }) => boughtOn)).toEqual(['2024-08-15', today]);
     });
@@ -50,3 +52,37 @@ test('an ambiguous number is asked about, and typing is not lost without a quest
   await app.press('Discard');
   await app.sees('Add your first holding.');
 });
+
+test('a split withholds the gain until it is recorded, and a double tap records it once', async ({
+  app,
+  page,
+  provider,
+}) => {
+  provider.stock('ACME', { price: 120 });
+  await app.addHolding({ Ticker: 'ACME', Shares: '10', 'Average cost': '100' });
+  await app.sees('+200.00 (+20%)');
+  provider.stock('ACME', { price: 31 });
+  await app.press('Refresh prices');
+  await app.sees('Did ACME split?');
+  await page.reload();
+  await app.sees('Leaves out 1 holding that may have split.');
+  await app.press('Record a split');
+  await app.field('New shares').fill('4');
+  await app.doubleTap(app.button('Record the split'), 20);
+  await app.sees('40 shares at $25.00');
+  await app.sees('+240.00 (+24%)');
+});
+
+for (const width of [390, 320]) {
+  test(`seven holdings show at ${width} wide`, async ({ app, page, provider }) => {
+    await page.setViewportSize({ width, height: 844 });
+    for (const ticker of tickersOf(7)) {
+      provider.stock(ticker, { price: 123.45 });
+      await app.addHolding({ Ticker: ticker, Shares: '25', 'Average cost': '100' });
+    }
+    await app.press('Scan all');
+    await app.sees(/^7 compliant/);
+    await app.press('Dismiss');
+    await expect(app.button('Edit T06 holding')).toBeInViewport({ ratio: 1 });
+  });
+}

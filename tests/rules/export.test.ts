@@ -5,7 +5,7 @@ import { runExport } from '@/features/export/runExport';
 import { recordQuote } from '@/features/prices/recordQuote';
 import { refreshPriceNow } from '@/features/rounds/refreshPrices';
 import { clearHistory, deleteScan } from '@/features/saved-scans/scanHistory';
-import { viewOf } from '@/features/saved-scans/viewLink';
+import { viewFromLink } from '@/features/saved-scans/viewLink';
 import { watch } from '@/features/watchlist/watchStore';
 import { change } from '@/services/database/database';
 
@@ -162,7 +162,7 @@ test('History’s matches are each stock’s newest scan, in the view’s order'
   await givenScan('LOW', { analystTarget: 150 });
   await givenScan('HIGH', { analystTarget: 140 });
   await givenScan('LOW', { analystTarget: 125 });
-  const view = viewOf({ undervaluedOnly: true, sort: 'upside' });
+  const view = viewFromLink(JSON.stringify({ undervaluedOnly: true, sort: 'upside' }));
   const { fileName } = await runExport('history', 'csv', () => undefined, view);
   expect(fileName).toBe('history-matches-2027-03-10.csv');
   expect(TABLES.csv(device.shared[0].text)).toMatchObject([

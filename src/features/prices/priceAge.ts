@@ -16,10 +16,9 @@ export function quoteTimeText(quotedAt: string | null): string {
   return quotedAt === null ? 'Quote time not given' : `Quoted ${dateOnly(quotedAt) ?? momentText(quotedAt)}`;
 }
 
-export function priceAgeText({ quotedAt, fetchedAt }: LastPrice, now: Date): string {
-  return quotedAt === null
-    ? `fetched ${ageText(fetchedAt, now)}`
-    : `quoted ${dateOnly(quotedAt) ?? ageText(quotedAt, now)}`;
+export function priceAgeText({ quotedAt, fetchedAt }: LastPrice, now: Date, isBrief = false): string {
+  const age = (quotedAt && dateOnly(quotedAt)) ?? ageText(quotedAt ?? fetchedAt, now);
+  return isBrief ? age : `${quotedAt === null ? 'fetched' : 'quoted'} ${age}`;
 }
 
 /** Below 0 when `arrived` is the older quote, above 0 when it is the newer, and 0 when the times cannot tell. */

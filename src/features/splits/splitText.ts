@@ -10,9 +10,10 @@ import type { Position } from './splitStore';
 /** A holding or an alert as it is, and as the split would leave it. */
 export type SplitChange = { id: string; before: string; after: string | null; isLikely: boolean };
 
-export function lotText({ shares, avgCost, currency }: Lot): string {
+export function lotText({ shares, avgCost, currency }: Lot, { isBrief = false } = {}): string {
   const cost = priceTextFor(shares, toMainUnits(avgCost, currency), currency);
-  return `${numberText(shares)} ${shares === '1' ? 'share' : 'shares'} at ${cost}`;
+  const noun = isBrief ? '' : shares === '1' ? ' share' : ' shares';
+  return `${numberText(shares)}${noun} at ${cost}`;
 }
 
 function alertAfterText(alert: PriceAlert, split: Split): string {

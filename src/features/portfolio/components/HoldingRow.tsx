@@ -1,22 +1,28 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { GlyphButton } from '@/components/ui/Button';
 import { Wrap } from '@/components/ui/Layout';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { finePrint } from '@/constants/theme';
 import { LastPriceNote } from '@/features/prices/components/LastPriceNote';
 import type { Priced } from '@/features/prices/lastPrices';
+import { useIsRoomy } from '@/features/rating/components/useIsRoomy';
 import { ratingBadge } from '@/features/rating/verdictText';
-import { TitleLine, VerdictLine } from '@/features/saved-scans/components/StockLines';
+import { RowMark, TitleLine, VerdictLine } from '@/features/saved-scans/components/StockLines';
 import type { ScanSummary } from '@/features/saved-scans/scanSummary';
+import { lotText } from '@/features/splits/splitText';
 import { useNow } from '@/services/queries/Clock';
-import { exactPriceText, priceTextFor, toMainUnits } from '@/utils/money';
-import { numberText } from '@/utils/numberText';
-import { ageText, dayText } from '@/utils/time';
+import { priceTextFor } from '@/utils/money';
+import { ageText, DAY_MS } from '@/utils/time';
 
 import type { Holding } from '../holding';
-import { valueHolding } from '../valuation';
+import { mayHaveSplit, valueHolding } from '../valuation';
 import { GainText, ValueText } from './ValuationText';
+
+// A younger rating's age would cost every row a line.
+const OLD_SCAN_MS = 30 * DAY_MS;
 
 type Props = {
   holding: Priced<Holding>;
@@ -27,10 +33,17 @@ type Props = {
 
 /** Opens the stock's result, or scans it when there is none or it needs a re-check. */
 export function HoldingRow({ holding, scan, failure, onScan }: Props) {
-  const { id, ticker, shares, avgCost, currency, boughtOn, note, lastPrice } = holding;
+  const { id, ticker, shares, currency, note, lastPrice } = holding;
   const now = useNow();
+  const isRoomy = useIsRoomy();
   const valuation = valueHolding(holding);
-  const cost = exactPriceText(toMainUnits(avgCost, currency), currency);
+  const gain = mayHaveSplit(holding) ? (
+    <RowMark label="May have split" tone="caution" />
+  ) : (
+    <GainText valuation={valuation} currency={currency} />
+  );
+  const isOldScan = scan && now.getTime() - Date.parse(scan.scannedAt) > OLD_SCAN_MS;
+  const aside = [isOldScan && `Scanned ${ageText(scan.scannedAt, now)}`, note].filter(Boolean).join(' · ');
   return (
     <Row
       dense
@@ -45,30 +58,33 @@ export function HoldingRow({ holding, scan, failure, onScan }: Props) {
       }
     >
       <TitleLine title={ticker} name={scan?.companyName}>
+        {!isRoomy && gain}
         <ValueText valuation={valuation} currency={currency} />
       </TitleLine>
-      <VerdictLine scan={scan} />
-      <Wrap spread gap="xs">
-        <Text variant="small" muted>
-          {`${numberText(shares)} ${shares === '1' ? 'share' : 'shares'} at ${cost}`}
+      <VerdictLine scan={scan}>{isRoomy && gain}</VerdictLine>
+      <Wrap spread gap="xs" style={styles.figures}>
+        <Text muted style={finePrint}>
+          {lotText(holding, { isBrief: !isRoomy })}
         </Text>
-        <GainText valuation={valuation} currency={currency} />
+        <LastPriceNote
+          lastPrice={lastPrice}
+          failure={failure}
+          showPrice={(price, code) => priceTextFor(shares, price, code)}
+          isBrief={!isRoomy}
+        />
       </Wrap>
-      <LastPriceNote
-        lastPrice={lastPrice}
-        failure={failure}
-        showPrice={(price, code) => priceTextFor(shares, price, code)}
-      />
       {lastPrice && lastPrice.currency !== currency && (
-        <Text variant="small" tone="caution">
+        <Text tone="caution" style={finePrint}>
           {`The price is in ${lastPrice.currency} and this holding is in ${currency}, so it has no value or gain.`}
         </Text>
       )}
-      <Text variant="small" muted>
-        {[scan && `Scanned ${ageText(scan.scannedAt, now)}`, `Bought ${dayText(boughtOn)}`, note]
-          .filter(Boolean)
-          .join(' · ')}
-      </Text>
+      {aside !== '' && (
+        <Text muted numberOfLines={1} style={finePrint}>
+          {aside}
+        </Text>
+      )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ figures: { rowGap: 0 } });

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { GlyphButton } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { EmptyCard } from '@/components/ui/EmptyCard';
-import { Column, Inline, Wrap } from '@/components/ui/Layout';
+import { Inline } from '@/components/ui/Layout';
 import { ListScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { finePrint, space } from '@/constants/theme';
 import { ShortNotice } from '@/features/disclaimer/components/ShortNotice';
 import { PremiumScreen } from '@/features/premium/components/PremiumGate';
 import { SplitQuestions } from '@/features/prices/components/SplitQuestions';
@@ -33,7 +35,7 @@ import { totalsOf } from '../valuation';
 import { HoldingRow } from './HoldingRow';
 import { TotalRow } from './TotalRow';
 
-const HEADER = { tab: true, title: 'Portfolio', subtitle: 'Your holdings at their last known prices.' };
+const HEADER = { tab: true, dense: true, title: 'Portfolio' };
 const ADD = { label: 'Add holding', onPress: () => router.navigate('/holding') };
 
 const tickerOf = ({ ticker }: Holding) => ticker;
@@ -67,6 +69,15 @@ function HoldingList() {
   return (
     <ListScreen
       {...HEADER}
+      subtitle={holdings && countText(holdings.length, 'holding')}
+      control={
+        hasHoldings && (
+          <>
+            <ScanAllButton list="portfolio" />
+            <GlyphButton {...ADD} icon="add" />
+          </>
+        )
+      }
       query={{ data: shown, error: query.error ?? error, refetch: query.refetch }}
       empty={
         hasHoldings ? (
@@ -85,44 +96,39 @@ function HoldingList() {
         />
       )}
     >
-      <Column gap="xs">
-        <ShortNotice />
-        {totalsOf(totalled ?? []).map((total) => (
-          <TotalRow key={`${total.currency} ${total.isSample}`} total={total} halalOnly={halalOnly} />
-        ))}
-        {hasHoldings && (
-          <>
-            <Wrap gap="xs">
-              <ScanAllButton list="portfolio" />
-              <Button {...ADD} />
-              <Button
-                label={prices.isRefreshing ? 'Refreshing…' : 'Refresh prices'}
-                disabled={prices.isRefreshing}
-                onPress={prices.refresh}
-              />
-            </Wrap>
-            <Inline>
-              <HalalOnlyChip controls={controls} />
-              <Text variant="small" muted>
-                {complianceText(tickers.map((ticker) => scans[ticker]))}
-              </Text>
-            </Inline>
-            <HalalOnlyNote view={controls.view} tickers={tickers} />
-          </>
-        )}
-        {prices.isWaiting && (
-          <Text role="status" variant="small" muted>
-            {waitText()}
-          </Text>
-        )}
-        {failed > 0 && (
-          <Text
-            role="status"
-            variant="small"
-            tone="caution"
-          >{`${countText(failed, 'price')} could not be refreshed.`}</Text>
-        )}
-      </Column>
+      {hasHoldings && (
+        <>
+          <Inline gap="xs">
+            <GlyphButton
+              label={prices.isRefreshing ? 'Refreshing…' : 'Refresh prices'}
+              icon="refresh"
+              disabled={prices.isRefreshing}
+              onPress={prices.refresh}
+            />
+            <HalalOnlyChip controls={controls} />
+            <Text muted style={styles.compliance}>
+              {complianceText(tickers.map((ticker) => scans[ticker]))}
+            </Text>
+          </Inline>
+          <HalalOnlyNote view={controls.view} tickers={tickers} />
+        </>
+      )}
+      <ShortNotice />
+      {totalsOf(totalled ?? []).map((total) => (
+        <TotalRow key={`${total.currency} ${total.isSample}`} total={total} halalOnly={halalOnly} />
+      ))}
+      {prices.isWaiting && (
+        <Text role="status" variant="small" muted>
+          {waitText()}
+        </Text>
+      )}
+      {failed > 0 && (
+        <Text
+          role="status"
+          variant="small"
+          tone="caution"
+        >{`${countText(failed, 'price')} could not be refreshed.`}</Text>
+      )}
       <SplitQuestions records={holdings} />
       {prices.error && <Callout message={causeOf(prices.error)} />}
       <RoundStatus list="prices" />
@@ -131,3 +137,5 @@ function HoldingList() {
     </ListScreen>
   );
 }
+
+const styles = StyleSheet.create({ compliance: { ...finePrint, flex: 1, marginLeft: space.xs } });

@@ -1,4 +1,5 @@
 import { Text } from '@/components/ui/Text';
+import { finePrint } from '@/constants/theme';
 import { amountText } from '@/utils/money';
 import { MISSING, toneOfSign } from '@/utils/numberText';
 
@@ -8,7 +9,7 @@ type Props = { valuation: Valuation | null; currency: string };
 
 export function ValueText({ valuation, currency }: Props) {
   return (
-    <Text tabular variant="lead">
+    <Text tabular variant="strong">
       {valuation ? amountText(valuation.value, currency) : MISSING}
     </Text>
   );
@@ -17,7 +18,7 @@ export function ValueText({ valuation, currency }: Props) {
 export function GainText({ valuation, currency }: Props) {
   return (
     valuation && (
-      <Text tabular variant="badge" tone={toneOfSign(valuation.gain)}>
+      <Text tabular variant="badge" style={finePrint} tone={toneOfSign(valuation.gain)}>
         {gainText(valuation, currency)}
       </Text>
     )
