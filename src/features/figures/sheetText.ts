@@ -4,19 +4,11 @@ import { capitalised, shortened } from '@/utils/words';
 import { FIGURE_GROUPS, FIGURES, nameInSentence, type NamedFigure } from './figureNames';
 import { figureText } from './figureText';
 import type { Sheet } from './reading/readSheet';
-import {
-  NUMBER_FIGURES,
-  TEXT_FIGURES,
-  type Choice,
-  type FigureName,
-  type FigureReview,
-  type Review,
-} from './reading/types';
+import { FIGURE_NAMES, type Choice, type FigureName, type FigureReview, type Review } from './reading/types';
 
 const MAX_CELL_LENGTH = 60;
 
-const isInSheets = (name: NamedFigure): name is FigureName =>
-  [...TEXT_FIGURES, ...NUMBER_FIGURES].includes(name as FigureName);
+const isInSheets = (name: NamedFigure): name is FigureName => FIGURE_NAMES.includes(name as FigureName);
 
 export const SHEET_GROUPS = Object.fromEntries(
   Object.entries(FIGURE_GROUPS).map(([title, names], index) => [
@@ -45,7 +37,8 @@ export function choiceLabel(figure: FigureName, { value, origin }: Choice): stri
   return value === null ? cellText(origin) : cellText(figureText(figure, value));
 }
 
-export function choiceDetail(figure: FigureName, choice: Choice): string {
+export function choiceDetail(figure: FigureName, choice: Choice): string | undefined {
+  if (choice.value === null && choice.answer.column === undefined) return undefined;
   const isAsWritten = choice.sample === '' || cellText(choice.sample) === choiceLabel(figure, choice);
   return capitalised(originText(choice)) + (isAsWritten ? '' : `. Written ${cellText(choice.sample)}`);
 }
@@ -58,9 +51,6 @@ export function questionTitle(figure: FigureName, { choices }: FigureReview): st
   if (labels.length === 0) return `What is the ${name}?`;
   return labels.length > 2 ? `Which is the ${name}?` : `Is the ${name} ${labels.join(' or ')}?`;
 }
-
-/** The rating rests on these, so a question about one holds the preview back. */
-export const isNeededNow = (figure: FigureName) => FIGURES[figure].cost !== undefined;
 
 export function recalledLines(recalled: FigureName[], { figures }: Review): string[] {
   return SHEET_FIGURES.filter((figure) => recalled.includes(figure)).map((figure) => {

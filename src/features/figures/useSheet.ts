@@ -27,7 +27,7 @@ export type OpenSheet = {
 };
 
 async function openSheet(source: string, text: string): Promise<OpenSheet> {
-  const sheet = await readSheet(text);
+  const sheet = await readSheet(text, services.now());
   const answers = await recallAnswers(sheet);
   const recalled = Object.keys(answers) as FigureName[];
   return { id: services.newId(), source, sheet, answers, recalled, asked: {} };

@@ -26,8 +26,8 @@ type Props = {
   entry: Entry;
   asOf: AsOf;
   saving: Saving;
-  /** Each new one brings a single stock's verdict into view again. */
-  cue?: unknown;
+  /** Each new one but null brings the ratings into view. */
+  cue: unknown;
   beforeSaving?: () => Promise<void>;
 };
 
@@ -88,6 +88,7 @@ export function EntryReview({ entry, asOf, saving, cue, beforeSaving }: Props) {
       {scans.length > 1 && (
         <>
           <TablePreview
+            cue={cue}
             previews={shares.toSave}
             stocks={scans.length}
             badRows={badRows.length}

@@ -19,17 +19,18 @@ const MOST_ROWS = 5;
 type Props = PropsWithChildren<{
   /** Only those that can be saved. */
   previews: Preview[];
+  cue: unknown;
   stocks: number;
   badRows: number;
   changes: PreviewChanges;
 }>;
 
 /** How a table's stocks are rated, and the top of their ranking. `children` save them. */
-export function TablePreview({ previews, stocks, badRows, changes, children }: Props) {
+export function TablePreview({ previews, cue, stocks, badRows, changes, children }: Props) {
   const title = tableTitle(previews.length, stocks);
   return (
     <>
-      <Answer spoken={title}>
+      <Answer cue={cue} spoken={title}>
         <Card title={title} stripe="action">
           {previews.length > 0 && (
             <>

@@ -1,0 +1,34 @@
+import { FIGURES, REQUIRED_FIGURES } from './figureNames';
+import { ownAnswerFor } from './ownAnswers';
+import type { FigureName, FigureReview, Review } from './reading/types';
+import { SHEET_FIGURES } from './sheetText';
+import type { OpenSheet } from './useSheet';
+
+export type SheetQuestion = FigureReview & {
+  figure: FigureName;
+  isOpen: boolean;
+  /** The rating rests on it, so nothing is rated while it is open. */
+  isNeeded: boolean;
+};
+
+/** The questions to show, and `fault` in their place when no answer could make the text usable. */
+export function questionsOf({ sheet, asked }: OpenSheet, { figures, problem }: Review) {
+  const isLacking = (figure: FigureName) => REQUIRED_FIGURES.includes(figure) && !figures[figure].chosen;
+  const isOpen = (figure: FigureName) =>
+    figures[figure].status === 'asked' || (isLacking(figure) && ownAnswerFor(figure, sheet) !== null);
+  const firstLacking = SHEET_FIGURES.find(isLacking);
+  const fault = firstLacking && !isOpen(firstLacking) ? problem : null;
+  const questions = SHEET_FIGURES.filter((figure) => fault === null && (asked[figure] || isOpen(figure))).map(
+    (figure): SheetQuestion => ({
+      ...(asked[figure] ?? figures[figure]),
+      figure,
+      isOpen: isOpen(figure),
+      isNeeded: FIGURES[figure].cost !== undefined,
+    }),
+  );
+  return {
+    questions,
+    fault,
+    canRate: problem === null && !questions.some((each) => each.isOpen && each.isNeeded),
+  };
+}
