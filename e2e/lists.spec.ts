@@ -46,6 +46,7 @@ test('a ticker’s history draws its chart, and deleting asks first', async ({ a
   await app.tab('History');
   await app.press(/^S0/);
   await app.sees('Strong Buy→Buy');
+  await expect(page.getByTestId('rating-change').first()).toBeVisible();
   await expect(page.getByTestId('score-chart')).toContainText(/−100.*\+100/);
   await app
     .button(/^Delete scan/)
@@ -57,4 +58,48 @@ test('a ticker’s history draws its chart, and deleting asks first', async ({ a
   await app.press('Clear history');
   await app.press('Clear all');
   await app.sees('Your scans will be kept here.');
+});
+
+for (const width of [390, 320]) {
+  test(`at ${width} px, a list's title and controls take a fifth of the screen and seven rows show`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height: 844 });
+    await app.seed({ scans: 40, stocks: 20, watched: 20, industries: 3 });
+    await app.start();
+    await app.startTrial();
+    for (const list of ['Watchlist', 'History']) {
+      await app.tab(list);
+      const rows = app.button(/^S\d+ /);
+      await expect(rows.nth(6)).toBeInViewport({ ratio: 1 });
+      const { y, height } = await app.button(/^Not financial advice/).boundingBox();
+      // On the narrowest phones the notice, which is no control, takes a fourth line.
+      expect(width === 390 ? y + height : y).toBeLessThanOrEqual(844 / 5);
+    }
+    await app.tab('Watchlist');
+    await page.getByRole('switch', { name: 'Edit' }).click();
+    await expect(app.button('Remove S6')).toBeInViewport({ ratio: 1 });
+  });
+}
+
+test('a factor’s industry line opens that industry ranked, and its matches go to the watchlist', async ({
+  app,
+  page,
+}) => {
+  await app.seed({ scans: 24, stocks: 24, industries: 2 });
+  await app.start();
+  await app.press(/^S22 /);
+  await app
+    .text(/among your \d+ Semiconductors/)
+    .nth(2)
+    .click();
+  await app.sees('12 stocks match in Semiconductors');
+  await app.sees('24 stocks, by P/E');
+  await app.press('Find a stock');
+  await page.keyboard.type('s1');
+  await app.sees('5 stocks match in Semiconductors');
+  await app.press('Add to watchlist');
+  await app.tab('Watchlist');
+  await app.sees('5 of 100 stocks');
 });

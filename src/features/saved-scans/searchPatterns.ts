@@ -3,6 +3,7 @@ import { tidyTyping } from '@/utils/reading';
 export const MAX_SEARCH_LENGTH = 60;
 
 const LATIN_LETTERS_END = 0x180;
+const NOTHING = '';
 const UNSOUNDED = /['’‘.]/g;
 
 /** What a search looks in. Apostrophes and dots are left out here and in the search, so "mcdonalds" is found. */
@@ -23,5 +24,6 @@ function spellingsOf(letter: string): string {
 export function searchPatterns(search: string): string[] {
   const text = tidyTyping(search).slice(0, MAX_SEARCH_LENGTH).normalize('NFC').replace(UNSOUNDED, '');
   const words = text.split(/[\0-%(-/:-@[-`{-~\s]+/).filter(Boolean);
+  if (words.length === 0 && text !== '') return [NOTHING];
   return words.map((word) => `*${[...word].map((letter) => `[${spellingsOf(letter)}]`).join('')}*`);
 }
