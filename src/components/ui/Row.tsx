@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   row: { ...surface, alignItems: 'center', borderLeftWidth: size.stripe, flexDirection: 'row' },
   body: { flex: 1, gap: space.xs, justifyContent: 'center', minHeight: size.row, padding: space.md },
   dense: { gap: space.xxs, minHeight: size.row - 2, paddingHorizontal: space.sm, paddingVertical: space.xxs },
-  besideControl: { paddingRight: space.xxs },
+  besideControl: { paddingRight: space.xs },
   denseControl: { flexDirection: 'row', paddingRight: space.xxs, paddingVertical: space.xs },
   control: { gap: space.xs, paddingRight: space.sm, paddingVertical: space.sm },
 });

@@ -39,7 +39,13 @@ export function ScanRow({ scan, heading, aside, factor = 'upside', lastPrice, co
   const isRoomy = useIsRoomy();
   const { price, warning, priceAge, ratedAt, origin } = rowText(scan, lastPrice, now);
   const marks = marksOf(scan, heading ? null : now);
-  const undervalued = marks.undervalued && <RowMark {...marks.undervalued} />;
+  // On the narrowest phones these take the name's room, since the badges fill their own line.
+  const notes = (
+    <>
+      {marks.undervalued && <RowMark {...marks.undervalued} />}
+      {warning && <RowMark label={warning} tone="caution" />}
+    </>
+  );
   const value = valueOf(factor, scan);
   const saysScanned = isRoomy && !scan.isEntered && !ratedAt;
   return (
@@ -50,7 +56,7 @@ export function ScanRow({ scan, heading, aside, factor = 'upside', lastPrice, co
       onPress={onPress ?? (() => router.navigate(`/result/${scan.id}`))}
     >
       <TitleLine title={scan.ticker} name={scan.companyName} {...heading}>
-        {!isRoomy && undervalued}
+        {!isRoomy && notes}
         {priceAge && (
           <Text muted style={finePrint}>
             {priceAge}
@@ -61,15 +67,20 @@ export function ScanRow({ scan, heading, aside, factor = 'upside', lastPrice, co
         </Text>
       </TitleLine>
       <VerdictLine scan={scan} keepsMarks={heading !== undefined}>
-        {isRoomy && undervalued}
-        {warning && <RowMark label={warning} tone="caution" />}
+        {isRoomy && notes}
       </VerdictLine>
       <Wrap gap="xs" style={styles.figures}>
         <Text muted style={finePrint}>
           Score <Figure text={scoreText(scan)} /> · {FACTORS[factor].tag}{' '}
           <Figure
             text={factorValueText(factor, value)}
-            tone={scan.doubt ? 'caution' : FACTORS[factor].isChange ? toneOfSign(value) : undefined}
+            tone={
+              factor === 'upside' && scan.doubt
+                ? 'caution'
+                : FACTORS[factor].isChange
+                  ? toneOfSign(value)
+                  : undefined
+            }
           />
           {ratedAt}
         </Text>
