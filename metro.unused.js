@@ -8,8 +8,8 @@ const WEB = 'react-native-web/dist/';
 const under = (folder, names) => names.split(/\s+/).map((name) => folder + name);
 
 /**
- * Parts that a library imports in every build, but that a release of this app never calls. Each is left out only
- * where `by` imports it. To start using one, take it off this list: it would work in development, and not in a release.
+ * Parts that a library imports, but that this app never calls. Each is left out of the web export, where the browser
+ * tests would meet its absence, and only where `by` imports it. To start using one, take it off this list.
  */
 const UNUSED = [
   { by: 'expo-sqlite/', parts: ['expo/devtools', 'expo-sqlite/build/hooks'] },
@@ -42,7 +42,6 @@ const UNUSED = [
     ),
   },
   { by: 'react-native-svg/src/', parts: under('react-native-svg/src/', 'elements/filters xml') },
-  { by: 'uuid/dist/index.js', parts: under('uuid/dist/', 'v1 v1ToV6 v3 v5 v6 v6ToV1 v7') },
   {
     // The kit's one entry brings every kind of chart.
     by: 'react-native-chart-kit/',
@@ -56,7 +55,6 @@ const UNUSED = [
   {
     // The router has its own container and link parser. The app draws its own headers and tab bar.
     by: ROUTER,
-    platform: 'web',
     parts: [
       ...under(ROUTER, 'views/Sitemap views/EmptyRoute'),
       ...under(`${NAVIGATION}core/`, 'StaticNavigation getPathFromState getStateFromPath'),
@@ -88,11 +86,13 @@ const inPackages = (file) => file.split(path.sep).join('/').split('/node_modules
 /** Whether `importer` can do without `file`, which is a listed part or lies inside one. */
 function isUnused(importer, file, platform) {
   const [from, target] = [inPackages(importer), inPackages(file)];
-  return UNUSED.some(
-    (rule) =>
-      from.startsWith(rule.by) &&
-      (rule.platform ?? platform) === platform &&
-      rule.parts.some((part) => target.startsWith(`${part}.`) || target.startsWith(`${part}/`)),
+  return (
+    platform === 'web' &&
+    UNUSED.some(
+      (rule) =>
+        from.startsWith(rule.by) &&
+        rule.parts.some((part) => target.startsWith(`${part}.`) || target.startsWith(`${part}/`)),
+    )
   );
 }
 

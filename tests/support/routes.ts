@@ -11,6 +11,7 @@ export const ROUTES = [
   '/split',
   '/alerts',
   '/export',
+  '/figures',
   '/paywall',
   '/settings',
   '/settings/connect',
