@@ -169,6 +169,7 @@ describe('the price and its currency', () => {
     expect(await shown('currency', { quote: { price: 40 }, about: { currency: 'JPY' } })).toEqual([
       'JPY',
       'USD',
+      'JPY',
     ]);
   });
 

@@ -176,7 +176,7 @@ export function repliesOf(company, style) {
       (size) => ({
         'cost of revenue': revenue * size * 0.39,
         'total revenue': revenue * size,
-        'interest expense': revenue * size * 0.04,
+        'interest expense': truth.debt * size * 0.04,
         'net interest income': revenue * size * -0.03,
         'interest income': truth.impureIncome * size,
         'net income': profit * size,

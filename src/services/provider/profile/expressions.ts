@@ -3,14 +3,17 @@ import {
   isRegistered,
   register,
   search,
+  TreeInterpreter,
   TYPE_ANY,
   type JSONValue,
 } from '@jmespath-community/jmespath';
 
 import { plainText, strictNumber } from '@/utils/reportedValues';
 import type { SeriesFault } from '../../market-data/types';
+import { failureIn } from './notices';
 import { seriesFaultOf, sixMonthChange } from './priceSeries';
 import { daysBetween } from './rowDates';
+import { cashOf, debtBearing, debtOf, statementDate } from './statements';
 
 // To an expression a faulty series is null, so that `change_6m(a) || b` works. The reason goes beside it.
 const seriesFaults: SeriesFault[] = [];
@@ -22,13 +25,32 @@ function changeNotingFault(pairs: unknown): number | null {
   return change;
 }
 
-register('num', ([value]) => strictNumber(value), [{ types: [TYPE_ANY] }]);
-register('text', ([value]) => plainText(value), [{ types: [TYPE_ANY] }]);
-register('change_6m', ([pairs]) => changeNotingFault(pairs), [{ types: [TYPE_ANY] }]);
-register('days_between', ([from, to]) => daysBetween(from, to), [
-  { types: [TYPE_ANY] },
-  { types: [TYPE_ANY] },
-]);
+/** One part's missing data would otherwise fail the whole expression. */
+function maybe(part: unknown, data: unknown): JSONValue {
+  try {
+    return TreeInterpreter.visit(part as ReturnType<typeof compile>, data as JSONValue) as JSONValue;
+  } catch {
+    return null;
+  }
+}
+
+const FUNCTIONS: Record<string, (...values: unknown[]) => JSONValue> = {
+  num: strictNumber,
+  text: plainText,
+  maybe,
+  change_6m: changeNotingFault,
+  days_between: daysBetween,
+  debt_of: debtOf,
+  debt_bearing: debtBearing,
+  cash_of: cashOf,
+  statement_date: statementDate,
+  failure_in: failureIn,
+};
+
+for (const [name, work] of Object.entries(FUNCTIONS)) {
+  const anyValues = Array.from({ length: work.length }, () => ({ types: [TYPE_ANY] }));
+  register(name, (values) => work(...values), anyValues);
+}
 
 function unknownFunctionIn(node: unknown): string | undefined {
   if (typeof node !== 'object' || node === null) return undefined;

@@ -16,7 +16,7 @@ function ownSuffixOf({ requests }: ProviderProfile, ticker: string): string {
 export function fieldsFor(profile: ProviderProfile, ticker: string): ProviderProfile['fields'] {
   const { fields, fallbackCurrency } = profile;
   if (!fallbackCurrency || ownSuffixOf(profile, ticker) !== '') return fields;
-  return { ...fields, currency: `text(${fields.currency}) || '${fallbackCurrency}'` };
+  return { ...fields, currency: `text(maybe(&${fields.currency}, @)) || '${fallbackCurrency}'` };
 }
 
 /** A currency that the user gave holds for one exchange. Another's prices and market value would be misread in it. */

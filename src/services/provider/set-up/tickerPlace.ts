@@ -38,7 +38,10 @@ export function classSeparatorIn(addresses: Address[], ticker: string): string {
     const pattern = wordPattern(respellShareClass(ticker, '.', mark), 'i');
     return items.some((item) => pattern.test(item));
   };
-  return CLASS_SEPARATORS.find(isUsed) ?? '.';
+  if (respellShareClass(ticker, '.', '') !== ticker) return CLASS_SEPARATORS.find(isUsed) ?? '.';
+  // Where a dot sets off the exchange, as in ACME.US, a share class takes a dash.
+  const hasDottedExchange = items.some((item) => wordPattern(ticker, 'i').test(item) && /\.us$/i.test(item));
+  return hasDottedExchange ? '-' : '.';
 }
 
 /** The address with `{symbol}` where the ticker was, or null if it is not there. Others listed beside it go. */

@@ -1,14 +1,16 @@
-import { byKeys, distinctBy, isNear } from '@/services/figure-finder/compare';
-import type { Figure } from '@/services/figure-finder/figures';
+import { byKeys, distinctBy } from '@/services/figure-finder/compare';
+import { isSamePeriod, type Figure } from '@/services/figure-finder/figures';
 import type { ConceptName } from '@/services/figure-finder/meaning/concepts';
 import { statementScale } from '@/services/figure-finder/units/amounts';
 import type { Market } from '@/services/figure-finder/units/market';
 import { isCurrencyCode } from '@/utils/money';
-import { asStated, derived, nameText, operand, operandBeside, type Proposal } from '../findings/proposals';
-import { keyStep } from '../shapes/syntax';
-import { currenciesNear } from './currency';
+import { asStated, cellOf, derived, nameText, operandBeside, type Proposal } from '../findings/proposals';
+import { fromHere, keyStep, orNull } from '../shapes/syntax';
+import { undressed } from '../shapes/undress';
+import { currenciesNear, isFilings } from './currency';
 
 const MOST_STATEMENTS = 3;
+const MOST_LINES = 4;
 
 /** A balance is best as new as it comes. One in a summary is the latest quarter's. */
 function balances({ figures }: Market, concept: ConceptName): Figure[] {
@@ -26,52 +28,104 @@ function balances({ figures }: Market, concept: ConceptName): Figure[] {
   return distinctBy(sorted, (figure) => (figure.doubtful ? figure : figure.scope)).slice(0, MOST_STATEMENTS);
 }
 
-/** A company with none of the further parts leaves them empty, so only the first must be there. */
-function added(parts: [Figure, ...Figure[]], trusted: boolean, market: Market): Proposal {
-  const [first, ...rest] = parts;
-  const expression = [
-    operand(first),
-    ...rest.map((part) => `not_null(${operandBeside(first, part)}, \`0\`)`),
-  ].join(' + ');
-  return derived(
-    expression,
-    parts.map(nameText).join(' plus '),
-    parts,
-    trusted,
-    statementScale(first, market),
-  );
-}
-
 export const amount = (figure: Figure, market: Market, trusted = true) =>
   asStated(figure, trusted, statementScale(figure, market));
 
+/** Every line of the same statement that plainly has this meaning. One company fills one of them, the next another. */
+function linesBeside(anchor: Figure, concept: ConceptName, market: Market): Figure[] {
+  const [unit, otherUnit] = statementScale(anchor, market).factors;
+  const isAlike = (line: Figure) =>
+    line.request === anchor.request &&
+    isSamePeriod(line, anchor) &&
+    (line.scope === anchor.scope ||
+      (line.table !== undefined && line.table.times[0] === anchor.table?.times[0])) &&
+    (otherUnit !== undefined || statementScale(line, market).factors.includes(unit ?? 1));
+  const isPlain = (line: Figure) => !line.doubtful || (line.extras === 0 && !line.guessed);
+  return market.figures
+    .all(concept)
+    .filter((line) => isAlike(line) && isPlain(line))
+    .slice(0, MOST_LINES);
+}
+
+/** A call with a list of one statement's lines for each argument. Lines of one row find that row once. */
+function callOn(name: string, anchor: Figure, lists: Figure[][]): string {
+  const { table } = anchor;
+  const inOneRow = table && lists.flat().every((line) => line.table?.sorted === table.sorted);
+  const text = (line: Figure) =>
+    inOneRow ? undressed(fromHere(cellOf(line)), line.value) : orNull(operandBeside(anchor, line));
+  const call = `${name}(${lists.map((lines) => `[${lines.map(text).join(', ')}]`.replace(/^\[\]$/, '`null`')).join(', ')})`;
+  return inOneRow ? `(${table.sorted}[-1] | ${call})` : call;
+}
+
+/** A stated total, held against its parts for every company: the example's may add up where the next one's do not. */
+function checkedTotal(name: string, total: Figure, concepts: ConceptName[], market: Market): Proposal {
+  const stated = amount(total, market);
+  // The total's own name can also fit a part.
+  const parts = concepts.map((concept) =>
+    linesBeside(total, concept, market).filter(({ path }) => path !== total.path),
+  );
+  if (parts.flat().length === 0) return stated;
+  const origin = `${stated.origin}, or its parts where they come to more`;
+  return { ...stated, origin, expression: callOn(name, total, [[total], ...parts]) };
+}
+
+const hasTotal = (totals: Figure[], part: Figure) =>
+  totals.some(({ scope, doubtful }) => scope === part.scope && !doubtful);
+
+const sumText = (...parts: (Figure | undefined)[]) =>
+  parts.flatMap((part) => (part ? nameText(part) : [])).join(' plus ');
+
 export function debtProposals(market: Market): Proposal[] {
-  const { beside } = market.figures;
-  const stated = balances(market, 'debt').map((debt) => {
-    const long = beside(debt, 'longDebt');
-    return amount(debt, market, !((long?.number ?? 0) > (debt.number ?? 0) * 1.01));
-  });
+  const totals = balances(market, 'debt');
+  const stated = totals.map((total) => checkedTotal('debt_of', total, ['longDebt', 'shortDebt'], market));
   // Which parts a provider has left out, or counted twice, cannot be told from their names.
-  const sums = balances(market, 'longDebt').flatMap((long) => {
-    const [short, leases] = [beside(long, 'shortDebt'), beside(long, 'leases')];
-    const parts: [Figure, ...Figure[]] = short ? [long, short] : [long];
-    return [added(parts, false, market), ...(leases ? [added([...parts, leases], false, market)] : [])];
-  });
+  const sums = balances(market, 'longDebt')
+    .filter((long) => !hasTotal(totals, long))
+    .flatMap((long) => {
+      const [short, [leases]] = [linesBeside(long, 'shortDebt', market), linesBeside(long, 'leases', market)];
+      const longs = [...new Set([long, ...linesBeside(long, 'longDebt', market)])];
+      const sum = callOn('debt_of', long, [[], longs, short]);
+      const offer = (expression: string, how: string) =>
+        derived(expression, how, [long], false, statementScale(long, market));
+      return [
+        offer(sum, sumText(long, short[0])),
+        ...(leases
+          ? [
+              offer(
+                `${sum} + not_null(${orNull(operandBeside(long, leases))}, \`0\`)`,
+                sumText(long, short[0], leases),
+              ),
+            ]
+          : []),
+      ];
+    });
   return [...stated, ...sums];
 }
 
 export function cashProposals(market: Market): Proposal[] {
-  const { beside } = market.figures;
-  const stated = balances(market, 'cashAndSecurities').map((whole) => {
-    const [cash, securities] = [beside(whole, 'cash'), beside(whole, 'securities')];
-    // Some providers repeat the cash alone under the name of the sum.
-    const isCashAlone = (securities?.number ?? 0) > 0 && isNear(whole.number, cash?.number, 1.001);
-    return amount(whole, market, !isCashAlone);
-  });
-  const sums = balances(market, 'cash').map((cash) => {
-    const securities = beside(cash, 'securities');
-    return securities ? added([cash, securities], true, market) : amount(cash, market, false);
-  });
+  const totals = balances(market, 'cashAndSecurities');
+  const stated = totals.map((total) =>
+    checkedTotal('cash_of', total, ['cash', 'securities', 'currentAssets'], market),
+  );
+  const sums = balances(market, 'cash')
+    .filter((cash) => !hasTotal(totals, cash))
+    .map((cash) => {
+      const securities = linesBeside(cash, 'securities', market);
+      if (!securities[0]) return amount(cash, market, false);
+      const sum = callOn('cash_of', cash, [
+        [],
+        [cash],
+        securities,
+        linesBeside(cash, 'currentAssets', market),
+      ]);
+      return derived(
+        sum,
+        sumText(cash, securities[0]),
+        [cash, securities[0]],
+        true,
+        statementScale(cash, market),
+      );
+    });
   return [...stated, ...sums];
 }
 
@@ -108,8 +162,7 @@ export function statementCurrencyProposals(market: Market, priceCurrency?: Propo
       byKeys((code) => [code.doubtful, code.scope !== balance?.scope, code.request !== balance?.request]),
     );
   if (!balance) return named.map((code) => asStated(code));
-  const isInStatement = ({ table, naming }: Figure) =>
-    (table && table.period !== 'day') || naming.parent.includes('statement');
+  const isInStatement = (code: Figure) => isFilings(code, market.quote);
   const near = currenciesNear(figures, balance).sort(byKeys((code) => [!isInStatement(code)]));
   return [
     ...named.map((code) => asStated(code)),

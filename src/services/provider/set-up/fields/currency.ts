@@ -43,31 +43,55 @@ export function fixedCurrency(code: string): Proposal {
   };
 }
 
+/** A code in a statement is the one that the company reports in, whatever its shares are priced in. */
+export function isFilings({ table, scope, naming }: Figure, quote?: Figure): boolean {
+  if (table && table.period !== 'day') return scope !== quote?.scope;
+  return (
+    naming.parent.includes('statement') || (scope !== quote?.scope && naming.around.includes('statement'))
+  );
+}
+
+/** The codes that may be the price's, the nearest first. */
+export const priceCurrencies = (figures: Figures, quote?: Figure) =>
+  currenciesNear(figures, quote).filter((code) => !isFilings(code, quote));
+
 export function currencyProposals({ figures, quote, quotedPrice }: Market): Proposal[] {
-  const codes = currenciesNear(figures, quote);
-  // In a reply with no prices, "currency" may be the one that the company reports in.
-  const isAmongPrices = (code: Figure) =>
-    (!code.table || code.table.period === 'day' || code.scope === quote?.scope) &&
+  const codes = priceCurrencies(figures, quote).slice(0, 2);
+  const [code] = codes;
+  const fixed = (...likely: unknown[]) =>
+    [
+      ...new Set(
+        likely
+          .map(String)
+          .filter(isCurrencyCode)
+          .map((text) => text.toUpperCase()),
+      ),
+    ].map(fixedCurrency);
+  if (!code) {
+    const filed = [...figures.firm('statementCurrency'), ...figures.firm('currency')];
+    return fixed(...filed.map(({ value }) => value), ...FIXED_CURRENCIES);
+  }
+
+  const first = String(code.value);
+  // Some providers write GBP beside a price in pence.
+  const minor = first === 'GBp' || first === 'ZAc' ? undefined : MINOR_UNITS[first.toUpperCase()];
+  const isAmongPrices =
     !code.naming.around.some((word) => word === 'statement' || word === 'reporting' || word === 'dividend') &&
     PRICE_LEVELS.flatMap(figures.firm).some(
       ({ request, number }) => request === code.request && isNear(number, quotedPrice, 3),
     );
-  const first = String(codes[0]?.value);
-  // Some providers write GBP beside a price in pence.
-  const minor = first === 'GBp' || first === 'ZAc' ? undefined : MINOR_UNITS[first.toUpperCase()];
-  const stated = codes
-    .slice(0, 2)
-    .map((code, at) => asStated(code, at === 0 && !minor && isAmongPrices(code)));
-  const [best] = stated;
-  if (best?.trusted) return stated;
-  if (!best) {
-    const reported = figures.firm('statementCurrency').map(({ value }) => String(value).toUpperCase());
-    return [...new Set([...reported.filter(isCurrencyCode), ...FIXED_CURRENCIES])].map(fixedCurrency);
+  const best = asStated(code, !minor && isAmongPrices);
+  const others = codes.slice(1).map((other) => asStated(other, false));
+  if (best.trusted) return [best, ...others];
+  // In a reply with no prices it may be the filing's, and would relabel the price of a company that reports in another.
+  if (!isAmongPrices && !minor && quotedUnit(first).perMainUnit === 1) {
+    const origin = `${best.origin}, which may be the one that a company reports in`;
+    return [...fixed(first, 'USD'), { ...best, origin }, ...others];
   }
   const inMinorUnit = minor && {
     ...best,
     expression: `replace(upper(${best.expression}), ${quoted(first.toUpperCase())}, ${quoted(minor)})`,
     origin: `${best.origin}, with prices in pence or cents`,
   };
-  return [best, ...(inMinorUnit ? [inMinorUnit] : []), ...stated.slice(1), fixedCurrency('USD')];
+  return [best, ...(inMinorUnit ? [inMinorUnit] : []), ...others, fixedCurrency('USD')];
 }

@@ -2,11 +2,14 @@ import { byKeys } from '@/services/figure-finder/compare';
 import { isSamePeriod, type Figure } from '@/services/figure-finder/figures';
 import { statementScale } from '@/services/figure-finder/units/amounts';
 import type { Market } from '@/services/figure-finder/units/market';
-import { derived, nameText, operandBeside, type Proposal } from '../findings/proposals';
+import { derived, nameText, operand, operandBeside, type Proposal } from '../findings/proposals';
+import { orNull } from '../shapes/syntax';
 import { amount } from './balances';
 import { coversYear, fourQuarters } from './years';
 
 const MOST_REVENUES = 4;
+// In some others, interest of a quarter of the debt is usual.
+const LOW_RATE_CURRENCIES = ['USD', 'EUR', 'GBP', 'CHF', 'CAD', 'AUD', 'JPY'];
 
 /** In one statement, or in two tables whose dates the expression can compare. */
 const canPair = (interest: Figure, revenue: Figure) =>
@@ -19,6 +22,23 @@ function revenueAlone(revenue: Figure, market: Market): Proposal[] {
     sum &&
     derived(sum, `Four quarters of ${nameText(revenue)}`, [revenue], false, statementScale(revenue, market));
   return [...(summed ? [summed] : []), amount(revenue, market, coversYear(revenue))];
+}
+
+/** A debt that each company's interest expense must bear out, where the two are known to be in one unit. */
+export function heldAgainstInterest(debt: Proposal, market: Market): Proposal {
+  const { figures, statementCurrency = 'USD' } = market;
+  const expense = figures.all('interestExpense').find((figure) => !figure.doubtful && coversYear(figure));
+  const revenue = expense && figures.beside(expense, 'revenue');
+  if (!revenue || !LOW_RATE_CURRENCIES.includes(statementCurrency)) return debt;
+  const { group, factors } = statementScale(expense, market);
+  const isSameUnit =
+    factors.length === 1 ? factors.join() === debt.scale?.factors.join() : group === debt.scale?.group;
+  if (!isSameUnit) return debt;
+  return {
+    ...debt,
+    expression: `debt_bearing(${debt.expression}, ${orNull(operand(expense))}, ${orNull(operandBeside(expense, revenue))})`,
+    requests: [...new Set([...debt.requests, expense.request])],
+  };
 }
 
 /**

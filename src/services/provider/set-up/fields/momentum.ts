@@ -3,7 +3,8 @@ import type { Figure } from '@/services/figure-finder/figures';
 import { spokenName } from '@/services/figure-finder/meaning/words';
 import { isRecord } from '@/services/figure-finder/rows';
 import type { Market } from '@/services/figure-finder/units/market';
-import { percentScale } from '@/services/figure-finder/units/percents';
+import { changeInRange, namesRelativeChange, percentScale } from '@/services/figure-finder/units/percents';
+import { seriesFaultIn } from '../../profile/expressions';
 import {
   asStated,
   cellOf,
@@ -19,7 +20,6 @@ import { undressed } from '../shapes/undress';
 import { isUnprovenLetter } from './quote';
 
 const MOST_SERIES = 2;
-const RANGE_SLACK = 1.2;
 
 /** Closes that are not adjusted read a split as a crash, and the example may not have had one to show it. */
 function isAdjusted({ naming, request }: Figure, replies: Replies): boolean {
@@ -48,13 +48,24 @@ function fromStartPrice({ figures, quote }: Market): Proposal[] {
   return [derived(expression, `The price against ${nameText(start)}`, [start, quote], false)];
 }
 
-/** The readings of a change whose starting price lies in the 52-week range. */
-function changesInRange({ number }: Figure, { figures, quotedPrice }: Market): number[] {
-  const [low, high] = [figures.firm('low52')[0]?.number ?? NaN, figures.firm('high52')[0]?.number ?? NaN];
-  return [number ?? NaN, (number ?? NaN) / 100].filter((change) => {
-    const start = quotedPrice / (1 + change);
-    return start >= low / RANGE_SLACK && start <= high * RANGE_SLACK;
-  });
+/** The price series, the likeliest first. */
+function closesIn({ figures }: Market, replies: Replies): Figure[] {
+  return figures
+    .all('close')
+    .filter(({ table }) => table?.period === 'day')
+    .sort(byKeys((close) => [close.doubtful, !isAdjusted(close, replies), close.rank]))
+    .slice(0, MOST_SERIES);
+}
+
+/** Why a series that is there gives no momentum. */
+export function seriesNote(market: Market, replies: Replies): string | undefined {
+  const [close] = closesIn(market, replies);
+  const fault = close && seriesFaultIn(fromSeries(close, replies).expression, replies);
+  if (!fault) return undefined;
+  const prices = `The prices in the ${spokenName(close.request)} reply`;
+  return fault === 'noStart'
+    ? `${prices} do not reach back six months, so they give no momentum. Add an address that asks for more days, or for weekly prices.`
+    : `${prices} jump from one unit to another, so they give no momentum. Try another example ticker.`;
 }
 
 export function momentumProposals(
@@ -62,19 +73,12 @@ export function momentumProposals(
   replies: Replies,
   read: (expression: string) => unknown,
 ): Proposal[] {
-  const series = market.figures
-    .all('close')
-    .filter(({ table }) => table?.period === 'day')
-    .sort(byKeys((close) => [close.doubtful, !isAdjusted(close, replies), close.rank]))
-    .slice(0, MOST_SERIES)
-    .map((close) => fromSeries(close, replies));
+  const series = closesIn(market, replies).map((close) => fromSeries(close, replies));
   const changes = market.figures.all('momentum').slice(0, 3);
   const worked = changes.length > 0 && series[0] ? Number(read(series[0].expression) ?? NaN) / 100 : NaN;
   const stated = changes.map((change) => {
-    const possible = changesInRange(change, market);
-    const evidence = [worked, ...(possible.length === 1 ? possible : [])];
-    // A bare "change" may be in money, unless a series bears it out.
-    const isRelative = /percent|pct|%|return|perf|momentum/i.test(change.trail.join() + String(change.value));
+    const evidence = [worked, ...changeInRange(change, market)];
+    const isRelative = namesRelativeChange(change.trail.join() + String(change.value));
     const isBorneOut = [1, 100].some(
       (factor) => Math.abs(((change.number ?? NaN) * factor) / (worked * 100) - 1) < 0.15,
     );

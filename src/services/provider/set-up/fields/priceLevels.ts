@@ -1,13 +1,13 @@
 import { byKeys, isNear } from '@/services/figure-finder/compare';
 import type { Figure } from '@/services/figure-finder/figures';
+import { boundsPrice, isPlausibleTarget, levelFactor } from '@/services/figure-finder/units/levels';
 import type { Market } from '@/services/figure-finder/units/market';
 import type { Scale } from '@/services/figure-finder/units/scale';
 import { asStated, derived, nameText, type Proposal } from '../findings/proposals';
 import { currenciesNear } from './currency';
 
-/** A price level a hundred times off the price may be in pounds beside pence, or the other way round. */
 function levelScale({ number, request }: Figure, { quotedPrice }: Market): Scale | undefined {
-  const factor = [100, 0.01].find((times) => isNear((number ?? NaN) * times, quotedPrice, 4));
+  const factor = levelFactor(number ?? NaN, quotedPrice);
   return factor ? { group: `${request} price levels`, factors: [factor, 1] } : undefined;
 }
 
@@ -34,16 +34,14 @@ export function targetProposals(market: Market): Proposal[] {
     // Each row of a dated list may be one analyst's.
     const isConsensus =
       !target.table || target.naming.own.some((word) => word === 'mean' || word === 'median');
-    const isPlausible = target.blank || isNear(target.number, market.quotedPrice, 3);
+    const isPlausible = target.blank || isPlausibleTarget(target.number, market.quotedPrice);
     const scale = ownCurrencyOf(target, market) ? undefined : levelScale(target, market);
     return asStated(target, agreed && isConsensus && isPlausible, scale);
   });
 }
 
 export function rangeProposals(end: 'low52' | 'high52', market: Market): Proposal[] {
-  const holdsPrice = (level: number) =>
-    isNear(level, market.quotedPrice, 20) &&
-    (end === 'low52' ? level <= market.quotedPrice * 1.1 : level >= market.quotedPrice / 1.1);
+  const holdsPrice = (level: number) => boundsPrice(end, level, market.quotedPrice);
   const stated = market.figures
     .all(end)
     .map((level) => asStated(level, holdsPrice(level.number ?? NaN), levelScale(level, market)));

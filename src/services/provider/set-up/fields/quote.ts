@@ -1,6 +1,5 @@
 import { byKeys, isNear } from '@/services/figure-finder/compare';
 import type { Figure, Figures } from '@/services/figure-finder/figures';
-import type { Market } from '@/services/figure-finder/units/market';
 import { momentOf } from '@/utils/reportedValues';
 import { DAY_MS } from '@/utils/time';
 import { asStated, type Proposal } from '../findings/proposals';
@@ -18,10 +17,21 @@ export const isUnprovenLetter = (figure: Figure) =>
 export function pricesIn(figures: Figures): Figure[] {
   const isQuote = ({ naming }: Figure) =>
     [...naming.around, ...naming.hints].some((word) => ['quote', 'last', 'price'].includes(word));
+  // A fund has no such figures, and so would have no price.
+  const isAmongStatements = ({ record }: Figure) =>
+    figures.all('revenue').some((revenue) => revenue.record === record);
   return figures
     .all('price')
     .filter(({ number, table }) => (number ?? 0) > 0 && (!table?.period || table.period === 'day'))
-    .sort(byKeys((figure) => [figure.doubtful, isHistory(figure), !isQuote(figure), figure.rank]));
+    .sort(
+      byKeys((figure) => [
+        figure.doubtful,
+        isHistory(figure),
+        !isQuote(figure),
+        isAmongStatements(figure),
+        figure.rank,
+      ]),
+    );
 }
 
 export function priceProposals(prices: Figure[]): Proposal[] {
@@ -40,7 +50,8 @@ export function priceProposals(prices: Figure[]): Proposal[] {
   );
 }
 
-export function quotedAtProposals({ figures, quote }: Market, now: Date): Proposal[] {
+/** The times that may be the quote's, the likeliest first. One that stands apart from the price is in doubt. */
+export function quoteTimes(figures: Figures, quote: Figure | undefined, now: Date): Figure[] {
   const isPast = ({ value }: Figure) => (momentOf(value)?.getTime() ?? Infinity) < now.getTime() + 2 * DAY_MS;
   const holder = ({ trail }: Figure) => trail.slice(0, -1).join();
   // A reply can give the same price in two places, and its time in only one.
@@ -57,5 +68,5 @@ export function quotedAtProposals({ figures, quote }: Market, now: Date): Propos
     .filter((time) => time.scope === quote?.scope && isPast(time) && (isBeside(time) || !time.doubtful))
     .sort(byKeys((time) => [!isBeside(time), time.doubtful, time.rank]))
     .slice(0, 3)
-    .map((time) => asStated(time, isBeside(time)));
+    .map((time) => ({ ...time, doubtful: time.doubtful || !isBeside(time) }));
 }

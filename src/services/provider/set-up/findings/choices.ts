@@ -43,7 +43,7 @@ function unitText(field: FieldName, factor: number): string {
 /** One choice for each unit that a proposal may be in, without its value. */
 export function readingsOf(
   field: FieldName,
-  { expression, origin, requests, scale, trusted }: Proposal,
+  { expression, origin, requests, dates, scale, trusted }: Proposal,
 ): Omit<FieldChoice, 'value'>[] {
   // An answer about another field's unit must not settle a figure whose meaning is also in doubt.
   const group = `${scale?.group}${trusted ? '' : `, ${field}`}`;
@@ -51,6 +51,7 @@ export function readingsOf(
     expression: scaled(expression, factor),
     origin: origin + unitText(field, factor),
     requests,
+    ...(dates?.length && { dates }),
     ...(scale && scale.factors.length > 1 && { unit: { group, factor } }),
   }));
 }

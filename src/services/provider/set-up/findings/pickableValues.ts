@@ -18,7 +18,8 @@ const AMOUNTS: FieldName[] = ['marketCap', 'debt', 'cashAndSecurities', 'impureI
 
 /** The value as a field of this kind would hold it, or null. */
 function ofKind(field: FieldName, value: unknown): string | number | null {
-  if (field === 'quotedAt') return timeOf(value) === null ? null : (value as string | number);
+  if (field === 'quotedAt' || field === 'statementsAt')
+    return timeOf(value) === null ? null : (value as string | number);
   const text = numberIn(value) === null ? plainText(value) : null;
   if (/currency$/i.test(field)) return text !== null && isCurrencyCode(text) ? text : null;
   return TEXT_FUNDAMENTALS.some((name) => name === field) ? text : numberIn(value);

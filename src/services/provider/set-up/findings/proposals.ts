@@ -13,6 +13,7 @@ export type Proposal = {
   expression: string;
   origin: string;
   requests: string[];
+  dates?: string[];
   trusted: boolean;
   scale?: Scale;
   /** The provider has a place for the figure, so other companies may have it where the example does not. */
@@ -56,7 +57,6 @@ export function operandBeside(anchor: Figure, figure: Figure): string {
   return `num(${rowDate(anchor)} == ${rowDate(figure)} && ${operand(figure)})`;
 }
 
-// The brackets matter: this JMESPath multiplies before it divides.
 export const percentOf = (top: string, bottom: string) => `(${top} / ${bottom}) * \`100\``;
 
 export const percentChangeOf = (later: string, earlier: string) =>
@@ -66,11 +66,15 @@ export function earlierNumber(figure: Figure, back: number): number {
   return numberIn(evaluate(fromHere(cellOf(figure)), figure.table?.recent[back] ?? null)) ?? NaN;
 }
 
+const statementDates = (places: Place[]) =>
+  places.flatMap((place) => (place.table && place.table.period !== 'day' ? [rowDate(place)] : []));
+
 export function asStated(figure: Place & { doubtful?: boolean }, trusted = true, scale?: Scale): Proposal {
   return {
     expression: undressed(figure.path, figure.value),
     origin: `${nameText(figure)} ${sourceText(figure)}`,
     requests: [figure.request],
+    dates: statementDates([figure]),
     trusted: trusted && !figure.doubtful,
     scale,
     named: true,
@@ -89,6 +93,7 @@ export function derived(
     expression,
     origin: `${how} ${sourceText(parts[0])}`,
     requests: [...new Set(parts.map(({ request }) => request))],
+    dates: statementDates(parts),
     trusted: trusted && parts.every(({ doubtful }) => !doubtful),
     scale,
   };

@@ -16,6 +16,8 @@ export type FieldChoice = {
   origin: string;
   /** The names of the requests that the expression reads. */
   requests: string[];
+  /** Expressions for the dates of the statements that it reads. */
+  dates?: string[];
   /** Set while the unit is in doubt. Choices with the same `group` are settled by one answer: the same `factor`. */
   unit?: { group: string; factor: number };
 };

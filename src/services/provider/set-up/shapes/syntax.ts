@@ -13,5 +13,8 @@ export const keyStep = (key: string) => `.${identifier(key)}`;
 /** The pipe ends the filter's projection, so that a next step applies to the list and not to each row. */
 export const filterStep = (condition: string) => `[?${condition}] | @`;
 
+/** Null where the expression would fail, as sorting a table that a company lacks does. */
+export const orNull = (expression: string) => `maybe(&${expression}, @)`;
+
 /** Steps as an expression of their own. */
 export const fromHere = (steps: string) => (steps.startsWith('.') ? steps.slice(1) : `@${steps}`);
