@@ -82,7 +82,7 @@ for (const width of [390, 320]) {
     }
     await app.press('Scan all');
     await app.sees(/^7 compliant/);
-    await app.press('Dismiss');
+    await app.press('Close');
     await expect(app.button('Edit T06 holding')).toBeInViewport({ ratio: 1 });
   });
 }

@@ -1,3 +1,4 @@
+import { oldQuoteAge } from '@/features/rating/quoteAge';
 import { ageText, DAY_MS, dayText, localDay, momentText } from '@/utils/time';
 
 import type { LastPrice } from './lastPrices';
@@ -16,9 +17,17 @@ export function quoteTimeText(quotedAt: string | null): string {
   return quotedAt === null ? 'Quote time not given' : `Quoted ${dateOnly(quotedAt) ?? momentText(quotedAt)}`;
 }
 
-export function priceAgeText({ quotedAt, fetchedAt }: LastPrice, now: Date, isBrief = false): string {
-  const age = (quotedAt && dateOnly(quotedAt)) ?? ageText(quotedAt ?? fetchedAt, now);
-  return isBrief ? age : `${quotedAt === null ? 'fetched' : 'quoted'} ${age}`;
+export function briefPriceAge({ quotedAt, fetchedAt }: LastPrice, now: Date): string {
+  return (quotedAt && dateOnly(quotedAt)) ?? ageText(quotedAt ?? fetchedAt, now);
+}
+
+export function priceAgeText(lastPrice: LastPrice, now: Date): string {
+  return `${lastPrice.quotedAt === null ? 'fetched' : 'quoted'} ${briefPriceAge(lastPrice, now)}`;
+}
+
+/** Such as "15 days old", once a price is old enough for a warning. It counts on after the price was fetched. */
+export function oldPriceAge({ quotedAt, fetchedAt }: LastPrice, now: Date): string | null {
+  return oldQuoteAge(quotedAt ?? fetchedAt, now.toISOString());
 }
 
 /** Below 0 when `arrived` is the older quote, above 0 when it is the newer, and 0 when the times cannot tell. */

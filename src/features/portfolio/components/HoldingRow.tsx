@@ -8,12 +8,14 @@ import { Text } from '@/components/ui/Text';
 import { finePrint } from '@/constants/theme';
 import { LastPriceNote } from '@/features/prices/components/LastPriceNote';
 import type { Priced } from '@/features/prices/lastPrices';
+import { briefPriceAge, oldPriceAge } from '@/features/prices/priceAge';
 import { useIsRoomy } from '@/features/rating/components/useIsRoomy';
 import { ratingBadge } from '@/features/rating/verdictText';
 import { RowMark, TitleLine, VerdictLine } from '@/features/saved-scans/components/StockLines';
 import type { ScanSummary } from '@/features/saved-scans/scanSummary';
 import { lotText } from '@/features/splits/splitText';
 import { useNow } from '@/services/queries/Clock';
+import type { Numeric } from '@/utils/decimal';
 import { priceTextFor } from '@/utils/money';
 import { ageText, DAY_MS } from '@/utils/time';
 
@@ -37,11 +39,12 @@ export function HoldingRow({ holding, scan, failure, onScan }: Props) {
   const now = useNow();
   const isRoomy = useIsRoomy();
   const valuation = valueHolding(holding);
-  const gain = mayHaveSplit(holding) ? (
-    <RowMark label="May have split" tone="caution" />
-  ) : (
-    <GainText valuation={valuation} currency={currency} />
-  );
+  const showPrice = (price: Numeric, code: string) => priceTextFor(shares, price, code);
+  // A price that needs no warning is set among the other figures. With no room, it takes the name's place.
+  const fresh =
+    lastPrice && !failure && !oldPriceAge(lastPrice, now)
+      ? { price: `at ${showPrice(lastPrice.price, lastPrice.currency)}`, age: briefPriceAge(lastPrice, now) }
+      : null;
   const isOldScan = scan && now.getTime() - Date.parse(scan.scannedAt) > OLD_SCAN_MS;
   const aside = [isOldScan && `Scanned ${ageText(scan.scannedAt, now)}`, note].filter(Boolean).join(' · ');
   return (
@@ -57,22 +60,20 @@ export function HoldingRow({ holding, scan, failure, onScan }: Props) {
         />
       }
     >
-      <TitleLine title={ticker} name={scan?.companyName}>
-        {!isRoomy && gain}
+      <TitleLine title={ticker} name={fresh && !isRoomy ? `${fresh.price}, ${fresh.age}` : scan?.companyName}>
+        {fresh && isRoomy && <FinePrint>{fresh.age}</FinePrint>}
         <ValueText valuation={valuation} currency={currency} />
       </TitleLine>
-      <VerdictLine scan={scan}>{isRoomy && gain}</VerdictLine>
+      <VerdictLine scan={scan}>{fresh && isRoomy && <FinePrint>{fresh.price}</FinePrint>}</VerdictLine>
       <Wrap spread gap="xs" style={styles.figures}>
-        <Text muted style={finePrint}>
-          {lotText(holding, { isBrief: !isRoomy })}
-        </Text>
-        <LastPriceNote
-          lastPrice={lastPrice}
-          failure={failure}
-          showPrice={(price, code) => priceTextFor(shares, price, code)}
-          isBrief={!isRoomy}
-        />
+        <FinePrint>{lotText(holding, { isBrief: !isRoomy })}</FinePrint>
+        {mayHaveSplit(holding) ? (
+          <RowMark label="May have split" tone="caution" />
+        ) : (
+          <GainText valuation={valuation} currency={currency} />
+        )}
       </Wrap>
+      {!fresh && <LastPriceNote lastPrice={lastPrice} failure={failure} showPrice={showPrice} />}
       {lastPrice && lastPrice.currency !== currency && (
         <Text tone="caution" style={finePrint}>
           {`The price is in ${lastPrice.currency} and this holding is in ${currency}, so it has no value or gain.`}
@@ -84,6 +85,14 @@ export function HoldingRow({ holding, scan, failure, onScan }: Props) {
         </Text>
       )}
     </Row>
+  );
+}
+
+function FinePrint({ children }: { children: string }) {
+  return (
+    <Text muted style={finePrint}>
+      {children}
+    </Text>
   );
 }
 
