@@ -173,6 +173,11 @@ test.each([
     { median: 7, count: 30, place: 21 },
     'Median 7% among your 30 Semiconductors; this one is 21st highest.',
   ],
+  [
+    'roe',
+    { median: 9, count: 6, place: 6 },
+    'Median 9% among your 6 Semiconductors; this one is the lowest.',
+  ],
   ['peRatio', { median: 18.25, count: 5, place: null }, 'Median 18.3 among your 5 Semiconductors.'],
 ])('the industry line for %s at %j', (factor, place, line) => {
   expect(industryText(factor, 'Semiconductors', place)).toBe(line);

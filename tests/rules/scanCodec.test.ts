@@ -107,6 +107,12 @@ test.each([1, 2, 3])('a version %d record that loses or garbles any part is dama
   expect(records.filter(decoded)).toEqual([]);
 });
 
+test('garbled entered figures never reach the form', () => {
+  const record = RECORDS[3].find(({ entered }) => entered);
+  for (const fault of [{ price: 0 }, { peRatio: 'low' }, { industry: 7 }, { quotedAt: 'soon' }])
+    expect(decoded({ ...record, entered: { ...record.entered, ...fault } })).toBeNull();
+});
+
 test('an absent advanced metric is only missing', () => {
   const [record] = RECORDS[1];
   const advanced = { ...record.advanced, beta: undefined };

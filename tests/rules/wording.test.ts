@@ -4,10 +4,11 @@ import * as fc from 'fast-check';
 
 import { alertMessage } from '@/features/alert-triggers/priceAlert';
 import * as wording from '@/features/disclaimer/wording';
+import { halalAboveText } from '@/features/halal/halalAbove';
 import { BANDS } from '@/features/rating/bands';
 import { METHOD_TEXT } from '@/features/rating/methodText';
 import { stepsAnswers, stepsLine } from '@/features/rating/stepsText';
-import { undervaluedText } from '@/features/rating/undervalued';
+import { undervaluedPriceText, undervaluedText } from '@/features/rating/undervalued';
 import { summaryOf } from '@/features/rating/whyText';
 
 import { anyFigures } from '../support/arbitraries';
@@ -52,7 +53,13 @@ test.each([
 test('every band’s sentence, caution and step describes, and never instructs or promises', () => {
   const texts = fc.sample(anyFigures, 1500).flatMap((figures) => {
     const scan = scanOf('ACME', figures);
-    const lines = [summaryOf(scan), undervaluedText(scan, null).reason, ...stepsAnswers(scan).map(stepsLine)];
+    const lines = [
+      summaryOf(scan),
+      undervaluedText(scan).reason,
+      ...Object.values(undervaluedPriceText(scan) ?? {}),
+      halalAboveText(scan) ?? '',
+      ...stepsAnswers(scan).map(stepsLine),
+    ];
     return [...scan.explanation, ...scan.cautions, ...scan.halal.reasons, ...lines];
   });
   const all = texts.join('\n');

@@ -11,6 +11,7 @@ const maybe = (arbitrary) => fc.option(arbitrary, { freq: 5 });
 
 export const anyFigures = fc.record({
   price: fc.constant(100),
+  currency: fc.constant('USD'),
   analystTarget: maybe(
     fc.oneof(
       figure.map((upside) => 100 + upside),

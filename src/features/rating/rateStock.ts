@@ -1,6 +1,5 @@
-import type { NumberFundamental } from '@/services/market-data/types';
+import type { NumberFundamental, StockData } from '@/services/market-data/types';
 import { finiteOrNull, percentChange } from '@/utils/finite';
-import { DEFAULT_CURRENCY } from '@/utils/money';
 
 import { FACTOR_KEYS, type FactorKey } from './bands';
 import { cautionsFor } from './cautions';
@@ -11,17 +10,7 @@ import { scoreFactors, type Scoring } from './score';
 import { explain, notInPlanText, type Explained } from './sentences';
 import { isUndervalued } from './undervalued';
 
-export type RatingFigures = Omit<FactorValues, 'upsidePct'> & { price: number; analystTarget: number | null };
-
-type RatingInput = RatingFigures & {
-  currency?: string;
-  targetCurrency?: string | null;
-  equity?: number | null;
-  setAside?: SetAside;
-  notInPlan?: NumberFundamental[];
-  quotedAt?: string | null;
-  scannedAt?: string;
-};
+type RatingInput = StockData & { scannedAt: string; setAside?: SetAside };
 
 export type Appraisal = FactorValues &
   Scoring &
@@ -64,14 +53,7 @@ const FIGURE_OF = {
 
 /** The whole rating for one stock whose price is above zero. */
 export function rateStock(input: RatingInput): Appraisal {
-  const {
-    price,
-    currency = DEFAULT_CURRENCY,
-    setAside = {},
-    notInPlan = [],
-    quotedAt,
-    scannedAt = '',
-  } = input;
+  const { price, currency, setAside = {}, notInPlan = [], quotedAt, scannedAt } = input;
   const ownFaults: Partial<Record<FactorKey, string>> = {
     roe: equityFault(input),
     upside: targetFault(input),

@@ -9,6 +9,12 @@ function ordinal(place: number): string {
   return numberText(place) + ((!isTeen && ['th', 'st', 'nd', 'rd'][place % 10]) || 'th');
 }
 
+/** Places count from the best figure, which for a P/E is the lowest. */
+function placeText(factor: FactorKey, place: number, count: number): string {
+  const [best, worst] = factor === 'peRatio' ? ['lowest', 'highest'] : ['highest', 'lowest'];
+  return place === 1 ? `the ${best}` : place === count ? `the ${worst}` : `${ordinal(place)} ${best}`;
+}
+
 /** Such as "Median 34 among your 12 Semiconductors; this one is 3rd lowest." */
 export function industryText(
   factor: FactorKey,
@@ -16,7 +22,6 @@ export function industryText(
   { median, count, place }: IndustryPlace,
 ): string {
   const middle = edgeText(factor, Decimal(median).round(placesFor(factor, median)).toNumber());
-  const end = factor === 'peRatio' ? 'lowest' : 'highest';
-  const own = place === null ? '' : `; this one is ${place === 1 ? 'the' : ordinal(place)} ${end}`;
+  const own = place === null ? '' : `; this one is ${placeText(factor, place, count)}`;
   return `Median ${middle} among your ${numberText(count)} ${industry}${own}.`;
 }

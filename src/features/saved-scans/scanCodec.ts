@@ -1,5 +1,5 @@
 import { FACTOR_KEYS, RATINGS } from '@/features/rating/bands';
-import { ADVANCED_FUNDAMENTALS, type StockData } from '@/services/market-data/types';
+import { ADVANCED_FUNDAMENTALS, NUMBER_FUNDAMENTALS, TEXT_FUNDAMENTALS } from '@/services/market-data/types';
 import { isFlag, isMoment, isNumber, isText, listOf, oneOf, orNull, shaped, type Check } from '@/utils/shape';
 
 import type { Scan } from './scanRecord';
@@ -14,6 +14,10 @@ const each = <Key extends string, Value>(keys: readonly Key[], value: Value) =>
 
 const figure = orNull(isNumber);
 const isPositive: Check = (value) => isNumber(value) && (value as number) > 0;
+const orAbsent =
+  (check: Check): Check =>
+  (value) =>
+    value === undefined || check(value);
 const subScore = oneOf([-2, -1, 0, 1, 2]);
 
 const isStoredScan = shaped<StoredScan>({
@@ -28,7 +32,13 @@ const isStoredScan = shaped<StoredScan>({
   ...{ factorsReported: isNumber, factorsSetAside: listOf(oneOf(FACTOR_KEYS)), insufficientData: isFlag },
   ...{ preface: orNull(isText), sentences: shaped(each(FACTOR_KEYS, isText)), cautions: listOf(isText) },
   ...{ rulesVersion: isPositive, statementsAt: orNull(isMoment) },
-  entered: orNull(shaped<Pick<StockData, 'price' | 'currency'>>({ price: isPositive, currency: isText })),
+  entered: orNull(
+    shaped({
+      ...{ price: isPositive, currency: isText, quotedAt: orNull(isMoment) },
+      ...each(NUMBER_FUNDAMENTALS, orAbsent(figure)),
+      ...each(TEXT_FUNDAMENTALS, orAbsent(orNull(isText))),
+    }),
+  ),
   advanced: shaped(each(ADVANCED_FUNDAMENTALS, figure)),
   halal: shaped<Scan['halal']>({
     status: oneOf(['COMPLIANT', 'NON_COMPLIANT', 'DOUBTFUL', 'UNKNOWN']),

@@ -4,7 +4,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Column, Wrap } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { countText } from '@/utils/numberText';
+import { countText, toneOfSign } from '@/utils/numberText';
 
 import { RATINGS } from '../bands';
 import type { Appraisal } from '../rateStock';
@@ -25,7 +25,7 @@ export type RatingHeadProps = {
 /** The badge and the score, then what they alone would hide: a changed rating, and that there are cautions. */
 export function RatingHead({ appraisal, previous, onCautions }: RatingHeadProps & { appraisal: Appraisal }) {
   const { rating, insufficientData, cautions } = appraisal;
-  const { label, word, tone } = RATINGS[rating];
+  const { label, word } = RATINGS[rating];
   const hasChanged =
     previous && !previous.insufficientData && !insufficientData && previous.rating !== rating;
   const cautionCount = cautions.length > 0 && (
@@ -49,7 +49,12 @@ export function RatingHead({ appraisal, previous, onCautions }: RatingHeadProps 
       </Wrap>
       {(hasChanged || cautionCount) && (
         <Wrap style={styles.marks}>
-          {hasChanged && <Badge label={ratingChangeText(previous.rating, rating)} tone={tone} />}
+          {hasChanged && (
+            <Badge
+              label={ratingChangeText(previous.rating, rating)}
+              tone={toneOfSign(appraisal.score - previous.score)}
+            />
+          )}
           {cautionCount && onCautions ? (
             <Tappable onPress={onCautions} style={[styles.fitted, styles.target]}>
               {cautionCount}

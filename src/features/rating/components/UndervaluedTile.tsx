@@ -33,7 +33,7 @@ export function UndervaluedTile({ stock, action }: { stock: RatedStock; action?:
         <Column style={styles.words}>
           <Text variant="small" tone="neutral">
             <Text variant="strong">{text.price}</Text>
-            {text.proviso}
+            {text.proviso.replace('if ', 'if\u00A0')}
           </Text>
         </Column>
         {action}
