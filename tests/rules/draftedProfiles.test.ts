@@ -130,8 +130,15 @@ test('lines under labels, in millions, are held against their total too', async 
   expect(read({ balance: lines(4) }).debt).toBe(900e6);
 });
 
+const series = (name, value) => ({ [name]: withYearBefore({ date: '2030-03-31', currency: 'EUR', value }) });
+
+test('among a hundred tables, the statements’ currency is that of the debt’s own', async () => {
+  const others = Array.from({ length: 99 }, (_, at) => series(`note${'x'.repeat(at)}`, 1));
+  const { read } = await draft({ quote: QUOTE, lines: [...others, series('totalDebt', 9 * B)] });
+  expect(read({ lines: [series('totalDebt', B)] }).statementCurrency).toBe('EUR');
+});
+
 test('a company that lacks one of the example’s tables still has its total', async () => {
-  const series = (name, value) => ({ [name]: withYearBefore({ date: '2030-03-31', value }) });
   const { read } = await draft({
     quote: QUOTE,
     lines: [series('totalDebt', 9 * B), series('longTermDebt', 7 * B)],

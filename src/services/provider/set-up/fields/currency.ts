@@ -16,6 +16,12 @@ const PRICE_LEVELS: ConceptName[] = ['price', 'close', 'high52', 'low52', 'targe
 
 const sharedStart = (a: string[], b: string[]) => [...a, ''].findIndex((name, at) => name !== b[at]);
 
+/** Some replies have a table, and a code, for each of a hundred lines. Only those of lines that are read matter. */
+export function withoutIdleCodes(found: [ConceptName, Figure][]): [ConceptName, Figure][] {
+  const inUse = new Set(found.flatMap(([concept, { scope }]) => (concept === 'currency' ? [] : [scope])));
+  return found.filter(([, { table, scope }]) => !table || inUse.has(scope));
+}
+
 /** Currency codes by their nearness to a figure. */
 export function currenciesNear(figures: Figures, anchor?: Figure): Figure[] {
   return figures

@@ -8,7 +8,7 @@ import {
   statementCurrencyProposals,
 } from '../fields/balances';
 import { companyNameProposals, industryProposals } from '../fields/company';
-import { currencyProposals, priceCurrencies } from '../fields/currency';
+import { currencyProposals, priceCurrencies, withoutIdleCodes } from '../fields/currency';
 import { heldAgainstInterest, incomeProposals } from '../fields/income';
 import { momentumProposals, seriesNote } from '../fields/momentum';
 import { rangeProposals, targetCurrencyProposals, targetProposals } from '../fields/priceLevels';
@@ -63,7 +63,7 @@ export async function findFields(
     found.flat(),
     quoteTimeIn(figuresIn(found.flat()), example.now),
   );
-  const figures = figuresIn(current);
+  const figures = figuresIn(withoutIdleCodes(current));
   const read = abridgedReader(
     replies,
     current.flatMap(([, { table }]) => table ?? []),
