@@ -1,7 +1,4 @@
 // The provider at the terminal. It keeps the profile's limits but stores nothing, so each command counts from zero.
-import { readFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
-
 import { fileText } from '@/services/files/fileText';
 import { MarketDataError } from '@/services/market-data/failures';
 import { FakeMarketDataSource } from '@/services/market-data/FakeMarketDataSource';
@@ -11,9 +8,11 @@ import { ProviderGateway } from '@/services/provider/gateway/ProviderGateway';
 import { readKey } from '@/services/provider/gateway/readKey';
 import { RequestCount } from '@/services/provider/gateway/RequestCount';
 import { BUNDLED_PROFILE } from '@/services/provider/profile/bundledProfile';
-import { readProfile } from '@/services/provider/profile/readProfile';
-import { ExplainedError, explainFailure } from '@/utils/explainedError';
+import { readProfile, readSavedProfile } from '@/services/provider/profile/readProfile';
+import { ExplainedError } from '@/utils/explainedError';
 import type { Reading } from '@/utils/reading';
+
+import { bytesOf } from './terminalFiles';
 
 function required<T>({ value, problem }: Reading<T>, place: string): T {
   if (problem !== undefined) throw new ExplainedError(`${place}: ${problem}`);
@@ -25,14 +24,12 @@ export function terminalQueue(): JobQueue {
 }
 
 async function gatewayFrom(file: string | undefined): Promise<ProviderGateway | null> {
-  // npm runs scripts from the project's root; INIT_CWD is where the command was typed.
-  const readText = async (path: string) =>
-    fileText(await readFile(resolve(process.env.INIT_CWD ?? '.', path)));
-  const text = file
-    ? await explainFailure(`${file}: the file could not be read.`, () => readText(file))
-    : BUNDLED_PROFILE;
+  const text = file ? fileText(await bytesOf(file)) : BUNDLED_PROFILE;
   if (text === null) return null;
-  const profile = required(readProfile(text), file ?? 'provider-profile.json');
+  const profile = required(
+    file ? readProfile(text) : readSavedProfile(text),
+    file ?? 'provider-profile.json',
+  );
   const typedKey = process.env.PROVIDER_KEY;
   if (profile.key && !typedKey) return null;
   const key = typedKey ? required(readKey(typedKey), 'PROVIDER_KEY') : '';

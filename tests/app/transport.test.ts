@@ -2,11 +2,12 @@
 import * as fc from 'fast-check';
 import { Platform } from 'react-native';
 
-import { sendGet } from '@/services/provider/gateway/transport';
+import { NoConnectionError, sendGet } from '@/services/provider/gateway/transport';
 
 import { device } from '../support/device';
 import { deferred } from '../support/loopbackProvider';
 import { serveOnLoopback } from '../support/loopbackServer';
+import { ExpoFetchModule } from '../support/standIns/fetchModule';
 
 const QUOTE = '{"name":"Münchener \\"Rück\\" }] 株式会社","closes":[1,2,{"last":3}]}';
 
@@ -80,7 +81,7 @@ describe.each([
       response.on('close', closed.resolve);
       start(response, Buffer.from('1234')).write('12', () => setTimeout(() => aborter.abort(), 50));
     };
-    expect(await failureOf(get({ signal: aborter.signal }))).toBe('unreachable');
+    expect(await failureOf(get({ signal: aborter.signal }))).toBe('cancelled');
     await closed.promise;
   });
 
@@ -110,5 +111,28 @@ test.each(['{"price":}', '<html>{', 'Limit reached ['])(
 test('nothing is sent once the signal is aborted', async () => {
   const aborter = new AbortController();
   aborter.abort();
-  expect([await failureOf(get({ signal: aborter.signal })), requests]).toEqual(['unreachable', []]);
+  expect([await failureOf(get({ signal: aborter.signal })), requests]).toEqual(['cancelled', []]);
+});
+
+test('only a request that met no reply at all is taken to have reached nobody', async () => {
+  reply = (response) =>
+    response.writeHead(200, declaring(9)).write('1', () => setTimeout(() => response.destroy(), 200));
+  await expect(get()).rejects.not.toBeInstanceOf(NoConnectionError);
+  server.close();
+  await expect(get()).rejects.toBeInstanceOf(NoConnectionError);
+});
+
+test('Android’s refusal of plain HTTP is named', async () => {
+  const refusal =
+    'java.net.UnknownServiceException: CLEARTEXT communication to 127.0.0.1 not permitted by network security policy';
+  jest.spyOn(ExpoFetchModule.NativeRequest.prototype, 'start').mockRejectedValue(new Error(refusal));
+  await expect(get()).rejects.toThrow(/^Android allows no plain HTTP/);
+});
+
+test('an international host name, which a phone does not convert, is named before anything is sent', async () => {
+  const start = jest
+    .spyOn(ExpoFetchModule.NativeRequest.prototype, 'start')
+    .mockRejectedValue(new Error('sent'));
+  await expect(sendGet('https://bücher.example/quote', {})).rejects.toThrow('“xn--” form');
+  expect(start).not.toHaveBeenCalled();
 });

@@ -4,7 +4,7 @@ import { saveHolding } from '@/features/portfolio/holdingStore';
 import { buildScan } from '@/features/saved-scans/scanRecord';
 import { saveScan } from '@/features/saved-scans/scanStore';
 import { selectFirst } from '@/services/database/database';
-import { cutLine, line } from '@/services/provider/gateway/providerLine';
+import { endGateway } from '@/services/provider/gateway/lifetime';
 import { saveSetup } from '@/services/provider/gateway/providerSetup';
 import { services } from '@/services/wiring';
 
@@ -60,7 +60,7 @@ export function withProvider({ connected = true } = {}) {
     if (connected) await provider.connect();
   });
   afterEach(async () => {
-    await cutLine(async () => line.queues.clear());
+    await endGateway();
     provider.close();
   });
   return provider;
