@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { FakeMarketDataSource } from '@/services/market-data/FakeMarketDataSource';
 import { requestStock } from '@/services/market-data/stockRequests';
 import { endGateway } from '@/services/provider/gateway/lifetime';
-import { readSetup, removeKey, saveSetup } from '@/services/provider/gateway/providerSetup';
+import { readSetup, removeKey, restoreProfile, saveSetup } from '@/services/provider/gateway/providerSetup';
 import { readProfile } from '@/services/provider/profile/readProfile';
 import { services } from '@/services/wiring';
 
@@ -309,6 +309,14 @@ describe('set-up', () => {
       /^The profile’s text holds your key/,
     );
     expect(await readSetup()).toBeNull();
+  });
+
+  test('a restored profile keeps the key only for the same host', async () => {
+    await saveSetup(text(), KEY);
+    await restoreProfile(text({ name: 'Restored' }));
+    expect((await services.openGateway()).name).toBe('Restored');
+    await restoreProfile(null);
+    expect([await readSetup(), device.keychain.has('providerKey')]).toEqual([null, false]);
   });
 
   test('a short key does not stop a profile whose name has that word', async () => {

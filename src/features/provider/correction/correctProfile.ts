@@ -1,9 +1,10 @@
 import { quoteRequestsOf } from '@/services/provider/gateway/budget';
 import type { ProviderProfile } from '@/services/provider/profile/profileSchema';
 import { requestsReadBy } from '@/services/provider/profile/requestsRead';
-import { chosenFields, type Answers } from '@/services/provider/set-up/answers';
+import { chosenFields, type Answers, type ChosenFields } from '@/services/provider/set-up/answers';
 import { expressionsOf } from '@/services/provider/set-up/assembleProfile';
 import type { ProviderDraft } from '@/services/provider/set-up/draftProvider';
+import { isStatementDate } from '@/services/provider/set-up/findings/statementDates';
 import type { FieldName, Findings } from '@/services/provider/set-up/findings/types';
 import { exchangeSuffixOf } from '@/utils/ticker';
 import { basePathOf } from './savedExamples';
@@ -78,6 +79,18 @@ function withAddresses(saved: ProviderProfile, { examples, search }: ProviderDra
   };
 }
 
+/** The figures that stay keep their statements' date, so the date of newly chosen ones is joined to it. */
+function withChosen(kept: Partial<Fields>, chosen: ChosenFields): Fields {
+  const { statementsAt: added, ...others } = expressionsOf(chosen);
+  const { statementsAt: saved } = kept;
+  const isSavedAlready = Object.values(chosen).every(({ dates = [] }) =>
+    dates.every((date) => saved?.includes(date)),
+  );
+  const joined = isSavedAlready ? saved : `statement_date([${saved}, ${added}])`;
+  const statementsAt = saved && added && isStatementDate(added) ? joined : (added ?? saved);
+  return { ...kept, ...others, ...(statementsAt && { statementsAt }) } as Fields;
+}
+
 /** The saved profile with what was found in, or picked from, a draft of some of its addresses or of new ones. */
 export function correctedProfile(
   saved: ProviderProfile,
@@ -86,7 +99,7 @@ export function correctedProfile(
 ): ProviderProfile {
   const chosen = chosenFields(newFindings(saved, draft), answers);
   const kept = Object.entries(saved.fields).filter(([field]) => answers[field as FieldName] !== null);
-  const fields = { ...Object.fromEntries(kept), ...expressionsOf(chosen) } as Fields;
+  const fields = withChosen(Object.fromEntries(kept), chosen);
 
   const widened = withAddresses(saved, draft);
   const names = Object.keys(widened.requests);
@@ -99,7 +112,8 @@ export function correctedProfile(
 
   for (const name of chosen.price?.requests ?? [])
     corrected.requests[name] = { ...corrected.requests[name]!, optional: false };
-  if (!chosen.currency) return corrected;
-  const isGiven = chosen.currency.requests.length === 0;
-  return { ...corrected, exchangeSuffix: isGiven ? exchangeSuffixOf(draft.examples.ticker) : undefined };
+  if (fields.currency === saved.fields.currency) return corrected;
+  const isGiven = chosen.currency?.requests.length === 0;
+  const exchangeSuffix = isGiven ? exchangeSuffixOf(draft.examples.ticker) : undefined;
+  return { ...corrected, exchangeSuffix, fallbackCurrency: undefined };
 }

@@ -2,7 +2,7 @@ import type { ProviderAddress } from '@/services/provider/gateway/fetchReply';
 import type { ProviderProfile } from '@/services/provider/profile/profileSchema';
 import { MAX_REQUESTS } from '@/services/provider/profile/profileSchema';
 import { SLOWEST_USUAL_PACE } from '@/services/provider/set-up/draftProvider';
-import { NAMED_ERRORS } from '@/services/provider/set-up/errorRules';
+import { NAMED_ERRORS, OTHER_ERROR } from '@/services/provider/set-up/errorRules';
 import { ExampleProblem, readExamples, type Examples } from '@/services/provider/set-up/readExamples';
 import { isSampleTicker, readTicker } from '@/utils/ticker';
 
@@ -17,7 +17,7 @@ export function addressOfSaved({ baseUrl, key, errors, limits }: ProviderProfile
   return {
     baseUrl: origin,
     key,
-    errors: [...errors, ...NAMED_ERRORS],
+    errors: [...errors, ...NAMED_ERRORS, OTHER_ERROR],
     limits: { ...SLOWEST_USUAL_PACE, ...limits },
   };
 }

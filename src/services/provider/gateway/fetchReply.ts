@@ -92,6 +92,8 @@ export async function fetchReply(
   const kind = kindOf(address, status, text, body);
   if (kind === 'unreachable') throw new ProviderDownError();
   if (kind === 'rateLimit') throw rateLimitIn(text, address, now());
+  if (kind === 'badReply' && status < 300 && body !== undefined)
+    throw new MarketDataError(kind, 'The data provider answered with an error in place of figures');
   if (kind) throw new MarketDataError(kind);
   return eraseKey(body, key);
 }

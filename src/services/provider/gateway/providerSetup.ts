@@ -55,6 +55,17 @@ export async function readSetup(): Promise<ProviderSetup | null> {
   return { profile, key: stored?.origin === originOf(profile) ? stored.key : null };
 }
 
+/** Removes a key that was given for another host, and gives the one that stays. */
+async function storeProfile(text: string | null, origin: string | undefined): Promise<StoredKey | null> {
+  const stored = await readSecret<StoredKey>('providerKey');
+  // An untouched built-in profile is not copied, so that a later build's version replaces it.
+  if (text === null || text === BUNDLED_PROFILE) await removePreference('providerProfile');
+  else await writePreference('providerProfile', text);
+  if (!stored || stored.origin === origin) return stored;
+  await removeSecret('providerKey');
+  return null;
+}
+
 /** Saves nothing unless both are valid. A blank key keeps the stored one while the host is the same. */
 export async function saveSetup(
   profileText: string,
@@ -66,24 +77,24 @@ export async function saveSetup(
   const profile = isUnchanged ? checks.readSavedProfile(profileText) : checks.readProfile(profileText);
   const key: Reading<string | null> = typedKey.trim() === '' ? { value: null } : readKey(typedKey);
   if (!profile.value || key.problem) return { profile: profile.problem, key: key.problem };
-  const stored = await readSecret<StoredKey>('providerKey');
-  if (checks.profileHoldsKey(profileText, profile.value, [key.value ?? '', stored?.key ?? '']))
-    return { profile: checks.KEY_IN_PROFILE };
+  const keys = [key.value ?? '', (await readSecret<StoredKey>('providerKey'))?.key ?? ''];
+  if (checks.profileHoldsKey(profileText, profile.value, keys)) return { profile: checks.KEY_IN_PROFILE };
 
   const origin = originOf(profile.value);
   hideFromLog(key.value ?? '');
   await changeSetup('saved', async () => {
-    // An untouched built-in profile is not copied, so that a later build's version replaces it.
-    if (profileText === BUNDLED_PROFILE) await removePreference('providerProfile');
-    else await writePreference('providerProfile', profileText);
-    if (key.value) await writeSecret('providerKey', { origin, key: key.value }, isRemembered);
-    else if (stored && stored.origin !== origin) await removeSecret('providerKey');
-    else if (isRemembered) {
-      const kept = await readSecret<StoredKey>('providerKey');
-      if (kept) await writeSecret('providerKey', kept, true);
-    }
+    const kept = await storeProfile(profileText, origin);
+    const given = key.value ? { origin, key: key.value } : isRemembered && kept;
+    if (given) await writeSecret('providerKey', given, isRemembered);
   });
   return null;
+}
+
+/** Puts a backup's profile, or none, in place of the saved one. The key stays only if its host does. */
+export async function restoreProfile(text: string | null): Promise<void> {
+  const inUse = text ?? BUNDLED_PROFILE;
+  const profile = inUse === null ? undefined : (await loadProfileChecks()).readSavedProfile(inUse).value;
+  await changeSetup('saved', async () => void (await storeProfile(text, profile && originOf(profile))));
 }
 
 /** Gives the saved provider its key. It rejects with the reason when the text is not a key. */
@@ -107,5 +118,6 @@ export function removeProvider(): Promise<void> {
   return changeSetup('removed', async () => {
     await removeSecret('providerKey');
     await removePreference('providerProfile');
+    await removePreference('quoteCurrencies');
   });
 }

@@ -3,7 +3,6 @@ import type { ProviderAddress } from '../gateway/fetchReply';
 import type { JobOptions } from '../gateway/job';
 import type { Limits } from '../gateway/limits';
 import type { PathRequest, ProviderHost } from '../gateway/ProviderHost';
-import { holds } from '../profile/expressions';
 import type { ProviderProfile } from '../profile/profileSchema';
 import { filledPath } from '../profile/requestPath';
 import { NAMED_ERRORS, OTHER_ERROR } from './errorRules';
@@ -18,7 +17,7 @@ export type ProviderDraft = {
   replies: Replies;
   findings: Findings;
   search: ProviderProfile['search'];
-  /** Why an address gave nothing. */
+  /** Why an address gave nothing, or less than it should. */
   leftOut: string[];
   askedAt: Date;
 };
@@ -43,14 +42,7 @@ export function addressOfExamples(
   { origin, keyPlace }: Examples,
   limits = SLOWEST_USUAL_PACE,
 ): ProviderAddress {
-  return { baseUrl: origin, key: keyPlace, errors: NAMED_ERRORS, limits };
-}
-
-async function exampleReply(request: PathRequest, { host, job }: Sending) {
-  const body = await host.sendOne(request, job);
-  if (holds(OTHER_ERROR.when, { status: 200, body }))
-    throw new MarketDataError('badReply', 'The data provider answered with an error in place of figures');
-  return body;
+  return { baseUrl: origin, key: keyPlace, errors: [...NAMED_ERRORS, OTHER_ERROR], limits };
 }
 
 /**
@@ -58,7 +50,7 @@ async function exampleReply(request: PathRequest, { host, job }: Sending) {
  * failure that only leaves it out. Any other failure stops the run.
  */
 async function sendAll(examples: Examples, requests: (PathRequest & { number: number })[], sending: Sending) {
-  const { attempts, onProgress } = sending;
+  const { attempts, host, job, onProgress } = sending;
   const outcomes: unknown[] = [];
   for (const { number, path, cost } of requests) {
     onProgress?.(outcomes.length, requests.length);
@@ -75,7 +67,7 @@ async function sendAll(examples: Examples, requests: (PathRequest & { number: nu
           : '';
       throw new MarketDataError(kind, requestFault(`Address ${number}`, error) + kept);
     };
-    if (!attempts.has(id)) attempts.set(id, await exampleReply({ path, cost }, sending).catch(keepOrStop));
+    if (!attempts.has(id)) attempts.set(id, await host.sendOne({ path, cost }, job).catch(keepOrStop));
     outcomes.push(attempts.get(id));
   }
   onProgress?.(outcomes.length, requests.length);
@@ -122,7 +114,8 @@ export async function draftProvider(examples: Examples, sending: Sending): Promi
   }
 
   const paths = Object.fromEntries(requests.map(({ name, path }) => [name, path]));
-  const findings = await findFields(replies, { ticker, now, paths });
+  const notes: string[] = [];
+  const findings = await findFields(replies, { ticker, now, paths }, (note) => notes.push(note));
   const found = searchFrom(examples, outcomes.at(-1));
   return {
     examples,
@@ -130,6 +123,6 @@ export async function draftProvider(examples: Examples, sending: Sending): Promi
     replies,
     findings,
     search: found.search,
-    leftOut: [...examples.leftOut, ...faults, ...found.leftOut],
+    leftOut: [...examples.leftOut, ...faults, ...found.leftOut, ...notes],
   };
 }
