@@ -2,19 +2,19 @@ import { deleteHolding } from '@/features/portfolio/holdingStore';
 import { readLastPrices } from '@/features/prices/lastPrices';
 import { compareQuoteTimes } from '@/features/prices/priceAge';
 import { readPriceFailures } from '@/features/prices/priceChecks';
-import { refreshPrices } from '@/features/prices/refreshPrices';
+import { refreshPrices } from '@/features/rounds/refreshPrices';
 import { runScan } from '@/features/scan/runScan';
 import { readWatchlist, watch } from '@/features/watchlist/watchStore';
+import { removeProvider } from '@/services/provider/gateway/providerSetup';
 import { MINUTE_MS } from '@/utils/time';
 
 import { clock } from '../support/clock';
 import { tickersOf } from '../support/loopbackProvider';
-import { givenHolding, givenScan, rowCount, withProvider } from '../support/records';
+import { givenAlert, givenHolding, givenScan, rowCount, withProvider } from '../support/records';
 import { until } from '../support/waiting';
 
 const provider = withProvider();
-const refresh = (tickers, errand) =>
-  refreshPrices(tickers, clock.now().getTime(), { purpose: 'portfolio', ...errand });
+const refresh = (tickers, purpose = 'portfolio') => refreshPrices(tickers, { purpose, since: clock.now().getTime() });
 const priceOf = async (ticker) => (await readLastPrices([ticker])).get(ticker)?.price;
 
 async function givenHeld(count) {
@@ -84,6 +84,33 @@ test.each([
   expect(Object.values(await readPriceFailures())).toEqual(Array(20).fill(message));
 });
 
+test('one ticker’s 500 does not stop an alert check', async () => {
+  const tickers = await givenHeld(12);
+  tickers.forEach((ticker) => provider.slow(ticker, 50));
+  provider.fail('T00', 500);
+  await refresh(tickers, 'alerts');
+  expect([await rowCount('quotes'), Object.keys(await readPriceFailures())]).toEqual([11, ['T00']]);
+});
+
+test('Portfolio leaves the requests that an alert check needs', async () => {
+  const tickers = await givenHeld(20);
+  await provider.connect({ limits: { perDay: 24 } });
+  const alerted = tickers.slice(-8);
+  for (const ticker of alerted) await givenAlert({ ticker });
+  await refresh(tickers);
+  clock.pass(MINUTE_MS);
+  await refresh(alerted, 'alerts');
+  expect(alerted.map((ticker) => provider.asked(`/stock/${ticker}`))).toEqual(Array(8).fill(1));
+});
+
+test('with no provider, that is said beside every real ticker, and samples are still priced', async () => {
+  const tickers = await givenHeld(6);
+  await givenHolding({ ticker: 'ALDER.DEMO' });
+  await removeProvider();
+  await refresh([...tickers, 'ALDER.DEMO']);
+  expect([Object.keys(await readPriceFailures()).sort(), await rowCount('quotes')]).toEqual([tickers, 1]);
+});
+
 test('after a rate limit, the tickers that were left out go first', async () => {
   const tickers = await givenHeld(12);
   provider.limit(6, MINUTE_MS, clock.now);
@@ -101,8 +128,8 @@ test('runs side by side share their requests, and one that is called off does no
   await provider.connect({ limits: { perSecond: 2 } });
   const leaving = new AbortController();
   const since = clock.now().getTime() - 1;
-  const left = refreshPrices(tickers, since, { purpose: 'portfolio', dropWaiting: leaving.signal });
-  const staying = refreshPrices(tickers, since, { purpose: 'alerts' });
+  const left = refreshPrices(tickers, { since, purpose: 'portfolio', stop: leaving.signal });
+  const staying = refreshPrices(tickers, { since, purpose: 'alerts' });
   await until(async () => (await rowCount('quotes')) === 2);
   leaving.abort();
   await left;

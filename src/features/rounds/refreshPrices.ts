@@ -1,35 +1,23 @@
+import { readAlertedTickers } from '@/features/alert-triggers/alertedTickers';
 import { readAttempts, readPriceFailures, saveChecks } from '@/features/prices/priceChecks';
-import { sourcesFor } from '@/features/prices/sourcesFor';
+import { quoteRecorded, recordingQuote } from '@/features/scan/quoteRecording';
 import { transaction } from '@/services/database/database';
 import { failureKindOf } from '@/services/market-data/failures';
-import { sourceFor } from '@/services/market-data/sourceFor';
-import type { Purpose } from '@/services/provider/gateway/errand';
+import { requestQuote } from '@/services/market-data/stockRequests';
+import type { JobOptions, Purpose } from '@/services/provider/gateway/job';
 import { refreshStoredSoon } from '@/services/queries/queryClient';
 import { services } from '@/services/wiring';
 import { causeOf } from '@/utils/explainedError';
+import { isSampleTicker } from '@/utils/ticker';
 
 import { markStock } from './roundStore';
-import { workThrough, type Turn, type Work, type WorkEnd } from './workThrough';
+import { workThrough, type Work, type WorkEnd } from './workThrough';
 
-/** Quotes on their way, so that runs side by side share them. */
-const underWay = new Map<string, Promise<void>>();
-
-async function fetchPrice(ticker: string, purpose: Purpose, { stop, onWait }: Turn): Promise<void> {
-  const sources = sourcesFor({ purpose, dropWaiting: stop, onWait });
-  try {
-    await (await sourceFor(ticker, sources)).source.getQuote(ticker);
-  } finally {
-    await sources.recorded(ticker);
-  }
-  await markStock('prices', ticker, 'done');
-}
-
-/** Asks for a ticker's quote, and settles once it is recorded. */
-export async function askPrice(ticker: string, purpose: Purpose, turn: Turn): Promise<boolean> {
-  const own = fetchPrice(ticker, purpose, turn).finally(() => underWay.delete(ticker));
-  underWay.set(ticker, own);
-  await own;
-  return true;
+/** Portfolio's quotes leave enough of the plan for one check of the alerts. */
+export async function priceJobFor(purpose: Purpose): Promise<JobOptions> {
+  if (purpose !== 'portfolio') return { purpose };
+  const alerted = await readAlertedTickers();
+  return { purpose, keepForAlerts: alerted.filter((ticker) => !isSampleTicker(ticker)).length };
 }
 
 /** A failure that ended a run stands beside each ticker that was left out, and they keep their turn. */
@@ -37,6 +25,16 @@ export async function noteMissedPrices({ error, missed }: WorkEnd): Promise<void
   if (!error || failureKindOf(error) === 'cancelled' || missed.length === 0) return;
   await transaction((sql) => saveChecks(sql, missed, { attemptedAt: null, failure: causeOf(error) }));
   refreshStoredSoon();
+}
+
+/** Asks for a ticker's quote, and settles once it or its failure is recorded. */
+export async function askPrice(ticker: string, job: JobOptions): Promise<void> {
+  const [reply] = await Promise.allSettled([requestQuote(services, ticker, recordingQuote(ticker, job))]);
+  const recorded = quoteRecorded(ticker);
+  await recorded;
+  if (reply.status === 'fulfilled') return markStock('prices', ticker, 'done');
+  if (!recorded) await noteMissedPrices({ error: reply.reason, missed: [ticker] });
+  throw reply.reason;
 }
 
 type Refresh = Pick<Work, 'stop' | 'onWait'> & {
@@ -49,6 +47,7 @@ type Refresh = Pick<Work, 'stop' | 'onWait'> & {
 /** Asks `getQuote` once for each ticker, the longest untried first. Gives the failure that ended it early, if any. */
 export async function refreshPrices(tickers: string[], refresh: Refresh): Promise<unknown> {
   const { purpose, since, skipsFailed, ...control } = refresh;
+  const job = await priceJobFor(purpose);
   const failures = skipsFailed ? await readPriceFailures() : {};
   const attempts = await readAttempts(tickers);
   const isDue = (attemptedAt = 0) => attemptedAt <= since || attemptedAt > services.now().getTime();
@@ -58,18 +57,21 @@ export async function refreshPrices(tickers: string[], refresh: Refresh): Promis
 
   const end = await workThrough(due, {
     ...control,
-    ask: async (ticker, turn) => {
-      await underWay.get(ticker)?.catch(() => undefined);
-      return isDue((await readAttempts([ticker])).get(ticker)) && askPrice(ticker, purpose, turn);
+    async ask(ticker, turn) {
+      // A scan or another run may have asked meanwhile.
+      await quoteRecorded(ticker);
+      if (!isDue((await readAttempts([ticker])).get(ticker))) return false;
+      await askPrice(ticker, { ...turn, ...job });
+      return true;
     },
   });
   await noteMissedPrices(end);
   return end.error;
 }
 
-/** Asks anew for one price that the user is waiting for, and settles once it or its failure is recorded. */
+/** Asks anew for a price that the user is waiting for. A failure shows beside that price. */
 export async function refreshPriceNow(ticker: string): Promise<void> {
-  await noteMissedPrices(
-    await workThrough([ticker], { ask: (_ticker, turn) => askPrice(ticker, 'user', turn) }),
-  );
+  await askPrice(ticker, { purpose: 'user' }).catch((error) => {
+    if (!failureKindOf(error)) throw error;
+  });
 }

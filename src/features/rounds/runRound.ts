@@ -1,17 +1,16 @@
+import { isLongWait } from '@/services/provider/gateway/job';
 import { services } from '@/services/wiring';
 import { causeOf } from '@/utils/explainedError';
 
-import { askPrice, noteMissedPrices } from './refreshPrices';
+import { askPrice, noteMissedPrices, priceJobFor } from './refreshPrices';
 import type { RoundList, RoundProgress } from './round';
 import { deleteRound, markStock, readTally, readToAsk } from './roundStore';
 import { roundScanner } from './scanInRound';
-import { readPace, msLeftAt } from './timeLeft';
+import { msLeftAt, readPace } from './timeLeft';
 import { AT_A_TIME, workThrough, type Work } from './workThrough';
 
 // Reading the list at every turn would make a quick provider wait for the disk.
 const READ_AGAIN_MS = 5000;
-// Shorter waits are the ordinary pace of a per-second limit, and not worth a message.
-const LONG_WAIT_MS = 2000;
 
 const STATE_AFTER = { own: 'failed', unanswered: 'unanswered', halt: 'left' } as const;
 
@@ -54,7 +53,7 @@ export async function runRound(list: RoundList, { isPremium, stopping, onProgres
       return left.has(ticker);
     },
     onWait(ms) {
-      const seconds = ms > LONG_WAIT_MS ? Math.ceil(ms / 1000) : 0;
+      const seconds = isLongWait(ms) ? Math.ceil(ms / 1000) : 0;
       if (seconds === waitSeconds) return;
       waitSeconds = seconds;
       report();
@@ -67,9 +66,14 @@ export async function runRound(list: RoundList, { isPremium, stopping, onProgres
 
   report();
   if (list === 'prices') {
+    const job = await priceJobFor('portfolio');
     const end = await workThrough(tickers, {
       ...work,
-      ask: (ticker, turn) => askPrice(ticker, 'portfolio', turn).finally(() => finish(ticker)),
+      async ask(ticker, turn) {
+        await askPrice(ticker, { ...turn, ...job });
+        finish(ticker);
+        return true;
+      },
     });
     await noteMissedPrices(end);
     // Each holding's row names its own failure, so a refresh that reached them all leaves no summary.

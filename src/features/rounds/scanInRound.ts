@@ -1,7 +1,6 @@
 import { freeScansLeft } from '@/features/premium/freeTier';
-import { sourcesFor } from '@/features/prices/sourcesFor';
 import { saveScan } from '@/features/saved-scans/scanStore';
-import { fetchScan } from '@/features/scan/runScan';
+import { scanTicker } from '@/features/scan/runScan';
 import { refreshStoredSoon } from '@/services/queries/queryClient';
 import { services } from '@/services/wiring';
 import { localDay } from '@/utils/time';
@@ -17,7 +16,7 @@ type Needs = { isPremium: boolean; onSaved: (ticker: string) => void; onFreeLimi
 export function roundScanner({ isPremium, onSaved, onFreeLimit }: Needs) {
   const saves: Promise<boolean>[] = [];
 
-  async function ask(ticker: string, { stop, onWait }: Turn): Promise<boolean> {
+  async function ask(ticker: string, turn: Turn): Promise<boolean> {
     if (!isPremium && (await freeScansLeft(localDay(services.now()))) === 0) {
       onFreeLimit();
       return false;
@@ -25,7 +24,7 @@ export function roundScanner({ isPremium, onSaved, onFreeLimit }: Needs) {
     const shared = underWay.get(ticker);
     if (shared && (await shared)) return false;
 
-    const fetched = fetchScan(ticker, sourcesFor({ purpose: 'list', dropWaiting: stop, onWait }));
+    const fetched = scanTicker(ticker, { ...turn, purpose: 'round' });
     const saved = fetched.then(async (scan) => {
       if (!(await saveScan(scan, isPremium))) return false;
       onSaved(ticker);

@@ -2,12 +2,12 @@ import { queryOptions, skipToken, useQuery, useQueryClient } from '@tanstack/rea
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { planQuery } from '@/features/premium/usePlan';
+import { loadLateCode } from '@/services/lateCode/loadLateCode';
 import { refreshStored } from '@/services/queries/queryClient';
 import { services } from '@/services/wiring';
 
 import type { RoundList, RoundProgress } from './round';
 import { deleteRound, planRound, readListed, saveRound } from './roundStore';
-import { runRound } from './runRound';
 
 /** One stretch of work on a round, from a tap until it ends. What it achieves is in the database. */
 export type Run = {
@@ -55,6 +55,7 @@ export function useRound(list: RoundList) {
     const run = async () => {
       await prepare?.();
       const { isPremium } = await client.ensureQueryData(planQuery);
+      const { runRound } = await loadLateCode(() => import('./runRound'));
       await runRound(list, { isPremium, stopping, onProgress: (progress) => update(id, { progress }) });
     };
     const end = run()

@@ -1,11 +1,12 @@
 import { logFailure } from '@/services/failureLog';
-import { failureKindOf, stopsEveryTicker } from '@/services/market-data/failures';
+import { failureKindOf, MarketDataError, type FailureKind } from '@/services/market-data/failures';
+import type { JobOptions } from '@/services/provider/gateway/job';
+import { gatewayLifetime } from '@/services/provider/gateway/lifetime';
 import { isSampleTicker } from '@/utils/ticker';
 
 export const AT_A_TIME = 4;
 
-/** One ticker's turn. `stop` aborts when it is no longer wanted; replies already paid for still arrive. */
-export type Turn = { stop: AbortSignal; onWait: (ms: number) => void };
+export type Turn = Pick<JobOptions, 'stop' | 'onWait'>;
 
 /** `own` is the ticker's. `unanswered` may be its own or the provider's. At `halt` the next would fail too. */
 export type FailureReach = 'own' | 'unanswered' | 'halt';
@@ -24,9 +25,11 @@ export type Work = {
 /** What ended the work early, if anything did, and the tickers that it never asked for. */
 export type WorkEnd = { error?: unknown; missed: string[] };
 
+const OWN_FAILURES: (FailureKind | null)[] = ['notFound', 'notInPlan', 'badReply', 'badTicker'];
+
 function reachOf(error: unknown): FailureReach {
   if (failureKindOf(error) === 'unreachable') return 'unanswered';
-  return stopsEveryTicker(error) ? 'halt' : 'own';
+  return OWN_FAILURES.includes(failureKindOf(error)) ? 'own' : 'halt';
 }
 
 /**
@@ -66,6 +69,10 @@ export async function workThrough(tickers: string[], work: Work): Promise<WorkEn
     }
   }
 
+  // Between two turns no job is there to be cancelled, and the work must not go on with the next gateway.
+  const lifetime = await gatewayLifetime();
+  const cancel = () => halt(new MarketDataError('cancelled'));
+  lifetime.addEventListener('abort', cancel);
   stop?.addEventListener('abort', stopTurns);
   const hasRoom = () =>
     !end.error && !stop?.aborted && turns.size < Math.min(atATime, AT_A_TIME - unanswered);
@@ -81,6 +88,7 @@ export async function workThrough(tickers: string[], work: Work): Promise<WorkEn
       );
     }
   }
+  lifetime.removeEventListener('abort', cancel);
   stop?.removeEventListener('abort', stopTurns);
   return { ...end, missed: [...end.missed, ...waiting] };
 }

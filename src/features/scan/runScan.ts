@@ -1,12 +1,10 @@
 import { freeScansLeft } from '@/features/premium/freeTier';
-import { sourcesFor } from '@/features/prices/sourcesFor';
 import type { Scan } from '@/features/saved-scans/scanRecord';
 import { newestScanId, saveScan } from '@/features/saved-scans/scanStore';
 import { lateCodeFaultOf } from '@/services/lateCode/lateCodeError';
 import { loadLateCode } from '@/services/lateCode/loadLateCode';
-import { failureKindOf, MarketDataError, ProviderDownError } from '@/services/market-data/failures';
-import type { Sources } from '@/services/market-data/sourceFor';
-import type { Errand } from '@/services/provider/gateway/errand';
+import { failureKindOf, KeyMissingError, MarketDataError, ProviderDownError } from '@/services/market-data/failures';
+import type { JobOptions } from '@/services/provider/gateway/job';
 import { services } from '@/services/wiring';
 import { readTicker } from '@/utils/ticker';
 import { localDay } from '@/utils/time';
@@ -17,19 +15,24 @@ export type ScanOutcome =
   | { kind: 'limit' | 'left' };
 
 /** Runs once a scan is allowed and before its requests, and may call it off. */
-export type FirstCheck = (errand: Errand) => Promise<void>;
+export type FirstCheck = (job: JobOptions) => Promise<void>;
 
 export function loadScanRules() {
-  return loadLateCode(() => import('./lookUpStock'));
+  return loadLateCode(() => import('./fetchScan'));
 }
 
-export async function fetchScan(ticker: string, sources: Sources): Promise<Scan> {
-  const { lookUpStock } = await loadScanRules();
-  return (await lookUpStock(ticker, { ...services, ...sources })).scan;
+export async function scanTicker(ticker: string, job: JobOptions): Promise<Scan> {
+  return (await loadScanRules()).fetchScan(ticker, job);
+}
+
+/** A browser that has lost the key may be offline too, and asking for the key would not help then. */
+function isUnreachable(error: unknown): boolean {
+  if (error instanceof KeyMissingError) return globalThis.navigator?.onLine === false;
+  return failureKindOf(error) === 'unreachable' || lateCodeFaultOf(error) === 'offline';
 }
 
 async function lastSavedOrFail(ticker: string, error: unknown): Promise<ScanOutcome> {
-  if (failureKindOf(error) !== 'unreachable' && lateCodeFaultOf(error) !== 'offline') throw error;
+  if (!isUnreachable(error)) throw error;
   const id = await newestScanId(ticker);
   const isProviderDown = error instanceof ProviderDownError;
   if (id) return { kind: 'stale', id, isProviderDown };
@@ -43,17 +46,17 @@ async function lastSavedOrFail(ticker: string, error: unknown): Promise<ScanOutc
 export async function runScan(
   typed: string,
   isPremium: boolean,
-  errand: Errand = {},
+  job: JobOptions = {},
   checkFirst?: FirstCheck,
 ): Promise<ScanOutcome> {
   const ticker = readTicker(typed).value;
   if (!ticker) throw new MarketDataError('badTicker');
   if (!isPremium && (await freeScansLeft(localDay(services.now()))) === 0) return { kind: 'limit' };
-  await checkFirst?.(errand);
-  if (errand.signal?.aborted) return { kind: 'left' };
+  await checkFirst?.(job);
+  if (job.signal?.aborted) return { kind: 'left' };
 
-  const [lookUp] = await Promise.allSettled([fetchScan(ticker, sourcesFor(errand))]);
-  if (errand.signal?.aborted) return { kind: 'left' };
+  const [lookUp] = await Promise.allSettled([scanTicker(ticker, job)]);
+  if (job.signal?.aborted) return { kind: 'left' };
   if (lookUp.status === 'rejected') return lastSavedOrFail(ticker, lookUp.reason);
   return (await saveScan(lookUp.value, isPremium))
     ? { kind: 'saved', id: lookUp.value.id }

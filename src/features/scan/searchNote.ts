@@ -1,5 +1,5 @@
-import { failureKindOf } from '@/services/market-data/failures';
-import type { SearchResult } from '@/services/provider/gateway/searchProvider';
+import { failureKindOf, KeyMissingError } from '@/services/market-data/failures';
+import type { SearchResult } from '@/services/provider/gateway/symbolSearch';
 import { causeOf } from '@/utils/explainedError';
 import { countText } from '@/utils/numberText';
 
@@ -8,6 +8,7 @@ type Search = { data: SearchResult | null | undefined; error: unknown };
 
 /** Why the provider gave no match. What is merely not set up is said only to someone who asked. */
 export function searchNote(query: string, { data, error }: Search, wasAsked: boolean): string | null {
+  if (error instanceof KeyMissingError) return wasAsked ? error.message : null;
   if (failureKindOf(error) === 'noProvider')
     return wasAsked ? 'Searching by company name needs a data provider.' : null;
   if (error) return `The search by name failed. ${causeOf(error)}`;

@@ -4,8 +4,8 @@ import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { planQuery } from '@/features/premium/usePlan';
-
 import { savedScanQuery } from '@/features/saved-scans/savedScanQuery';
+
 import { runScan, type FirstCheck, type ScanOutcome } from './runScan';
 
 type Attempt = { typed: string; checkFirst?: FirstCheck; leaving: AbortController };
@@ -61,5 +61,7 @@ export function useScanner(open: 'push' | 'replace', onScanned?: () => void) {
     });
   };
 
-  return { start, cancel, isPending, waitSeconds, error, typed: variables?.typed ?? '' };
+  const typed = variables?.typed ?? '';
+  const retry = () => start(typed, variables?.checkFirst);
+  return { start, retry, cancel, isPending, waitSeconds, error, typed, isOnResult: open === 'replace' };
 }

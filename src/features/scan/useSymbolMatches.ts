@@ -5,14 +5,16 @@ import { useDebounce } from 'use-debounce';
 
 import { searchSavedStocks } from '@/features/saved-scans/scanStore';
 import { failureKindOf } from '@/services/market-data/failures';
-import type { Errand } from '@/services/provider/gateway/errand';
+import type { JobOptions } from '@/services/provider/gateway/job';
 import { onSetupChange } from '@/services/provider/gateway/providerSetup';
-import type { SearchResult } from '@/services/provider/gateway/searchProvider';
+import type { SearchResult } from '@/services/provider/gateway/symbolSearch';
 import { useStored } from '@/services/queries/useStored';
 import { services } from '@/services/wiring';
-import { isSampleTicker, readTicker } from '@/utils/ticker';
+import { isSampleTicker } from '@/utils/ticker';
+import { HOUR_MS } from '@/utils/time';
 
-import { isCompanyName, looksLikeName, MATCHES_SHOWN, matchSamples, mergeMatches } from './matchSymbols';
+import { MATCHES_SHOWN, matchSamples, mergeMatches } from './matchSymbols';
+import { isCompanyName, needsSearchFirst, ownMatch, tidyQuery } from './nameOrTicker';
 import { searchNote } from './searchNote';
 
 // Longer than a slow typist's gap between keys, since each search is a request of the plan's few.
@@ -21,34 +23,45 @@ const SEARCH = 'providerSearch';
 
 export type SymbolSearch = ReturnType<typeof useSymbolMatches>;
 
-/** Saved and sample stocks at once. The provider is asked after a pause in typing, or `now` for a submitted name. */
-export function useSymbolMatches(typed: string, ask: 'afterPause' | 'now' | 'never') {
+/** When the provider is asked. Text that it did not know as a ticker may be a name, unless that stock is saved. */
+export type Ask = 'afterPause' | 'asName' | 'afterNotFound' | 'never';
+
+/** Saved and sample stocks at once, and then the provider's. */
+export function useSymbolMatches(typed: string, ask: Ask) {
   const client = useQueryClient();
   const isFocused = useIsFocused();
-  const query = typed.trim();
-  // Trimmed afterwards, so that a space counts as a key.
-  const settled = useDebounce(typed, PAUSE_MS)[0].trim();
+  const query = tidyQuery(typed);
+  // Tidied afterwards, so that a space counts as a key.
+  const settled = tidyQuery(useDebounce(typed, PAUSE_MS)[0]);
   const [waitSeconds, setWaitSeconds] = useState(0);
   useEffect(() => onSetupChange(() => void client.resetQueries({ queryKey: [SEARCH] })), [client]);
 
-  const saved = useStored(
-    ['matches', query],
-    () => searchSavedStocks(query, MATCHES_SHOWN / 2),
-    query !== '',
-  );
-  const isKnown = saved.data?.some(({ ticker }) => ticker === readTicker(query).value);
-  const isAsked = ask === 'now';
-  const isDue = isAsked || (ask === 'afterPause' && settled === query && isKnown === false);
+  const readSaved = () => searchSavedStocks(query, MATCHES_SHOWN / 2);
+  const { data: saved } = useStored(['matches', query], readSaved, query !== '');
+  const isUnsaved = saved !== undefined && !ownMatch(query, saved);
+  const isDue = {
+    afterPause: settled === query && (isUnsaved || (saved !== undefined && needsSearchFirst(query, saved))),
+    asName: true,
+    afterNotFound: isUnsaved,
+    never: false,
+  }[ask];
+  const isAsked = ask === 'asName' || ask === 'afterNotFound';
+
   // Keyed by the current text, so that a search for earlier text is cancelled and never shown.
-  const searchFor = (purpose: 'user' | 'search', errand?: Errand) =>
+  const keyFor = (purpose: 'user' | 'search') => [SEARCH, query.toUpperCase(), purpose];
+  const found = () =>
+    client.getQueryData<SearchResult | null>(keyFor('search')) ??
+    client.getQueryData<SearchResult | null>(keyFor('user'));
+  const searchFor = (purpose: 'user' | 'search', job?: JobOptions) =>
     queryOptions({
-      queryKey: [SEARCH, query, purpose],
+      queryKey: keyFor(purpose),
       queryFn: async ({ signal }) => {
         const onWait = (ms: number) => setWaitSeconds(Math.ceil(ms / 1000));
-        return (await services.connectProvider({ purpose, signal, onWait, ...errand })).search(query);
+        return (await services.openGateway()).search(query, { purpose, signal, onWait, ...job });
       },
-      initialData: () => client.getQueryData<SearchResult | null>([SEARCH, query, 'search']),
+      initialData: found,
       staleTime: Infinity,
+      gcTime: HOUR_MS,
     });
   const provided = useQuery({
     ...searchFor(isAsked ? 'user' : 'search'),
@@ -59,25 +72,27 @@ export function useSymbolMatches(typed: string, ask: 'afterPause' | 'now' | 'nev
     refetchOnReconnect: false,
   });
 
-  // One search costs less than the scan of a name. If it fails, the question stays open.
-  const mayBeName = async (errand: Errand) => {
-    if (isKnown || !looksLikeName(query)) return false;
+  /** Whether the user must choose before anything is scanned. */
+  const mayBeName = async (job: JobOptions) => {
+    const savedNow = await readSaved();
+    if (isCompanyName(query, savedNow, found()?.matches)) return true;
+    if (!needsSearchFirst(query, savedNow)) return false;
     const isOnItsWay = provided.isFetching && waitSeconds === 0;
-    return client.fetchQuery(searchFor(isOnItsWay ? 'search' : 'user', errand)).then(
-      (found) => isCompanyName(query, found?.matches),
-      (error) => failureKindOf(error) !== 'noProvider',
+    return client.fetchQuery(searchFor(isOnItsWay ? 'search' : 'user', job)).then(
+      (result) => isCompanyName(query, savedNow, result?.matches),
+      // A saved stock goes on to its scan, which opens the saved result when there is no connection.
+      (error) => !ownMatch(query, savedNow) && failureKindOf(error) !== 'noProvider',
     );
   };
 
   return {
-    matches:
-      query === '' ? [] : mergeMatches(matchSamples(query), saved.data ?? [], provided.data?.matches ?? []),
-    provided: provided.data?.matches,
+    query,
+    matches: query === '' ? [] : mergeMatches(matchSamples(query), saved ?? [], provided.data?.matches ?? []),
     mayBeName,
     isSearching: provided.isFetching,
     waitSeconds,
     error: provided.error,
     retry: () => void provided.refetch({ cancelRefetch: false }),
-    note: provided.isFetching ? null : searchNote(query, provided, isAsked),
+    note: provided.isFetching ? null : searchNote(query, provided, ask === 'asName'),
   };
 }

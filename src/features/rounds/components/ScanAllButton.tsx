@@ -1,9 +1,8 @@
 import { Button } from '@/components/ui/Button';
 
-import type { StockList } from '../listScan';
 import { useRound } from '../useRound';
 
-export function ScanAllButton({ list }: { list: 'watchlist' | 'portfolio' | StockList }) {
-  const { isRunning, start } = useRound(typeof list === 'string' ? list : list.name);
+export function ScanAllButton({ list }: { list: 'watchlist' | 'portfolio' }) {
+  const { isRunning, start } = useRound(list);
   return <Button kind="filled" label="Scan all" disabled={isRunning} onPress={() => start()} />;
 }

@@ -7,13 +7,18 @@ import { failureKindOf } from '@/services/market-data/failures';
 import { readTicker } from '@/utils/ticker';
 
 import type { SymbolSearch } from '../useSymbolMatches';
-import { SetUpButton } from './SetUpButton';
+import { ProviderNote } from './FiguresOffer';
+import { MissingKey } from './MissingKey';
+import { lacksProvider, SetUpButton } from './SetUpButton';
 import { WaitNote } from './WaitNote';
 
-type Props = { query: string; search: SymbolSearch; onScanAsTicker?: () => void };
+type Props = { search: SymbolSearch; onScanAsTicker: () => void };
+
+export const chooseText = (query: string) => `Choose the stock that you mean by “${query}”.`;
 
 /** The answer to a submitted company name. The user picks the stock; a guess is never scanned. */
-export function NameStatus({ query, search, onScanAsTicker }: Props) {
+export function NameStatus({ search, onScanAsTicker }: Props) {
+  const { query } = search;
   const { value: ticker, problem } = readTicker(query);
   if (search.isSearching) {
     return (
@@ -26,16 +31,18 @@ export function NameStatus({ query, search, onScanAsTicker }: Props) {
   return (
     <Callout
       tone="caution"
-      message={hasMatches ? `Choose the stock that you mean by “${query}”.` : (search.note ?? problem ?? '')}
+      message={hasMatches ? chooseText(query) : (search.note ?? problem ?? '')}
     >
       {search.note && (hasMatches || problem) && <Text>{hasMatches ? search.note : problem}</Text>}
-      {(search.error || (ticker && onScanAsTicker)) && (
+      {lacksProvider(search.error) && <ProviderNote />}
+      <MissingKey error={search.error} onSaved={search.retry} />
+      {(search.error || ticker) && (
         <Wrap>
           {search.error && failureKindOf(search.error) !== 'noProvider' && (
             <RetryButton error={search.error} onRetry={search.retry} />
           )}
           <SetUpButton error={search.error} />
-          {ticker && onScanAsTicker && (
+          {ticker && (
             <Button label={`Try ${ticker} as a ticker`} onPress={onScanAsTicker} />
           )}
         </Wrap>

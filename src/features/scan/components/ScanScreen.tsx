@@ -2,17 +2,19 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
-import { Column } from '@/components/ui/Layout';
+import { Column, Inline } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { PremiumGate } from '@/features/premium/components/PremiumGate';
 import { failureKindOf } from '@/services/market-data/failures';
+import { readTicker } from '@/utils/ticker';
 
-import { isCompanyName } from '../matchSymbols';
+import { isCompanyName } from '../nameOrTicker';
 import { loadScanRules } from '../runScan';
 import { useScanner } from '../useScanner';
 import { useSymbolMatches } from '../useSymbolMatches';
-import { NameStatus } from './NameStatus';
+import { FiguresButton } from './FiguresOffer';
+import { chooseText, NameStatus } from './NameStatus';
 import { RecentScans } from './RecentScans';
 import { SampleCompanies } from './SampleCompanies';
 import { ScansLeft } from './ScansLeft';
@@ -31,16 +33,12 @@ export function ScanScreen() {
   };
   const scanner = useScanner('push', () => type(''));
 
-  const query = typed.trim();
-  // Text that turns out to be no ticker may be a name.
-  const isNoTicker = failureKindOf(scanner.error) === 'notFound' && scanner.typed === typed;
-  const search = useSymbolMatches(
-    typed,
-    isName || isNoTicker ? 'now' : scanner.typed || submittedAs ? 'never' : 'afterPause',
-  );
-  const offersMatches = isNoTicker
-    ? search.isSearching || search.matches.length > 0
-    : isName && !scanner.typed;
+  const isNotFound = failureKindOf(scanner.error) === 'notFound';
+  const unknown = isNotFound ? readTicker(scanner.typed).value : undefined;
+  const isNoTicker = isNotFound && scanner.typed === typed;
+  const ask = isName ? 'asName' : isNoTicker ? 'afterNotFound' : 'never';
+  const search = useSymbolMatches(typed, scanner.typed || submittedAs ? ask : 'afterPause');
+  const matches = search.matches.filter(({ ticker }) => ticker !== unknown);
 
   const offerMatches = () => {
     scanner.cancel();
@@ -48,10 +46,10 @@ export function ScanScreen() {
   };
   const submit = () => {
     if (scanner.isPending) return;
-    if (isCompanyName(query, search.provided)) return offerMatches();
+    if (isCompanyName(search.query)) return offerMatches();
     setSubmittedAs('ticker');
-    scanner.start(typed, async (errand) => {
-      if ((await search.mayBeName(errand)) && !errand.signal?.aborted) offerMatches();
+    scanner.start(typed, async (job) => {
+      if ((await search.mayBeName(job)) && !job.signal?.aborted) offerMatches();
     });
   };
   const edit = (text: string) => {
@@ -63,11 +61,10 @@ export function ScanScreen() {
 
   return (
     <Screen tab title="Scan" subtitle="Rate a stock on six factors.">
-      <Column gap="xs">
+      <Column>
         <Field
           label="Ticker"
           placeholder="Ticker or company"
-          autoCapitalize="characters"
           enterKeyHint="search"
           maxLength={MAX_QUERY_LENGTH}
           value={typed}
@@ -75,17 +72,21 @@ export function ScanScreen() {
           onSubmitEditing={submit}
           beside={<Button kind="filled" label="Scan" onPress={submit} />}
         />
-        <PremiumGate locked={<ScansLeft />} />
+        <Inline>
+          <Column grow gap="xxs">
+            <Text variant="small" muted>Or type, paste or open figures of your own.</Text>
+            <PremiumGate locked={<ScansLeft />} />
+          </Column>
+          <FiguresButton />
+        </Inline>
       </Column>
-      {offersMatches ? (
-        <NameStatus
-          query={query}
-          search={search}
-          onScanAsTicker={isNoTicker ? undefined : () => scanner.start(typed)}
-        />
+      {isName && !scanner.typed ? (
+        <NameStatus search={search} onScanAsTicker={() => scanner.start(typed)} />
       ) : (
         <>
-          <ScanStatus scanner={scanner} />
+          <ScanStatus scanner={scanner}>
+            {isNoTicker && matches.length > 0 && <Text>{chooseText(search.query)}</Text>}
+          </ScanStatus>
           {search.note && (
             <Text role="status" variant="small" muted>
               {search.note}
@@ -94,7 +95,7 @@ export function ScanScreen() {
         </>
       )}
       <Column gap="xl">
-        <SymbolMatches matches={search.matches} onPick={scanner.start} />
+        <SymbolMatches matches={matches} onPick={scanner.start} />
         <RecentScans />
         <SampleCompanies onPick={scanner.start} />
       </Column>

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import type { PropsWithChildren } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -7,18 +7,16 @@ import { RetryButton } from '@/components/ui/RetryButton';
 import { Text } from '@/components/ui/Text';
 import { failureKindOf, type FailureKind } from '@/services/market-data/failures';
 import { causeOf } from '@/utils/explainedError';
+import { readTicker } from '@/utils/ticker';
 
 import type { Scanner } from '../useScanner';
-import { SetUpButton } from './SetUpButton';
+import { FiguresButton, ProviderNote } from './FiguresOffer';
+import { MissingKey } from './MissingKey';
+import { SavedResultButton } from './SavedResultButton';
+import { lacksProvider, SetUpButton } from './SetUpButton';
 import { WaitNote } from './WaitNote';
 
-const RETRY_CANNOT_HELP: (FailureKind | null)[] = [
-  'noProvider',
-  'badKey',
-  'notInPlan',
-  'notFound',
-  'badTicker',
-];
+const RETRY_CANNOT_HELP: (FailureKind | null)[] = ['noProvider', 'badKey', 'notInPlan'];
 
 type Props = {
   scanner: Scanner;
@@ -27,7 +25,7 @@ type Props = {
 };
 
 /** A scan's progress, or its failure with the way forward. */
-export function ScanStatus({ scanner, rows }: Props) {
+export function ScanStatus({ scanner, rows, children }: PropsWithChildren<Props>) {
   if (scanner.isPending) {
     return (
       <Callout tone="action" message={`Scanning ${scanner.typed.trim().toUpperCase()}…`}>
@@ -36,23 +34,25 @@ export function ScanStatus({ scanner, rows }: Props) {
       </Callout>
     );
   }
-  if (!scanner.error || rows?.includes(scanner.typed) === false) return null;
-  const message = `${rows ? `${scanner.typed}: ` : ''}${causeOf(scanner.error)}`;
-  const kind = failureKindOf(scanner.error);
+  const { error, typed, retry } = scanner;
+  if (!error || rows?.includes(typed) === false) return null;
+  const kind = failureKindOf(error);
+  const ticker = readTicker(typed).value;
+  const offersSaved = (kind === 'rateLimit' || kind === 'noProvider') && !scanner.isOnResult;
   return (
-    <Callout tone={kind === 'noProvider' ? 'caution' : 'negative'} message={message}>
+    <Callout tone={kind === 'noProvider' ? 'caution' : 'negative'} message={`${rows ? `${typed}: ` : ''}${causeOf(error)}`}>
       {kind === 'notFound' && (
         <Text>Check the spelling. Stocks on some exchanges need a suffix, as in VOD.L.</Text>
       )}
-      {kind !== 'notFound' && kind !== 'badTicker' && (
+      {lacksProvider(error) && <ProviderNote />}
+      <MissingKey error={error} onSaved={retry} />
+      {children}
+      {ticker && kind !== 'notFound' && (
         <Wrap>
-          {!RETRY_CANNOT_HELP.includes(kind) && (
-            <RetryButton error={scanner.error} onRetry={() => scanner.start(scanner.typed)} />
-          )}
-          <SetUpButton error={scanner.error} />
-          {kind === 'noProvider' && (
-            <Button label="Try the formula" onPress={() => router.navigate('/method?start=try')} />
-          )}
+          {!RETRY_CANNOT_HELP.includes(kind) && <RetryButton error={error} onRetry={retry} />}
+          {lacksProvider(error) && <FiguresButton ticker={ticker} />}
+          {offersSaved && <SavedResultButton ticker={ticker} />}
+          <SetUpButton error={error} />
         </Wrap>
       )}
     </Callout>

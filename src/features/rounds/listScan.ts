@@ -1,1 +1,0 @@
-export type StockList = { name: 'watchlist' | 'portfolio'; readTickers: () => Promise<string[]> };

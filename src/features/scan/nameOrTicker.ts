@@ -1,0 +1,47 @@
+// Whether typed text is a company's name or a ticker. Its case never decides, since keyboards change that.
+import type { SymbolMatch } from '@/services/market-data/types';
+import { tidyTyping } from '@/utils/reading';
+import { isSampleTicker, readTicker } from '@/utils/ticker';
+
+/** "Tesla", "Coca-Cola" or "Amazon.com": a possible ticker, but longer than most. */
+const LONG_WORD = /^(?:[A-Z]{5,}|[A-Z]+-[A-Z]{3,}|[A-Z]+\.COM)$/i;
+/** FORD or GAP can be said as a word, as AAPL and NVDA cannot. */
+const SAYABLE =
+  /^(?=[A-Z]{3,}$)(?:(?:[BCFGP][LR]|[DT]R|S[CKLMNPTW]|[CSTW]H|[^AEIOU])?[AEIOUY](?:[CLNRS]?[^AEIOU])?)+$/i;
+
+/** Phones type a curly apostrophe, which providers' names do not have. */
+export const tidyQuery = (typed: string) => tidyTyping(typed.replace(/[‘’ʼ´`]/g, "'"));
+
+const wordsOf = (text: string) =>
+  ` ${tidyQuery(text)
+    .toUpperCase()
+    .split(/[\s,.]+/)
+    .join(' ')} `;
+
+export function ownMatch(query: string, matches: SymbolMatch[]): SymbolMatch | undefined {
+  const ticker = readTicker(query).value;
+  return matches.find((match) => match.ticker === ticker);
+}
+
+/** Whether one search is worth sending before a scan's several requests, which might rate the wrong company. */
+export function needsSearchFirst(query: string, saved: SymbolMatch[]): boolean {
+  if (isSampleTicker(query)) return false;
+  const own = ownMatch(query, saved);
+  if (!own) return LONG_WORD.test(query);
+  // The earlier scan may itself have been a slip for another company's name.
+  return SAYABLE.test(query) && !wordsOf(own.name).includes(wordsOf(query).trimEnd());
+}
+
+/** True for text that cannot be a ticker, or that the matches show to be some other stock's name. */
+export function isCompanyName(query: string, saved: SymbolMatch[] = [], provided: SymbolMatch[] = []): boolean {
+  if (!readTicker(query).value) return query.replace(/[\s.-]/g, '') !== '';
+  if (query.length === 1) return false;
+  const matches = [...provided, ...saved];
+  const isNamedSo = ({ name }: SymbolMatch) => wordsOf(name).startsWith(wordsOf(query));
+  const own = ownMatch(query, matches);
+  if (own) return !isNamedSo(own) && matches.some(isNamedSo);
+  return (
+    matches.some(isNamedSo) ||
+    provided.some(({ name }) => LONG_WORD.test(query) || wordsOf(name).includes(wordsOf(query)))
+  );
+}
