@@ -1,6 +1,6 @@
 import { within } from '@testing-library/react-native';
 
-import { removeKey } from '@/services/provider/gateway/providerSetup';
+import { removeKey, removeProvider } from '@/services/provider/gateway/providerSetup';
 import { services } from '@/services/wiring';
 import { DAY_MS } from '@/utils/time';
 
@@ -131,7 +131,7 @@ describe('Scan', () => {
     await open();
     await submit('ACME');
     expect(
-      await screen.findByText(/^No connection, and no saved result/, {}, { timeout: 60_000 }),
+      await screen.findByText(/^The data provider did not answer within 15 seconds, and there is no saved/, {}, { timeout: 60_000 }),
     ).toBeTruthy();
   });
 
@@ -155,13 +155,39 @@ describe('Scan', () => {
 
   test.each([
     ['Set up a provider', '/settings/connect'],
-    ['Try the formula', '/method'],
+    ['Type ACME’s figures', '/figures'],
+    ['Enter figures', '/figures'],
   ])('with no provider, "%s" is offered', async (label, path) => {
-    await removeKey();
+    await removeProvider();
     const app = await open();
     await submit('ACME');
     await sees(/^A data provider and its key are needed/);
+    await sees(/^A provider is a service/);
     await press(label);
     await eventually(() => expect(app.getPathname()).toBe(path));
+  });
+
+  test('a missing key is asked for there and then, and the scan goes on', async () => {
+    provider.stock('ACME');
+    await removeKey();
+    await open();
+    await submit('ACME');
+    await type('Provider key', KEY);
+    expect(everythingShown()).not.toContain('Set up a provider');
+    await press('Save key');
+    expect(await sees('The six factors')).toBeTruthy();
+  });
+
+  test('a spent day says when it ends, and offers the saved result', async () => {
+    await provider.connect({ limits: { perDay: 1 } });
+    provider.stock('ACME');
+    await open();
+    await scan('ACME');
+    await press('Back');
+    await submit('ACME');
+    await sees(/for today is used\. The count starts again on/);
+    await press('Open the saved result');
+    await sees('The six factors');
+    expect([provider.requests.length, await rowCount('scans')]).toEqual([1, 1]);
   });
 });
