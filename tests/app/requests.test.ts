@@ -69,21 +69,24 @@ test('opening the app and then Portfolio sends ten, and adding a holding one, ho
   await sent(21);
 });
 
-test.each([429, 503])('after a %i, adding a holding asks for no other, and deleting one for none', async (status) => {
-  [...HELD, 'NEW'].forEach((ticker) => provider.fail(ticker, status));
-  await open('/portfolio');
-  await sees('10 prices could not be refreshed.');
-  await gone('Refreshing…');
-  await aMoment();
-  clock.pass(2 * MINUTE_MS);
-  provider.requests.length = 0;
-  await addHolding('NEW');
-  await sent(1);
-  await press('Edit T00 holding');
-  for (const name of ['Delete holding', 'Delete']) await press(name);
-  await sees('10 prices could not be refreshed.');
-  await sent(1);
-});
+test.each([429, 503])(
+  'after a %i, adding a holding asks for no other, and deleting one for none',
+  async (status) => {
+    [...HELD, 'NEW'].forEach((ticker) => provider.fail(ticker, status));
+    await open('/portfolio');
+    await sees('10 prices could not be refreshed.');
+    await gone('Refreshing…');
+    await aMoment();
+    clock.pass(2 * MINUTE_MS);
+    provider.requests.length = 0;
+    await addHolding('NEW');
+    await sent(1);
+    await press('Edit T00 holding');
+    for (const name of ['Delete holding', 'Delete']) await press(name);
+    await sees('10 prices could not be refreshed.');
+    await sent(1);
+  },
+);
 
 test('ten foregrounds check once at once, and share one more check later', async () => {
   await open();

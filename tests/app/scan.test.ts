@@ -131,7 +131,11 @@ describe('Scan', () => {
     await open();
     await submit('ACME');
     expect(
-      await screen.findByText(/^The data provider did not answer within 15 seconds, and there is no saved/, {}, { timeout: 60_000 }),
+      await screen.findByText(
+        /^The data provider did not answer within 15 seconds, and there is no saved/,
+        {},
+        { timeout: 60_000 },
+      ),
     ).toBeTruthy();
   });
 

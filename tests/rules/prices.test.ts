@@ -14,7 +14,8 @@ import { givenAlert, givenHolding, givenScan, rowCount, withProvider } from '../
 import { until } from '../support/waiting';
 
 const provider = withProvider();
-const refresh = (tickers, purpose = 'portfolio') => refreshPrices(tickers, { purpose, since: clock.now().getTime() });
+const refresh = (tickers, purpose = 'portfolio') =>
+  refreshPrices(tickers, { purpose, since: clock.now().getTime() });
 const priceOf = async (ticker) => (await readLastPrices([ticker])).get(ticker)?.price;
 
 async function givenHeld(count) {

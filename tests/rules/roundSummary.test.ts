@@ -22,7 +22,8 @@ async function roundOf(stocks, options) {
   clock.pass(7 * DAY_MS);
   return startRound('list', { tickers: Object.keys(stocks), ...options });
 }
-const linesOf = ({ news }) => news.map(({ title, stocks }) => `${title}: ${stocks.map(({ label }) => label).join(', ')}`);
+const linesOf = ({ news }) =>
+  news.map(({ title, stocks }) => `${title}: ${stocks.map(({ label }) => label).join(', ')}`);
 
 describe('the summary', () => {
   test('names the stocks, the worst news first, with Unknown apart, and no Halal verdict to a free user', async () => {
@@ -69,10 +70,22 @@ describe('the forecast', () => {
     [{}, 30, 'This list needs 90 requests.'],
     [{ perMinute: 5 }, 30, 'This list needs 90 requests. That takes at least 17 min.'],
     [{ perDay: 250 }, 30, 'This list needs 90 requests, with 250 left today.'],
-    [{ perDay: 25 }, 30, 'This list needs 90 requests, with 25 left today. That takes 4 days, counting today.'],
-    [{ perDay: 250 }, 5000, 'This list needs 15,000 requests, with 250 left today. That takes 61 days, counting today.'],
+    [
+      { perDay: 25 },
+      30,
+      'This list needs 90 requests, with 25 left today. That takes 4 days, counting today.',
+    ],
+    [
+      { perDay: 250 },
+      5000,
+      'This list needs 15,000 requests, with 250 left today. That takes 61 days, counting today.',
+    ],
     [{ perHour: 60 }, 30, 'This list needs 90 requests. This hour’s limit allows 20 stocks.'],
-    [{ perDay: 2 }, 30, 'This list needs 90 requests, and one stock alone takes more than your provider plan allows.'],
+    [
+      { perDay: 2 },
+      30,
+      'This list needs 90 requests, and one stock alone takes more than your provider plan allows.',
+    ],
   ])('on %j, for %i stocks, needs no key and sends nothing', async (limits, stocks, text) => {
     await provider.connect({ ...THREE_REQUESTS, limits });
     await removeKey();

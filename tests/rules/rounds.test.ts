@@ -42,7 +42,9 @@ describe('what a round asks for', () => {
   test('exactly the scans’ requests, and none for a second round at once', async () => {
     await provider.connect(THREE_REQUESTS);
     expect((await scanAll()).text).toBe('12 scanned.');
-    expect((await scanAll()).text).toBe('Nothing was due: 12 stocks skipped as scanned in the last 15 minutes.');
+    expect((await scanAll()).text).toBe(
+      'Nothing was due: 12 stocks skipped as scanned in the last 15 minutes.',
+    );
     expect([provider.requests.length, await rowCount('scans')]).toEqual([36, 12]);
   });
 
@@ -93,7 +95,10 @@ describe('what a round asks for', () => {
   test('each stock once, when two lists that share it run side by side', async () => {
     TICKERS.forEach((ticker) => provider.slow(ticker, 30));
     await watchAll(TICKERS);
-    const rounds = await Promise.all([startRound('watchlist'), startRound('list', { tickers: TICKERS.slice(2) })]);
+    const rounds = await Promise.all([
+      startRound('watchlist'),
+      startRound('list', { tickers: TICKERS.slice(2) }),
+    ]);
     expect(rounds.map(({ tally }) => tally.done + tally.fresh)).toEqual([12, 10]);
     expect(askedTickers().sort()).toEqual(TICKERS);
   });
@@ -117,27 +122,33 @@ describe('a round that takes days', () => {
   test.each([
     ['Continue', continueRound],
     ['Scan all', startRound],
-  ])('30 stocks of 5 requests, on 25 a day, take 150 and 6 days of restarts and %s', async (_tap, carryOn) => {
-    await provider.connect({ ...FIVE_REQUESTS, limits: { perDay: 25 } });
-    let round = await scanAll(tickersOf(30));
-    const sentByDay = [provider.requests.length];
-    while (round.tally.left > 0 && sentByDay.length < 10) {
-      expect(round.error.message).toMatch(/25 requests for today are used/);
-      clock.pass(DAY_MS);
-      await endGateway();
-      round = await carryOn('watchlist');
-      sentByDay.push(provider.requests.length);
-    }
-    expect([round.text, round.error]).toEqual(['30 scanned.', undefined]);
-    expect(sentByDay).toEqual([25, 50, 75, 100, 125, 150]);
-  });
+  ])(
+    '30 stocks of 5 requests, on 25 a day, take 150 and 6 days of restarts and %s',
+    async (_tap, carryOn) => {
+      await provider.connect({ ...FIVE_REQUESTS, limits: { perDay: 25 } });
+      let round = await scanAll(tickersOf(30));
+      const sentByDay = [provider.requests.length];
+      while (round.tally.left > 0 && sentByDay.length < 10) {
+        expect(round.error.message).toMatch(/25 requests for today are used/);
+        clock.pass(DAY_MS);
+        await endGateway();
+        round = await carryOn('watchlist');
+        sentByDay.push(provider.requests.length);
+      }
+      expect([round.text, round.error]).toEqual(['30 scanned.', undefined]);
+      expect(sentByDay).toEqual([25, 50, 75, 100, 125, 150]);
+    },
+  );
 
-  test.each([{}, { perSecond: 1 }])('the plan’s day goes to whole scans only, at the pace %j', async (pace) => {
-    await provider.connect({ ...THREE_REQUESTS, limits: { ...pace, perDay: 8 } });
-    const { text, error } = await withTimePassing(scanAll(), 1000);
-    expect([text, provider.requests.length]).toEqual(['2 scanned, 10 left.', 6]);
-    expect(error.message).toMatch(/^Your provider plan has too few requests left today \(2 of 8\)/);
-  });
+  test.each([{}, { perSecond: 1 }])(
+    'the plan’s day goes to whole scans only, at the pace %j',
+    async (pace) => {
+      await provider.connect({ ...THREE_REQUESTS, limits: { ...pace, perDay: 8 } });
+      const { text, error } = await withTimePassing(scanAll(), 1000);
+      expect([text, provider.requests.length]).toEqual(['2 scanned, 10 left.', 6]);
+      expect(error.message).toMatch(/^Your provider plan has too few requests left today \(2 of 8\)/);
+    },
+  );
 
   test('Continue passes over the stocks that were removed meanwhile', async () => {
     TICKERS.forEach((ticker) => provider.fail(ticker, 429));
@@ -202,14 +213,17 @@ describe('failures', () => {
   test.each([
     ['answers 500', () => provider.fail('T01', 500), 'T01: The data provider is not answering'],
     ['drops the connection', () => provider.drop('T01'), 'T01: No connection to the data provider'],
-  ])('a ticker that alone %s is named, stops nothing, and alone is tried again', async (_how, arrange, line) => {
-    arrange();
-    const { text, error, failures } = await scanAll();
-    expect([text, error, failureLines(failures)]).toEqual(['11 scanned, 1 failed.', undefined, [line]]);
-    provider.stock('T01');
-    provider.requests.length = 0;
-    expect([(await continueRound('watchlist')).text, askedTickers()]).toEqual(['12 scanned.', ['T01']]);
-  });
+  ])(
+    'a ticker that alone %s is named, stops nothing, and alone is tried again',
+    async (_how, arrange, line) => {
+      arrange();
+      const { text, error, failures } = await scanAll();
+      expect([text, error, failureLines(failures)]).toEqual(['11 scanned, 1 failed.', undefined, [line]]);
+      provider.stock('T01');
+      provider.requests.length = 0;
+      expect([(await continueRound('watchlist')).text, askedTickers()]).toEqual(['12 scanned.', ['T01']]);
+    },
+  );
 
   test('a ticker that hangs is named and passed over', async () => {
     provider.hold('T00');
@@ -230,7 +244,10 @@ describe('failures', () => {
   test('an outage costs four turns, and tickers that always fail cannot stop the rest for good', async () => {
     TICKERS.slice(0, 5).forEach((ticker) => provider.fail(ticker, 503));
     const { error, text } = await scanAll();
-    expect([error.message, text]).toEqual(['The data provider is not answering', '0 scanned, 4 failed, 8 left.']);
+    expect([error.message, text]).toEqual([
+      'The data provider is not answering',
+      '0 scanned, 4 failed, 8 left.',
+    ]);
     expect(provider.requests).toHaveLength(4);
     expect((await continueRound('watchlist')).text).toBe('7 scanned, 5 failed.');
   });
@@ -239,7 +256,10 @@ describe('failures', () => {
     TICKERS.forEach((ticker) => provider.slow(ticker, 200));
     device.broken.sql = [/INTO scans/, 'database or disk is full'];
     const { text, error } = await scanAll();
-    expect([text, error.message]).toEqual(['0 scanned, 12 left.', expect.stringContaining('storage is full')]);
+    expect([text, error.message]).toEqual([
+      '0 scanned, 12 left.',
+      expect.stringContaining('storage is full'),
+    ]);
     expect(provider.requests.length).toBeLessThanOrEqual(2 * AT_A_TIME);
   });
 
@@ -264,7 +284,9 @@ describe('failures', () => {
       down: new ProviderDownError(),
       busy: new MarketDataError('rateLimit'),
     };
-    const answers = fc.array(fc.constantFrom('good', 'good', 'unknown', 'down', 'down', 'busy'), { maxLength: 20 });
+    const answers = fc.array(fc.constantFrom('good', 'good', 'unknown', 'down', 'down', 'busy'), {
+      maxLength: 20,
+    });
     await fc.assert(
       fc.asyncProperty(answers, fc.scheduler(), async (kinds, scheduler) => {
         const tickers = tickersOf(kinds.length);
@@ -291,7 +313,9 @@ describe('failures', () => {
 
 describe('the time left', () => {
   test('is never less than the wait in hand', () => {
-    expect(progressText('list', { done: 0, total: 1, msLeft: 21_000, waitSeconds: 52 })).toMatch(/52 s left$/);
+    expect(progressText('list', { done: 0, total: 1, msLeft: 21_000, waitSeconds: 52 })).toMatch(
+      /52 s left$/,
+    );
   });
 
   test.each([

@@ -3,7 +3,7 @@ import { loadPlan } from '@/features/premium/entitlement';
 import { loadLateCode } from '@/services/lateCode/loadLateCode';
 import { services } from '@/services/wiring';
 
-import { readAlertedTickers } from './alertStore';
+import { readAlertedTickers } from './dueAlerts';
 
 /** The one check, for the foreground and the background task. Each quote fires its alerts as it arrives. */
 export async function checkAlerts(stop?: AbortSignal): Promise<void> {

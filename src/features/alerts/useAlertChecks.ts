@@ -11,7 +11,7 @@ import { notifications } from '@/services/notifications/notifications';
 import { onSetupChange } from '@/services/provider/gateway/providerSetup';
 import { useStored } from '@/services/queries/useStored';
 
-import { readAlertedTickers } from './alertStore';
+import { readAlertedTickers } from './dueAlerts';
 import { checkAlerts } from './checkAlerts';
 
 // Foregrounds that follow the first within this time share one check at its end.

@@ -42,7 +42,10 @@ function planText(subject: string, { stocks, plan, freeScans }: Outlook): string
       : fitNow < stocks
         ? `This hour’s limit allows ${countText(fitNow, 'stock')}.`
         : leastMs >= MINUTE_MS && `That takes at least ${durationText(leastMs)}.`;
-  return sentences(`${needs}${leftToday === null ? '' : `, with ${numberText(leftToday)} left today`}.`, length);
+  return sentences(
+    `${needs}${leftToday === null ? '' : `, with ${numberText(leftToday)} left today`}.`,
+    length,
+  );
 }
 
 /** For Continue. */

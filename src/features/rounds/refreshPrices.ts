@@ -1,7 +1,6 @@
-import { readAlertedTickers } from '@/features/alert-triggers/alertedTickers';
 import { readAttempts, readPriceFailures, saveChecks } from '@/features/prices/priceChecks';
 import { quoteRecorded, recordingQuote } from '@/features/scan/quoteRecording';
-import { transaction } from '@/services/database/database';
+import { selectAll, transaction } from '@/services/database/database';
 import { failureKindOf } from '@/services/market-data/failures';
 import { requestQuote } from '@/services/market-data/stockRequests';
 import type { JobOptions, Purpose } from '@/services/provider/gateway/job';
@@ -16,8 +15,10 @@ import { workThrough, type Work, type WorkEnd } from './workThrough';
 /** Portfolio's quotes leave enough of the plan for one check of the alerts. */
 export async function priceJobFor(purpose: Purpose): Promise<JobOptions> {
   if (purpose !== 'portfolio') return { purpose };
-  const alerted = await readAlertedTickers();
-  return { purpose, keepForAlerts: alerted.filter((ticker) => !isSampleTicker(ticker)).length };
+  const alerted = await selectAll<{ ticker: string }>(
+    "SELECT DISTINCT ticker FROM alerts WHERE state = 'ACTIVE'",
+  );
+  return { purpose, keepForAlerts: alerted.filter(({ ticker }) => !isSampleTicker(ticker)).length };
 }
 
 /** A failure that ended a run stands beside each ticker that was left out, and they keep their turn. */

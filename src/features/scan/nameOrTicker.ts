@@ -33,7 +33,11 @@ export function needsSearchFirst(query: string, saved: SymbolMatch[]): boolean {
 }
 
 /** True for text that cannot be a ticker, or that the matches show to be some other stock's name. */
-export function isCompanyName(query: string, saved: SymbolMatch[] = [], provided: SymbolMatch[] = []): boolean {
+export function isCompanyName(
+  query: string,
+  saved: SymbolMatch[] = [],
+  provided: SymbolMatch[] = [],
+): boolean {
   if (!readTicker(query).value) return query.replace(/[\s.-]/g, '') !== '';
   if (query.length === 1) return false;
   const matches = [...provided, ...saved];

@@ -3,7 +3,12 @@ import type { Scan } from '@/features/saved-scans/scanRecord';
 import { newestScanId, saveScan } from '@/features/saved-scans/scanStore';
 import { lateCodeFaultOf } from '@/services/lateCode/lateCodeError';
 import { loadLateCode } from '@/services/lateCode/loadLateCode';
-import { failureKindOf, KeyMissingError, MarketDataError, ProviderDownError } from '@/services/market-data/failures';
+import {
+  failureKindOf,
+  KeyMissingError,
+  MarketDataError,
+  ProviderDownError,
+} from '@/services/market-data/failures';
 import type { JobOptions } from '@/services/provider/gateway/job';
 import { services } from '@/services/wiring';
 import { readTicker } from '@/utils/ticker';

@@ -33,7 +33,10 @@ export function RoundSummary({ list, run }: { list: RoundList; run?: Run }) {
   );
   const now = useNow();
   // A spent hour or day is no longer the cause once it is over.
-  const error = run?.error instanceof AllowanceSpentError && (run.error.endsAt ?? Infinity) <= now ? undefined : run?.error;
+  const error =
+    run?.error instanceof AllowanceSpentError && (run.error.endsAt ?? Infinity) <= now
+      ? undefined
+      : run?.error;
   const close = <Button label="Close" onPress={() => closing.run()} />;
 
   if (summary === undefined) return null;

@@ -29,10 +29,7 @@ export function NameStatus({ search, onScanAsTicker }: Props) {
   }
   const hasMatches = search.matches.length > 0;
   return (
-    <Callout
-      tone="caution"
-      message={hasMatches ? chooseText(query) : (search.note ?? problem ?? '')}
-    >
+    <Callout tone="caution" message={hasMatches ? chooseText(query) : (search.note ?? problem ?? '')}>
       {search.note && (hasMatches || problem) && <Text>{hasMatches ? search.note : problem}</Text>}
       {lacksProvider(search.error) && <ProviderNote />}
       <MissingKey error={search.error} onSaved={search.retry} />
@@ -42,9 +39,7 @@ export function NameStatus({ search, onScanAsTicker }: Props) {
             <RetryButton error={search.error} onRetry={search.retry} />
           )}
           <SetUpButton error={search.error} />
-          {ticker && (
-            <Button label={`Try ${ticker} as a ticker`} onPress={onScanAsTicker} />
-          )}
+          {ticker && <Button label={`Try ${ticker} as a ticker`} onPress={onScanAsTicker} />}
         </Wrap>
       )}
     </Callout>

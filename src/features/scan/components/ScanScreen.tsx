@@ -74,7 +74,9 @@ export function ScanScreen() {
         />
         <Inline>
           <Column grow gap="xxs">
-            <Text variant="small" muted>Or type, paste or open figures of your own.</Text>
+            <Text variant="small" muted>
+              Or type, paste or open figures of your own.
+            </Text>
             <PremiumGate locked={<ScansLeft />} />
           </Column>
           <FiguresButton />

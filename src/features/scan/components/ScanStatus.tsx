@@ -40,7 +40,10 @@ export function ScanStatus({ scanner, rows, children }: PropsWithChildren<Props>
   const ticker = readTicker(typed).value;
   const offersSaved = (kind === 'rateLimit' || kind === 'noProvider') && !scanner.isOnResult;
   return (
-    <Callout tone={kind === 'noProvider' ? 'caution' : 'negative'} message={`${rows ? `${typed}: ` : ''}${causeOf(error)}`}>
+    <Callout
+      tone={kind === 'noProvider' ? 'caution' : 'negative'}
+      message={`${rows ? `${typed}: ` : ''}${causeOf(error)}`}
+    >
       {kind === 'notFound' && (
         <Text>Check the spelling. Stocks on some exchanges need a suffix, as in VOD.L.</Text>
       )}
