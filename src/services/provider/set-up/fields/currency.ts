@@ -12,14 +12,15 @@ export const FIXED_CURRENCIES =
     ' ',
   );
 const MINOR_UNITS: Record<string, string> = { GBP: 'GBX', ZAR: 'ZAC', ILS: 'ILA' };
+const LABELS: ConceptName[] = ['currency', 'quotedAt', 'statementDate'];
 const PRICE_LEVELS: ConceptName[] = ['price', 'close', 'high52', 'low52', 'target'];
 
 const sharedStart = (a: string[], b: string[]) => [...a, ''].findIndex((name, at) => name !== b[at]);
 
 /** Some replies have a table, and a code, for each of a hundred lines. Only those of lines that are read matter. */
 export function withoutIdleCodes(found: [ConceptName, Figure][]): [ConceptName, Figure][] {
-  const inUse = new Set(found.flatMap(([concept, { scope }]) => (concept === 'currency' ? [] : [scope])));
-  return found.filter(([, { table, scope }]) => !table || inUse.has(scope));
+  const inUse = new Set(found.flatMap(([concept, { scope }]) => (LABELS.includes(concept) ? [] : [scope])));
+  return found.filter(([concept, { table, scope }]) => concept !== 'currency' || !table || inUse.has(scope));
 }
 
 /** Currency codes by their nearness to a figure. */
