@@ -243,6 +243,7 @@ describe('Alerts', () => {
     const background = runInBackground();
     await eventually(() => expect(provider.asked('/stock/ACME')).toBe(1));
     await aMoment();
+    clock.pass(1);
     release();
     expect(await background).toBe(1);
     await sees('Triggered');

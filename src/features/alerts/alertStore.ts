@@ -9,8 +9,6 @@ import {
 import { change, selectAll, transaction } from '@/services/database/database';
 import { services } from '@/services/wiring';
 
-export { readAlertedTickers } from './dueAlerts';
-
 export function hasSameTerms(one: AlertTerms, other: AlertTerms): boolean {
   return (['ticker', 'direction', 'target', 'currency'] as const).every((term) => one[term] === other[term]);
 }
