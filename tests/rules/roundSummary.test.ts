@@ -29,7 +29,7 @@ describe('the summary', () => {
   test('names the stocks, the worst news first, with Unknown apart, and no Halal verdict to a free user', async () => {
     const round = await roundOf({
       ROSE: [MIDDLING, {}],
-      DIPS: [{}, { ...MIDDLING, analystTarget: 130, peRatio: 12 }],
+      DIPS: [{}, { ...MIDDLING, analystTarget: 130, peRatio: 12, profitMarginPct: 22 }],
       FELL: [{}, MIDDLING],
       FAILS: [{}, INDEBTED],
       PASSES: [INDEBTED, {}],
