@@ -1,6 +1,7 @@
 import { within } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, KeyboardAvoidingView, Platform } from 'react-native';
 
+import { showToast } from '@/components/ui/Toasts';
 import { readWatchlist, watchAll } from '@/features/watchlist/watchStore';
 import { transaction } from '@/services/database/database';
 
@@ -64,6 +65,32 @@ test('a toast is inside the frame that rises above the keyboard', async () => {
   });
   await eventually(() => expect(view).toHaveStyle({ paddingBottom: 300 }));
   expect(within(frame).getByText('AAA removed from your watchlist')).toBeTruthy();
+});
+
+test('an Undo outlasts newer toasts, and each undoes its own removal', async () => {
+  await openWatchlist();
+  await press('Edit', 'switch');
+  await press('Remove AAA');
+  await sees('AAA removed from your watchlist');
+  await press('Remove CCC');
+  await sees('CCC removed from your watchlist');
+  showToast('Something else', 'action');
+  await sees('Something else');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Undo' })[0]);
+  await expectOrder('AAA,BBB,DDD');
+  await press('Undo');
+  await expectOrder('AAA,BBB,CCC,DDD');
+});
+
+test('Delete all data takes a pending Undo with it', async () => {
+  await open('/settings');
+  await press('Delete all data');
+  await sees('Delete everything');
+  showToast('AAA removed', 'action', { label: 'Undo', onPress: () => watchAll(['AAA']) });
+  await sees('Undo');
+  await press('Delete everything');
+  await sees('I understand');
+  expect(screen.queryByText('Undo')).toBeNull();
 });
 
 describe('a screen reader is told', () => {

@@ -12,20 +12,45 @@ import { Inline } from './Layout';
 import { Text } from './Text';
 
 type ToastAction = { label: string; onPress: () => void };
-type Note = { message: string; tone: Tone; action?: ToastAction };
+type Note = {
+  id: number;
+  message: string;
+  tone: Tone;
+  action?: ToastAction;
+  timer: ReturnType<typeof setTimeout>;
+};
 
 const BRIEF_MS = 3000;
 const LONG_MS = 8000;
+const MOST_SHOWN = 3;
 // Sliding in would pass over the content and the tabs.
 const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
+let notes: Note[] = [];
+let lastId = 0;
+
+function show(current: Note[]): void {
+  for (const note of notes) if (!current.includes(note)) clearTimeout(note.timer);
+  notes = current;
+  if (notes.length === 0) Toast.hide();
+  else Toast.show({ type: 'note', props: { notes: notes.slice(-MOST_SHOWN) }, autoHide: false });
+}
+
+function end(note: Note): void {
+  show(notes.filter((other) => other !== note));
+}
+
+/** It replaces a toast that only informs. One with an action stays beside it for its whole time. */
 export function showToast(message: string, tone: Tone, action?: ToastAction): void {
-  Toast.show({
-    type: 'note',
-    props: { message, tone, action },
-    visibilityTime: tone === 'negative' || action ? LONG_MS : BRIEF_MS,
-  });
+  const timer = setTimeout(() => end(note), tone === 'negative' || action ? LONG_MS : BRIEF_MS);
+  const note = { id: (lastId += 1), message, tone, action, timer };
+  show([...notes.filter((other) => other.action), note]);
   announce(action ? `${message}. ${action.label} is at the end of the screen.` : message);
+}
+
+/** For when the data goes that an Undo would act on. */
+export function endToasts(): void {
+  show([]);
 }
 
 const RoomContext = createContext({
@@ -34,13 +59,14 @@ const RoomContext = createContext({
   setBarHeight: (_height: number | null) => {},
 });
 
-const config: ToastConfig = { note: ({ isVisible, props }) => isVisible && <ToastNote {...props} /> };
+const config: ToastConfig = { note: ({ isVisible, props }) => isVisible && <Notes notes={props.notes} /> };
 
 /** Shows toasts in room of their own under `children`, so that they cover nothing. */
 export function ToastFrame({ children }: PropsWithChildren) {
   const { bottom } = useSafeAreaInsets();
   const [toastHeight, setToastHeight] = useState(0);
   const [barHeight, setBarHeight] = useState<number | null>(null);
+  useEffect(() => endToasts, []);
   const room = barHeight === null && toastHeight > 0 ? toastHeight + bottom : 0;
   return (
     <RoomContext value={{ toastHeight, setToastHeight, setBarHeight }}>
@@ -84,12 +110,12 @@ export function BelowToasts({ children }: PropsWithChildren) {
   );
 }
 
-function ToastNote({ message, tone, action }: Note) {
+function Notes({ notes: shown }: { notes: Note[] }) {
   const { setToastHeight } = use(RoomContext);
   useEffect(() => () => setToastHeight(0), [setToastHeight]);
-  const act = () => {
-    Toast.hide();
-    action?.onPress();
+  const act = (note: Note) => {
+    end(note);
+    note.action?.onPress();
   };
   return (
     <View
@@ -97,12 +123,14 @@ function ToastNote({ message, tone, action }: Note) {
       style={styles.toast}
       onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)}
     >
-      <Inline style={[styles.note, tintedSurface(tone)]}>
-        <Text role="alert" variant="strong" style={styles.fill}>
-          {message}
-        </Text>
-        {action && <Button label={action.label} onPress={act} />}
-      </Inline>
+      {shown.map((note) => (
+        <Inline key={note.id} style={[styles.note, tintedSurface(note.tone)]}>
+          <Text role="alert" variant="strong" style={styles.fill}>
+            {note.message}
+          </Text>
+          {note.action && <Button label={note.action.label} onPress={() => act(note)} />}
+        </Inline>
+      ))}
     </View>
   );
 }
@@ -110,6 +138,6 @@ function ToastNote({ message, tone, action }: Note) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   layer: { left: 0, pointerEvents: 'box-none', position: 'absolute', right: 0, top: 0 },
-  toast: { maxWidth: size.content, padding: space.sm, width: '100%' },
+  toast: { gap: space.xs, maxWidth: size.content, padding: space.sm, width: '100%' },
   note: { minHeight: size.touch, paddingHorizontal: space.md, paddingVertical: space.sm },
 });

@@ -3,12 +3,13 @@ import { useMutation } from '@tanstack/react-query';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { endToasts } from '@/components/ui/Toasts';
 import { useConfirm } from '@/components/ui/useConfirm';
 
 import { deleteAllData } from '../deleteAllData';
 
 export function DeleteAllCard() {
-  const wipe = useMutation({ mutationFn: deleteAllData });
+  const wipe = useMutation({ onMutate: endToasts, mutationFn: deleteAllData });
   const { ask, dialog } = useConfirm();
   const askToWipe = () =>
     ask({
