@@ -8,7 +8,7 @@ import {
   type PropsWithChildren,
   type RefObject,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { scrollToNearest, type Scroller } from './scrollToNearest';
 
@@ -19,13 +19,18 @@ function createArea(scroller: ScrollerRef) {
   let lastMove: 'opened' | 'acted' | 'scrolled' = 'opened';
   const waiting: RefObject<View | null>[] = [];
 
-  const showWaiting = () => {
-    const views = waiting.splice(0).flatMap((view) => view.current ?? []);
+  const show = (views: RefObject<View | null>[]) => {
     const scrollView = scroller.current?.getScrollResponder() as Scroller | undefined;
-    if (scrollView) void scrollToNearest(scrollView, views);
+    if (scrollView)
+      void scrollToNearest(
+        scrollView,
+        views.flatMap((view) => view.current ?? []),
+      );
   };
+  const showWaiting = () => show(waiting.splice(0));
 
   return {
+    show,
     noteOpening: () => void (lastMove = 'opened'),
     noteAction: () => void (lastMove = 'acted'),
     noteScroll: () => void (lastMove = lastMove === 'opened' ? 'opened' : 'scrolled'),
@@ -65,6 +70,20 @@ export function useReveal(cue: unknown, isFailure = false) {
   useEffect(() => {
     if (cue !== null) area?.reveal(view, isFailure);
   }, [area, cue, isFailure]);
+  return view;
+}
+
+/** The ref of a view that the keyboard must not cover while `isTyping`. iOS sees to that only for one-line fields. */
+export function useAboveKeyboard(isTyping: boolean) {
+  const area = use(AreaContext);
+  const view = useRef<View>(null);
+  useEffect(() => {
+    if (!isTyping) return;
+    const show = () => area?.show([view]);
+    if (Keyboard.isVisible()) show();
+    const subscription = Keyboard.addListener('keyboardDidShow', show);
+    return () => subscription.remove();
+  }, [area, isTyping]);
   return view;
 }
 

@@ -1,10 +1,10 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { fieldSurface, palette, space, tones } from '@/constants/theme';
 
 import { announce } from './announce';
-import { useNoteAction, useReveal } from './FeedbackArea';
+import { useAboveKeyboard, useNoteAction, useReveal } from './FeedbackArea';
 import { Column, Inline } from './Layout';
 import { Text } from './Text';
 
@@ -42,9 +42,11 @@ export function Field({
   ...input
 }: FieldLabels & TextInputProps & { beside?: ReactNode }) {
   const noteAction = useNoteAction();
+  const [isFocused, setIsFocused] = useState(false);
+  const frame = useAboveKeyboard(isFocused && input.multiline === true);
   return (
     <Labelled label={label} problem={problem} hint={hint} submits={submits}>
-      <Inline>
+      <Inline ref={frame} collapsable={false}>
         <TextInput
           aria-label={label}
           aria-invalid={problem !== undefined}
@@ -55,6 +57,14 @@ export function Field({
           placeholderTextColor={palette.muted}
           spellCheck={false}
           {...input}
+          onFocus={(event) => {
+            setIsFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            input.onBlur?.(event);
+          }}
           onSubmitEditing={(event) => {
             noteAction?.();
             input.onSubmitEditing?.(event);

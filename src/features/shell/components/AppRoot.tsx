@@ -1,4 +1,5 @@
 import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
@@ -24,6 +25,10 @@ export function AppRoot() {
   const fontsReady = useFontsReady();
   useEffect(() => () => client.clear(), [client]);
   useEffect(() => void forgetEarlierInstall(), []);
+  // The router hides it once per process, but iOS shows it again for each scene that connects.
+  useEffect(() => {
+    if (fontsReady) SplashScreen.hide();
+  }, [fontsReady]);
   return (
     <QueryClientProvider client={client}>
       <StatusBar style="light" />

@@ -1,0 +1,38 @@
+import * as SplashScreen from 'expo-router/build/utils/splash';
+import { DeviceEventEmitter } from 'react-native';
+
+import { scrollToNearest } from '@/components/ui/scrollToNearest';
+
+import { eventually, fireEvent, launch, open, press, screen, sees } from '../support/app';
+
+jest.mock('expo-router/build/utils/splash', () => ({
+  ...jest.requireActual('expo-router/build/utils/splash'),
+  __esModule: true,
+  hide: jest.fn(),
+}));
+// Nothing is laid out under Jest, so there is nothing to measure.
+jest.mock('@/components/ui/scrollToNearest');
+
+test('the splash is hidden each time that the root mounts, as when a scene reconnects', async () => {
+  launch();
+  await sees('I understand');
+  screen.unmount();
+  SplashScreen.hide.mockClear();
+  launch();
+  await sees('I understand');
+  await eventually(() => expect(SplashScreen.hide).toHaveBeenCalledTimes(1));
+});
+
+test('a multi-line field is brought above the keyboard while it has the focus, and not after', async () => {
+  const showKeyboard = () =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 544, height: 300 } });
+  await open('/watchlist');
+  await press('Add stocks');
+  const field = await screen.findByLabelText('Tickers');
+  fireEvent(field, 'focus');
+  showKeyboard();
+  expect(scrollToNearest).toHaveBeenCalledTimes(1);
+  fireEvent(field, 'blur');
+  showKeyboard();
+  expect(scrollToNearest).toHaveBeenCalledTimes(1);
+});
