@@ -72,6 +72,22 @@ describe('the generated native projects', () => {
     expect(application).toMatch(/"http-cache"\)\.deleteRecursively\(\).*loadReactNative\(this\)/s);
   });
 
+  test('a transfer to a new Android phone takes the records and settings alone, and no cloud takes anything', () => {
+    expect(source('android/app/src/main/AndroidManifest.xml')).toContain(
+      'android:dataExtractionRules="@xml/data_extraction_rules"',
+    );
+    const [cloud, transfer] = source('android/app/src/main/res/xml/data_extraction_rules.xml').split(
+      '<device-transfer>',
+    );
+    const rulesIn = (xml) =>
+      [...xml.matchAll(/<(\w+) domain="(\w+)" path="(.+?)"/g)].map((rule) => rule.slice(1).join(' '));
+    expect(rulesIn(transfer)).toEqual(['include file SQLite', 'include database RKStorage']);
+    expect(rulesIn(cloud)).toEqual(
+      expect.arrayContaining(['exclude file .', 'exclude database .', 'exclude sharedpref .']),
+    );
+    expect(cloud).not.toContain('<include');
+  });
+
   test('an Android release is signed with the debug key, as the guide warns', () => {
     expect(source('android/app/build.gradle')).toMatch(/release \{[^}]*signingConfig signingConfigs\.debug/);
     expect(readFileSync('docs/building-for-a-phone.md', 'utf8')).toContain('debug key');
