@@ -110,7 +110,7 @@ test('a full disk is named, and earlier scans stay', async ({ app, context, page
   await cdp.send('Storage.overrideQuotaForOrigin', { origin: site.url, quotaSize: 1 });
   await page.reload();
   // Scans fit for as long as the file has room inside it.
-  const failure = app.text(/storage (is full|could not be used).*nothing was changed/);
+  const failure = app.text(/storage is full, so nothing was changed/);
   let saved = 1;
   for (; saved < 20; saved += 1) {
     await app.submit('ACME');

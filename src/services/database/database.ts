@@ -7,6 +7,7 @@ import {
 
 import { ExplainedError } from '@/utils/explainedError';
 
+import { askToKeepStorage } from './keepStorage';
 import { MIGRATIONS } from './migrations';
 import { NEWER_DATABASE, storageFailure } from './storageFailure';
 
@@ -88,6 +89,7 @@ export function change(statement: string, params: SQLiteBindValue[] = []): Promi
 export function transaction<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
   return enqueue(async () => {
     const sql = await opened();
+    askToKeepStorage();
     return atomically(sql, () => work(sql));
   });
 }

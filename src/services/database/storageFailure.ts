@@ -10,7 +10,8 @@ const CAUSES: [RegExp, string][] = [
     'This browser offers no storage here. Open the app over HTTPS or on localhost.',
   ],
   [
-    /is full|QuotaExceeded/i,
+    // In a browser SQLite reports a refused write only as an I/O error, and a browser refuses one only for want of room.
+    process.env.EXPO_OS === 'web' ? /is full|QuotaExceeded|disk I\/O error/i : /is full/i,
     'This device’s storage is full, so nothing was changed. Free some space and try again.',
   ],
   [
