@@ -1,3 +1,4 @@
+import { BACKUP } from './version3/backup';
 import { FIGURES } from './version3/figures';
 import { ROUNDS } from './version3/rounds';
 import { SCAN_LISTS } from './version3/scanLists';
@@ -121,5 +122,5 @@ export const MIGRATIONS: readonly string[] = [
       ON CONFLICT (ticker) DO UPDATE SET newestSeq = NEW.seq, scanCount = scanCount + 1;
   END;
   `,
-  [SCAN_LISTS, ROUNDS, FIGURES, TRACKING].join('\n'),
+  [SCAN_LISTS, ROUNDS, FIGURES, TRACKING, BACKUP].join('\n'),
 ];
