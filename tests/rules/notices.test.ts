@@ -30,6 +30,8 @@ test.each([
   'You have run over your hourly allocation',
   'You have used all 250 of your requests for today',
   'Insufficient credits',
+  'The free plan is limited to 25 requests/day',
+  'This exceeds the number of calls in your plan',
   'usage_limit_reached',
   'Too Many Requests',
 ])('“%s” is a spent limit, however it is sent', (said) => {
@@ -68,16 +70,17 @@ test.each([
 
 test('a passing fault that advertises a plan is left to its status', () => {
   expect(kindOf(429, 'Upgrade to a paid plan for more speed')).toBeNull();
-  expect(kindOf(429, 'Only 5 calls a minute on the free plan')).toBeNull();
+  expect(kindOf(429, 'Only 5 a minute on the free plan')).toBeNull();
   expect(kindOf(503, 'Down for an upgrade')).toBeNull();
 });
 
 test('figures, counters and whole web pages are no notices', () => {
   expect(kindOf(200, { name: 'Quota Plan Corp', price: 4 })).toBeNull();
   expect(kindOf(200, { price: 4, message: 'Upgrade your plan for live prices' })).toBeNull();
+  expect(kindOf(200, { info: { name: 'Quartz', about: 'Sells subscription plans' } })).toBeNull();
   expect(kindOf(404, { message: 'Gone', quota: { left: 90 } })).toBeNull();
   expect(kindOf(404, `<html>${'<li>Plans and rate limits</li>'.repeat(200)}</html>`)).toBeNull();
-  for (const empty of [{}, [], { symbol: 'QZX' }, { error: null, results: [] }])
+  for (const empty of [{}, [], { symbol: 'NOTE', reports: [] }, { error: null, results: [] }])
     expect(kindOf(200, empty)).toBeNull();
 });
 

@@ -7,8 +7,10 @@ const MOST_KEYS = 8;
 const MOST_DEPTH = 4;
 const LONGEST_NOTICE = 2000;
 const LONGEST_PAGE = 20_000;
-const NOTICE_KEY = /^(?:errors?|error[_ ]?message|errmsg|message|msg|note|information|info|detail|reason)$/i;
+const ERROR_KEY = /^err(?:ors?|or[_ ]?(?:message|code|description)|msg)$/i;
+const NOTICE_KEY = /^(?:message|msg|note|notice|warning|information|info|detail|reason)$/i;
 const ENVELOPE_KEY = /^(?:s|code|status(?:_?code)?|success|request_?id|timestamp|path|meta|symbol)$/i;
+const ECHOED_KEY = /^(?:path|symbol)$/i;
 
 const anyOf = (...patterns: string[]) => new RegExp(`\\b(?:${patterns.join('|')})`);
 const NEAR = '[^.]{0,60}?\\b';
@@ -20,6 +22,8 @@ const SPENT = anyOf(
   'rate ?limit|too many|quota|throttl|slow down|call frequency|limit reach|run (?:out|over)',
   `(?:exceeded|reached|exhausted|used(?: up| all)?|hit|spent|insufficient|no more|not enough|out of|over)\\b${NEAR}${ALLOWANCE}`,
   `${ALLOWANCE}${NEAR}(?:exceeded|reached|exhausted|used up|spent|hit|depleted)\\b`,
+  '(?:requests?|calls?|credits?) (?:per |a |an |each |every )?(?:second|minute|hour|day|month)\\b',
+  `exceed(?:s|ing)?\\b${NEAR}(?:requests|calls)\\b`,
   '(?:hourly|daily|monthly|usage) (?:\\w+ ){0,2}limit',
 );
 const OUTSIDE_PLAN = anyOf(
@@ -53,7 +57,11 @@ function isNotice(body: unknown): boolean {
   const keys = Object.keys(record);
   if (keys.length > MOST_KEYS) return false;
   if (record.success === false || /^error$/i.test(String(record.status))) return true;
-  return keys.every((key) => isEmpty(record[key]) || NOTICE_KEY.test(key) || ENVELOPE_KEY.test(key));
+  // A company's own description can stand under "info", and speak of plans and limits.
+  const isRemark = (key: string) => NOTICE_KEY.test(key) && isNotice(record[key]);
+  return keys.every(
+    (key) => isEmpty(record[key]) || ERROR_KEY.test(key) || ENVELOPE_KEY.test(key) || isRemark(key),
+  );
 }
 
 /** What a body says: its text, and the names of its flags. Other names, such as a count's, say nothing. */
@@ -63,7 +71,7 @@ function sentencesIn(value: unknown, depth = 0): string[] {
   return Object.entries(value)
     .slice(0, MOST_KEYS * 2)
     .flatMap(([key, inner]) =>
-      inner === true ? key : /^(?:path|symbol)$/.test(key) ? [] : sentencesIn(inner, depth + 1),
+      inner === true ? key : ECHOED_KEY.test(key) ? [] : sentencesIn(inner, depth + 1),
     );
 }
 
@@ -99,6 +107,8 @@ export function failureIn(reply: unknown): Kind | null {
   if (status === 401 || status === 402 || status === 404) return null;
   if (KEY_NAMED.test(words)) return 'badKey';
   if (status !== 403 && NOTHING_THERE.test(words)) return 'notFound';
-  const stated = Object.entries(body ?? {}).filter(([, value]) => value === false || !isEmpty(value));
+  const stated = Object.entries(body ?? {}).filter(
+    ([key, value]) => !ECHOED_KEY.test(key) && (value === false || !isEmpty(value)),
+  );
   return isSuccess && ANY_FAULT.test(JSON.stringify(Object.fromEntries(stated))) ? 'badReply' : null;
 }
