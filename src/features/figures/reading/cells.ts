@@ -33,7 +33,7 @@ const SUFFIX_POWERS = new Map(
 export const suffixPowerOf = (word: string) => SUFFIX_POWERS.get(word.toLowerCase().replace(/\.$/, ''));
 
 const LONGEST_CELL = 48;
-const PLAIN = /^(-?)(\d+(?:\.\d+)?)$/;
+const PLAIN = /^(-?)(\d+(?:\.\d+)?)(%?)$/;
 const NO_FIGURE =
   /^[$£€]? ?(?:-*|[.?∞]|#?n\.?\/?[amd]\.?|n\.?m\.?f\.?|nan|nat|none|null|nil|<na>|-?inf(?:inity)?|undefined|#[a-z/0]+[!?]|not available|neg\.?|loss) ?[%x]?$/i;
 const DIGITS = String.raw`(?:\d{1,3}(?: \d{3})+(?:[.,]\d+)?|\d[\d.,'’٫٬]*|[.,]\d+)`;
@@ -53,14 +53,20 @@ const tidyCell = (cell: string) =>
 
 /** Empty, or one of the marks that stand in place of a figure. */
 export const isBlank = (cell: string) =>
-  cell === '' || (cell.length <= LONGEST_CELL && NO_FIGURE.test(tidyCell(cell)));
+  cell === '' || (cell.length <= LONGEST_CELL && !PLAIN.test(cell) && NO_FIGURE.test(tidyCell(cell)));
 
 /** Null unless the whole cell is one number. Brackets, as in accounts, make it negative. */
 export function writtenIn(cell: string): Written | null {
   if (cell.length > LONGEST_CELL) return null;
   const plain = PLAIN.exec(cell);
   if (plain)
-    return { sign: plain[1] ? '-' : '', digits: plain[2]!, exponent: 0, isPercent: false, isMultiple: false };
+    return {
+      sign: plain[1] ? '-' : '',
+      digits: plain[2]!,
+      exponent: 0,
+      isPercent: plain[3] === '%',
+      isMultiple: false,
+    };
 
   const parts = WRITTEN.exec(tidyCell(cell));
   if (!parts) return null;

@@ -1,3 +1,4 @@
+import { kindOfConcept } from '@/services/figure-finder/meaning/concepts';
 import { periodIn, type Period } from '@/services/figure-finder/periods';
 import { agreedAmong } from '@/services/figure-finder/units/columns';
 import { oneLine } from '@/utils/reportedValues';
@@ -76,9 +77,13 @@ function draftsOf(column: GridColumn, at: number, sample: string[][]): Draft[] {
         : rangeIn(cell);
     return [half(ends, 0, 'low end', '52 week low'), half(ends, 1, 'high end', '52 week high')];
   }
-  return holds(amountAndPercentIn)
-    ? [half(amountAndPercentIn, 0, 'amount'), half(amountAndPercentIn, 1, 'percent')]
-    : [whole];
+  if (!holds(amountAndPercentIn)) return [whole];
+  const amount = half(amountAndPercentIn, 0, 'amount');
+  const fits = new Map([...amount.fits].filter(([concept]) => kindOfConcept(concept) !== 'ratio'));
+  const percent = half(amountAndPercentIn, 1, 'percent');
+  // Beside a ratio's own number, a percentage is its change.
+  const isRatio = percent.fits.has('margin') || percent.fits.has('roe');
+  return [{ ...amount, fits }, isRatio ? { ...percent, doubt: 'The cell holds two numbers.' } : percent];
 }
 
 /** "Target price - Currency" is for "Target price", and a column of "millions" or "thousands" for every amount. */

@@ -24,7 +24,7 @@ function unitDoubt(figure: FigureName, [first, second]: Source[]): string | unde
 
 function findingOf(layout: Layout, figure: FigureName, now: Date): Finding {
   const [best, ...others] = isNumberFigure(figure)
-    ? numberCandidates(layout.evidence, figure)
+    ? numberCandidates(layout, figure)
     : textCandidates(layout, figure, now);
   if (!best) return { choices: [] };
   const open = openAnswers(layout, figure, best.column);

@@ -1,4 +1,4 @@
-import type { ConceptName } from '@/services/figure-finder/meaning/concepts';
+import { kindOfConcept, type ConceptName } from '@/services/figure-finder/meaning/concepts';
 import { matchName, type Fit } from '@/services/figure-finder/meaning/matchName';
 import { namingFor, type Naming } from '@/services/figure-finder/meaning/naming';
 import { wordSet, wordsOf } from '@/services/figure-finder/meaning/words';
@@ -18,51 +18,72 @@ const TOKEN = /[a-z]{0,2}[$¥]|[a-zł]+|\d+s?|[£€₹₩₺₪₽฿]/gi;
 const WORD_CODES = /^(?:all|top|cup|pen|mad|sos|bob|xxx)$/i;
 const NOT_ITS_OWN = wordSet('estimate forward peer sector industry previous');
 
+/** In brackets or after "in", and no start of a longer name. */
+const isSetApart = (before: string, after: string) =>
+  /(?:[([]|\bin )$/i.test(before) && !/^ ?\/|^ [a-z]{4}/i.test(after);
+
+function namesCurrency(token: string, before: string, after: string): boolean {
+  if (!isCurrencyMark(token)) return false;
+  if (/[^a-z]/i.test(token) || isSetApart(before, after)) return true;
+  const isLast = token.length > 1 && before !== '' && /^(?:$|[.)\]]| [mb])/.test(after);
+  return !WORD_CODES.test(token) && (isLast || /^[A-Z]{3}$|^GBp$/.test(token));
+}
+
+/** A lone letter is a scale only where it stands apart, and after a number "M" is months. */
+function powerNamed(
+  token: string,
+  before: string,
+  after: string,
+  followsCurrency: boolean,
+): number | undefined {
+  const isLast = /(?:^| )$/.test(before) && /^[.)\]]*$/.test(after);
+  const isScale = token.length > 2 || isLast || followsCurrency || isSetApart(before, after);
+  if (!isScale || /\d ?$/.test(before)) return undefined;
+  return /^000s?$/.test(token) ? 3 : suffixPowerOf(token);
+}
+
 /** The units that a text names, and the text without them. */
 export function unitsIn(text: string): Units & { rest: string } {
   const spaced = tidyTyping(text.slice(0, LONGEST_HEADING))
     .replace(/[_\s]+/g, ' ')
-    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replace(/([a-z]{3})([A-Z])/g, '$1 $2')
     .replace(/\b([A-Z]{3})(m|mn|bn|k)\b/g, '$1 $2');
   const units: Units = {};
-  let markEnd = -1;
+  let currencyEnd = Infinity;
   const rest = spaced.replace(TOKEN, (token, at: number) => {
     const [before, after] = [spaced.slice(0, at), spaced.slice(at + token.length)];
-    const isSetApart = /(?:[([]|\bin )$/i.test(before) && !/^ ?\/|^ [a-z]{4}/i.test(after);
-    const isLast = /(?:^| )$/.test(before) && /^[.)\]]*$/.test(after);
-    const isSign = /[^a-z]/i.test(token) || (/^[A-Z]{3}$|^GBp$/.test(token) && !WORD_CODES.test(token));
-    if (
-      isCurrencyMark(token) &&
-      (isSign ||
-        isSetApart ||
-        (token.length > 1 && at > 0 && /^(?:$|[.)\]]| m)/.test(after) && !WORD_CODES.test(token)))
-    ) {
+    if (namesCurrency(token, before, after)) {
       units.currencyMark = token;
-      markEnd = at + token.length;
+      currencyEnd = at + token.length;
       return '';
     }
-    const power = /^000s?$/.test(token) ? 3 : suffixPowerOf(token);
-    const followsMark = markEnd >= 0 && /^[ .,']*$/.test(spaced.slice(markEnd, at));
-    // After a number, "M" is months.
-    if (!power || /\d ?$/.test(before) || !(token.length > 2 || isSetApart || isLast || followsMark))
-      return token;
-    units.power = power;
-    return '';
+    const followsCurrency = currencyEnd <= at && /^[ .,']*$/.test(spaced.slice(currencyEnd, at));
+    const power = powerNamed(token, before, after, followsCurrency);
+    units.power = power ?? units.power;
+    return power ? '' : token;
   });
   return { ...units, rest };
+}
+
+/** "Target/Price" is no target, though "P/E" and "Y/Y" are single words. */
+function isQuotient(text: string, { own }: Naming): boolean {
+  const sides = text.split('/').map((side) => wordsOf(side).filter((word) => word !== 'shares'));
+  const isMonthly = /\bM\/M\b/i.test(text);
+  return isMonthly || (sides.length > 1 && sides.flat().join() === own.join());
 }
 
 export function readHeading(text: string, above = ''): Heading {
   const { rest, ...units } = unitsIn(text);
   const naming = namingFor('')([rest]);
   const fits = new Map(matchName(naming));
-  const around = fits.size > 0 ? wordsOf(above).filter((word) => NOT_ITS_OWN.has(word)) : [];
-  if (around.length === 0) return { ...units, naming, fits };
   // Where a group's heading ends is seldom clear, so it raises a question and rules nothing out.
-  const under = new Map(matchName({ ...naming, around }));
-  const isText = (concept: ConceptName) => concept === 'sector' || concept === 'industry';
-  for (const [concept, fit] of fits)
-    if (!under.has(concept) && !isText(concept)) fits.set(concept, { ...fit, doubtful: true });
+  const around = fits.size > 0 ? wordsOf(above).filter((word) => NOT_ITS_OWN.has(word)) : [];
+  const under = around.length > 0 ? new Map(matchName({ ...naming, around })) : fits;
+  for (const [concept, fit] of fits) {
+    const isNumber = kindOfConcept(concept) !== 'text';
+    if (isNumber && (!under.has(concept) || isQuotient(rest, naming)))
+      fits.set(concept, { ...fit, doubtful: true });
+  }
   return { ...units, naming, fits };
 }
 

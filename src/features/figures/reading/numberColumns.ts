@@ -10,10 +10,12 @@ import { suitsKind } from './cellNumbers';
 import type { Column } from './columns';
 import { samplesOf, type Evidence } from './evidence';
 import { CONCEPT_OF, KINDS } from './figureKinds';
-import { MOST_CANDIDATES, OTHER_MEANING, type Candidate } from './layout';
+import { MOST_CANDIDATES, OTHER_MEANING, type Candidate, type Layout } from './layout';
 import type { NumberFigure } from './types';
 
 const MOST_WEIGHED = 12;
+const ROWS_WITH_FALLS = 30;
+const SIGNED: NumberFigure[] = ['revenueGrowthPct', 'profitMarginPct', 'roePct', 'momentum6mPct', 'eps'];
 // No listed company is worth less, but a holding is.
 const LEAST_MARKET_VALUE = 3e6;
 
@@ -45,6 +47,7 @@ function nameDoubt(figure: NumberFigure, column: Column): string | undefined {
   const has = (word: string) => naming.own.includes(word);
   const fit = fits.get(CONCEPT_OF[figure]);
   if (!fit) return PARTS[figure]?.[1];
+  if (has('previous')) return 'It is an earlier figure, not the latest.';
   if (fit.doubtful || /^(?:c|current)$/.test(naming.own.join())) return OTHER_MEANING;
   if (has('current') && has('year')) return 'A figure for the current year may be a forecast.';
   const isYearOnYear = figure === 'revenueGrowthPct' && has('yoy');
@@ -79,6 +82,13 @@ function valueDoubt(figure: NumberFigure, samples: Sample[], column: Column): st
     : undefined;
 }
 
+/** Among many stocks' changes over several spans, some are falls. A page that shows them only in red loses that when copied. */
+function hasLostSigns({ rows }: Evidence, all: Column[]): boolean {
+  const changes = all.filter(({ naming, numbers }) => naming.own.includes('change') && numbers.length > 0);
+  const isSigned = ({ numbers }: Column) => numbers.some(({ sign }) => sign);
+  return rows.length >= ROWS_WITH_FALLS && changes.length > 2 && !all.some(isSigned);
+}
+
 /** Two columns with an equal claim to a name, and different numbers. */
 function areRivals(evidence: Evidence, figure: NumberFigure, a: Column, b: Column): boolean {
   const [one, other] = [a, b].map(({ fits }) => fits.get(CONCEPT_OF[figure])!);
@@ -91,7 +101,11 @@ function areRivals(evidence: Evidence, figure: NumberFigure, a: Column, b: Colum
   return shareOf(shared, (row) => isNear(row.figure.number, theirs.get(row.market), slack)) < 0.8;
 }
 
-export function numberCandidates(evidence: Evidence, figure: NumberFigure): Candidate[] {
+export function numberCandidates({ evidence, columns }: Layout, figure: NumberFigure): Candidate[] {
+  const ofSigns =
+    SIGNED.includes(figure) && hasLostSigns(evidence, columns)
+      ? 'No number in the table is negative, so its minus signs may have been lost.'
+      : undefined;
   const fitOf = ({ fits }: Column) =>
     fits.get(CONCEPT_OF[figure]) ?? (PARTS[figure] && fits.get(PARTS[figure][0]));
   const named = evidence.columns.filter((column) => fitOf(column) && holdsKind(column, figure));
@@ -103,7 +117,7 @@ export function numberCandidates(evidence: Evidence, figure: NumberFigure): Cand
       const ofValues = valueDoubt(figure, samplesOf(evidence, column, KINDS[figure]), column);
       return ofValues === null
         ? []
-        : [{ column, doubt: column.doubt ?? nameDoubt(figure, column) ?? ofValues }];
+        : [{ column, doubt: column.doubt ?? nameDoubt(figure, column) ?? ofValues ?? ofSigns }];
     })
     .sort(
       byKeys(({ column, doubt }) => [

@@ -9,7 +9,9 @@ const LONGEST_MIXED_CELL = 400;
 const MOST_VALUE_WORDS = 5;
 const TIME_WORD = /^(?:w(?:ee)?ks?|w|mo(?:nth)?s?|mths?|y(?:ea)?rs?|y|days?|quarters?)\b/i;
 // As in "Previous Close228.52".
-const RUN_TOGETHER = /([a-z)]|\b(?:P\/E|ROE|EPS))([-+]?[$£€]?\d[\d,]*(?:\.\d+|%))/g;
+const RUN_TOGETHER = /([a-z)]|\b(?:P\/E|ROE|EPS))([-+]?[$£€]?-?\d[\d,]*(?:\.\d+|%))/g;
+// As in "49.75-0.15 (-0.30%)".
+const PRICE_AND_CHANGE = /(\d)([-+][\d.,]+ ?\()/;
 
 const isValue = (text: string) =>
   isBlank(text) || writtenIn(text) !== null || rangeIn(text) !== null || amountAndPercentIn(text) !== null;
@@ -39,7 +41,7 @@ function piecesOf(cell: string): Piece[] {
   if (cell.length > LONGEST_MIXED_CELL) return whole;
   if (label && rest && !/\d[.,%]/.test(label)) return [{ text: label, isValue: false }, ...piecesOf(rest)];
 
-  const words = cell.replace(RUN_TOGETHER, '$1 $2').split(' ');
+  const words = cell.replace(RUN_TOGETHER, '$1 $2').replace(PRICE_AND_CHANGE, '$1 $2').split(' ');
   const pieces: Piece[] = [];
   for (let at = 0; at < words.length;) {
     const length = valueLength(words, at);

@@ -1,6 +1,6 @@
 // Pairs a page's labels with their values: on one line, on alternate lines, or as a row of labels over a row of values.
 import { hasTickerHeading } from '@/features/ticker-lists/tickerColumns';
-import { CONCEPTS, type Concept } from '@/services/figure-finder/meaning/concepts';
+import { kindOfConcept } from '@/services/figure-finder/meaning/concepts';
 import { isKnownWord, wordsOf } from '@/services/figure-finder/meaning/words';
 
 import { writtenIn } from './cells';
@@ -19,7 +19,7 @@ const isLabels = (line?: Piece[]) => line !== undefined && line.every(({ isValue
 const isValues = (line?: Piece[]) => line !== undefined && line.every(({ isValue }) => isValue);
 const isLoneLabel = (line?: Piece[]) => line?.length === 1 && isLabels(line);
 const textOf = (line?: Piece[]) => line?.map(({ text }) => text).join(' ') ?? '';
-const kindsOf = (label: string) => conceptsOf(label).map((name) => (CONCEPTS[name] as Concept).kind);
+const kindsOf = (label: string) => conceptsOf(label).map(kindOfConcept);
 
 const namesText = (label: string) =>
   label.length <= LONGEST_LABEL &&
@@ -72,7 +72,7 @@ function isOverItsValues(lines: Piece[][], at: number): boolean {
 /** A percentage under a label that wants none, or an amount under one that wants a percentage. */
 function isMisfit(label: Piece[] | undefined, value: Piece[] | undefined): boolean {
   const concepts = conceptsOf(textOf(label)).filter((name) => !/52$|^dividend$/.test(name));
-  const kinds = concepts.map((name) => (CONCEPTS[name] as Concept).kind);
+  const kinds = concepts.map(kindOfConcept);
   if (kinds.length === 0 || kinds.includes('text') || kinds.includes('time')) return false;
   const written = writtenIn(value?.[0]?.text ?? '');
   return !value || (written !== null && written.isPercent !== kinds.includes('ratio'));

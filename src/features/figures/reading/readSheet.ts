@@ -42,7 +42,9 @@ async function gridOf(text: string): Promise<Grid> {
   const rows = await readRows(text);
   const table = tableGrid(rows);
   const inTable = table?.rows.filter(({ problem }) => !problem).length ?? 0;
-  if (table && (inTable > rows.length * 0.8 || rows.length > MAX_PAGE_LINES)) return table;
+  let best = { grid: table, count: table ? await figureCountOf(table) : 0 };
+  if (table && ((best.count > 1 && inTable > rows.length * 0.8) || rows.length > MAX_PAGE_LINES))
+    return table;
   if (rows.length > MAX_PAGE_LINES) throw new ExplainedError(NOTHING_FOUND);
 
   // As copied, and as a spreadsheet saves two columns of labels and values.
@@ -50,7 +52,6 @@ async function gridOf(text: string): Promise<Grid> {
     await pageGrid(text.split(/\r\n?|\n/).map(cellsOfLine)),
     await pageGrid(rows.map(({ cells }) => cells)),
   ];
-  let best = { grid: table, count: table ? await figureCountOf(table) : 0 };
   for (const grid of pages) {
     const count = await figureCountOf(grid);
     if (count > best.count) best = { grid, count };
@@ -62,7 +63,7 @@ async function gridOf(text: string): Promise<Grid> {
 }
 
 /** Reads a table or a copied page, letting the screen draw meanwhile. */
-export async function readSheet(text: string, now = new Date()): Promise<Sheet> {
+export async function readSheet(text: string, now: Date): Promise<Sheet> {
   const grid = await gridOf(text);
   const pause = pacer();
   const sound = grid.rows.flatMap(({ cells, problem }) => (problem ? [] : [cells]));

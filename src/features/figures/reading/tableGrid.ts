@@ -22,7 +22,11 @@ const figureNamesAmong = (cells: string[]) => cells.filter((cell) => conceptsOf(
 function canBeHeadings(row: TableRow, under: TableRow[]): boolean {
   const filled = filledIn(row);
   const isOverNumbers = under.length === 0 || under.some(({ cells }) => numbersAmong(cells) > 0);
-  return filled.length > 1 && numbersAmong(filled) <= filled.length / 4 && isOverNumbers;
+  return (
+    filled.length > 1 &&
+    numbersAmong(filled) <= filled.length / 4 &&
+    (isOverNumbers || hasTickerHeading(filled))
+  );
 }
 
 function headingRowOf(rows: TableRow[]): number {
@@ -106,7 +110,8 @@ function upright(rows: TableRow[]): TableRow[] {
 
 /** The rows under the headings, or null when no row reads as headings. */
 export function tableGrid(written: TableRow[]): Grid | null {
-  const rows = upright(written);
+  // Without lines drawn in dashes.
+  const rows = upright(written.filter(({ cells }) => cells.some((cell) => /[^-=+:| ]/.test(cell))));
   const at = headingRowOf(rows);
   const headings = rows[at]?.cells;
   if (!headings) return null;

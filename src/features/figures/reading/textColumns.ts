@@ -16,6 +16,7 @@ import type { FigureName, NumberFigure } from './types';
 export type TextFigure = Exclude<FigureName, NumberFigure>;
 
 const LONGEST_NAME = 100;
+const MOST_SECTORS = 30;
 const TICKER_LIKE = /^(?:[A-Z]+:)?[A-Z][A-Z\d]{0,9}(?:[-./ ][A-Z]{1,4})?$/;
 
 /** A cell as that figure, or null. */
@@ -65,19 +66,31 @@ function ageDoubt(column: Column, sample: string[][], now: Date): string | undef
     : undefined;
 }
 
+/** There are only a dozen or two sectors, so a column of them that hardly repeats has slipped from under its heading. */
+function haveNamesSlipped({ columns, sample }: Layout): boolean {
+  const sectors = columns.find(({ fits }) => fits.get('sector')?.doubtful === false);
+  const different = new Set(sectors ? sample.map(sectors.cellOf) : []).size;
+  return different > MOST_SECTORS && different > sample.length * 0.9;
+}
+
 export function textCandidates(layout: Layout, figure: TextFigure, now: Date): Candidate[] {
   if (figure === 'ticker') return tickerCandidates(layout);
   const { kind, columns, sample, headings } = layout;
   const roles = kind === 'page' ? null : tickerColumnsOf(headings, sample);
   const roleAt = figure === 'companyName' ? roles?.name : figure === 'currency' ? roles?.currency : undefined;
+  const isActivity = figure === 'sector' || figure === 'industry';
+  const ofPlace =
+    isActivity && haveNamesSlipped(layout)
+      ? 'The cells do not seem to stand under their own headings.'
+      : undefined;
   const fitOf = ({ fits }: Column) => fits.get(CONCEPT_OF[figure]);
   return columns
     .filter((column) => (fitOf(column) || column.at === roleAt) && column.at !== roles?.ticker)
     .filter((column) => holdsText(column, figure, sample))
     .map((column) => {
       const isNamed = column.at === roleAt || fitOf(column)?.doubtful === false;
-      const ofAge = figure === 'statementsAt' ? ageDoubt(column, sample, now) : undefined;
-      return { column, doubt: column.doubt ?? (isNamed ? ofAge : OTHER_MEANING) };
+      const ofCells = figure === 'statementsAt' ? ageDoubt(column, sample, now) : ofPlace;
+      return { column, doubt: column.doubt ?? (isNamed ? ofCells : OTHER_MEANING) };
     })
     .sort(
       byKeys(({ column, doubt }) => [

@@ -24,14 +24,14 @@ const SCALE = 'thousands millions billions';
 const AMOUNT = `${PERIOD} ${SCALE} total reporting`;
 const NOT_AMOUNTS = 'growth change pershare margin percent yield';
 const NOT_BALANCES = `${NOT_AMOUNTS} flow`;
-const NOT_PRICES = 'target analyst dividend year high low bid change mean eps income span';
+const NOT_PRICES = 'target analyst dividend year high low bid change mean eps income span intraday';
 
 export const CONCEPTS = {
   price: {
     names:
-      'last price, current price, market price, last trade, price, last, ltp, current, trade p, last close, close, c',
+      'last price, current price, market price, last trade, price, last, ltp, cmp, current, trade p, last close, close, c',
     vague: 'p, mid, mark, previous close, adjusted close',
-    may: 'price last current regular market trade quote security shares day',
+    may: 'price last current regular market trade quote security shares pershare day intraday',
     notUnder: NOT_PRICES,
   },
   close: {
@@ -85,7 +85,7 @@ export const CONCEPTS = {
   pe: {
     names: 'pe',
     vague: 'per',
-    may: `${PERIOD} ratio basic diluted including excluding extraordinary`,
+    may: `${PERIOD} security ratio basic diluted including excluding extraordinary`,
     doubts: 'normalized adjusted',
     notUnder: 'growth change mean',
   },
@@ -102,15 +102,15 @@ export const CONCEPTS = {
 
   growth: {
     kind: 'ratio',
-    names: 'revenue growth, revenue yoy',
+    names: 'revenue growth, revenue yoy, turnover growth',
     vague: 'revenue change',
     may: `${PERCENT} yoy total rate growth change`,
     spread: true,
   },
   margin: {
     kind: 'ratio',
-    names: 'net margin, income margin, net income ratio, aftertax margin',
-    vague: 'margin',
+    names: 'net margin, income margin, net income ratio, aftertax margin, npm',
+    vague: 'margin, net income percent',
     may: `${PERCENT} income`,
     notUnder: 'growth change gross operating pretax',
   },
@@ -139,7 +139,7 @@ export const CONCEPTS = {
     kind: 'ratio',
     names: 'halfyear change',
     vague: 'halfyear',
-    may: 'price percent fraction day trailing',
+    may: 'price security shares percent fraction day trailing last past over',
     doubts: 'total',
     spread: true,
   },
@@ -149,7 +149,7 @@ export const CONCEPTS = {
     names: 'marketcap, total marketcap',
     // With "total" or "book", it is debt plus equity.
     vague: 'capitalization',
-    may: `${SCALE} last current basic`,
+    may: `${SCALE} last current basic intraday`,
     doubts: 'diluted span',
     notUnder: NOT_AMOUNTS,
   },
@@ -243,3 +243,5 @@ export const CONCEPTS = {
 } satisfies Record<string, Concept>;
 
 export type ConceptName = keyof typeof CONCEPTS;
+
+export const kindOfConcept = (name: ConceptName) => (CONCEPTS[name] as Concept).kind;

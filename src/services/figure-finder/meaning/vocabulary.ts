@@ -5,7 +5,7 @@
 export const SYNONYMS = `
 price, prices, px, pricing
 last, latest, most recent, recent, realtime, real time, live, now
-current, curr
+current, curr, this
 close, closing, closes
 previous, prev, prior, yesterday, ago, last year, previous year
 open, opening
@@ -15,10 +15,10 @@ trade, trades, trading, traded, sale
 quote, quotes, quoted, snapshot
 regular
 market, mkt
-extended, premarket, postmarket, after hours, aftermarket, overnight
+extended, premarket, postmarket, after hours, before hours, aftermarket, overnight
 adjusted, adj, adjustment, split adjusted
 unadjusted, unadj
-change, changes, chg, return, returns, performance, perf, momentum, gain
+change, changes, chg, return, returns, performance, perf, momentum, gain, ret
 target, targets, tgt, pt
 mean, average, avg, consensus
 median
@@ -28,7 +28,7 @@ forward, fwd, next, ntm, future
 revenue, revenues, sales, rev, revs, revenue from contract with customer excluding assessed tax
 turnover
 growth, grow
-income, earnings, earning, profit, profits, inc
+income, earnings, earning, profit, profits, inc, pat
 loss, losses
 net
 margin, margins, mgn
@@ -49,9 +49,9 @@ book value, book, bv, net assets
 bvps
 market cap, market capital, market capitalization, market capitalisation, market value, mkt cap, mcap, mar cap
 capitalization, capitalisation
-shares, share
-per share
-outstanding, out, issued
+shares, share, shs
+per share, per sh, sh
+outstanding, outstand, out, issued
 debt, debts, borrowings, borrowing, interest bearing debt, financial debt
 short term, st
 long term, lt, noncurrent
@@ -79,7 +79,7 @@ including, incl
 excluding, excl
 extraordinary, extra, extra items
 normalized, normalised
-ratio, ratios, multiple
+ratio, ratios, multiple, x
 total, totals, tot
 other, others
 company, entity, issuer, corporate, registrant, organization
@@ -117,7 +117,8 @@ quarter, quarters, quarterly, qtr, mrq, fq, most recent quarter
 trailing, ttm, ltm, trailing twelve months, last twelve months
 half year, half y, semiannual
 yoy, y y, year over year, year on year
-span, ytd, mtd, qtd, year to date, qoq, q q, cagr, all time, minute, hour, intraday
+span, ytd, mtd, qtd, year to date, qoq, q q, quarter over quarter, quarter on quarter, cagr, all time, minute, hour
+intraday
 percent, percentage, pct, perc
 fraction, decimal
 thousands, thousand, 000s
@@ -145,6 +146,7 @@ employee, employees, cycle, conversion, coverage, payout, quality, difference
 rank, score, rating, deviation, surprise, volatility, moving, sma, ema
 ebit, ebitda, ebitd, tax, taxes, ev, enterprise, peg, roa, roi, roic, fcf, free, tangible, float, fair, intrinsic
 liabilities, liability, receivable, receivables, inventory, retained, method, zone, timezone, ex, ipo, split, splits
+upside, downside, potential, distance, premium, discount, entry, buy, sell, stop, limit, strike, roce
 `;
 
 /** Words that add nothing to a name. */
@@ -181,4 +183,5 @@ export const SPANS: Record<string, string> = {
   '6 month': 'halfyear',
   '26 week': 'halfyear',
   '180 day': 'halfyear',
+  '126 day': 'halfyear',
 };

@@ -81,5 +81,6 @@ export function amountFactorsOf(
   const settled = agreedAmong(open.map(onlyOf));
   if (settled) return [settled];
   const firsts = open.map(([first]) => first);
-  return [...AMOUNT_FACTORS].sort(byKeys((factor) => [-timesIn(firsts, factor)]));
+  const likeliest = [...AMOUNT_FACTORS].sort(byKeys((factor) => [-timesIn(firsts, factor)]));
+  return likeliest.filter((factor, rank) => rank < 2 || open.some((factors) => factors.includes(factor)));
 }
