@@ -3,11 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { parseArgs } from 'node:util';
 
 import { SHORT_NOTICE } from '@/features/disclaimer/wording';
-import { buildScan, type Scan } from '@/features/saved-scans/scanRecord';
+import type { Scan } from '@/features/saved-scans/scanRecord';
+import { requestScan } from '@/features/scan/requestScan';
 import { leftOutLines } from '@/features/ticker-lists/leftOut';
 import { readTickerList } from '@/features/ticker-lists/readTickerList';
 import { MarketDataError } from '@/services/market-data/failures';
-import { requestStock, type Sources } from '@/services/market-data/stockRequests';
+import type { Sources } from '@/services/market-data/stockRequests';
 import type { StockData } from '@/services/market-data/types';
 import { tableText } from '@/services/tables/tableText';
 import { ExplainedError, explainFailure } from '@/utils/explainedError';
@@ -54,11 +55,11 @@ async function rateTickers(typedTickers: string[], sources: Sources, print: Retu
     const ticker = readTicker(typed).value;
     try {
       if (!ticker) throw new MarketDataError('badTicker');
-      const { source, data } = await requestStock(sources, ticker);
-      print.scan(
-        buildScan({ id: randomUUID(), ticker, scannedAt: new Date().toISOString(), source }, data),
-        data,
+      const { scan, data } = await requestScan(
+        { ...sources, now: () => new Date(), newId: randomUUID },
+        ticker,
       );
+      print.scan(scan, data);
     } catch (error) {
       if (!(error instanceof MarketDataError)) throw error;
       print.failure(ticker ?? typed, error);

@@ -14,7 +14,7 @@ test('it prints the notice, the rating, the upside, the sentences and the empty 
   const { code, stdout } = await rate(['acme']);
   expect(code).toBe(0);
   expect(stdout).toMatch(
-    /^Not financial advice.*Strong Buy \(buy\), score 100.*upside \+30\.0%.*Empty fields: quotedAt, beta\n$/s,
+    /^Not financial advice.*Strong Buy \(buy\), score 100.*upside \+30\.0%.*Empty fields: quotedAt, beta, statementsAt\n$/s,
   );
   expect(stdout.match(/^- /gm)).toHaveLength(6);
   expect(stdout).toMatch(

@@ -57,6 +57,15 @@ function withRivalsInDoubt(figures: Figure[]): Figure[] {
   );
 }
 
+/** Under a parent, "mostRecentQuarter" is that figure's period, unless it holds a day and the parent names no figure. */
+function fitsOf(naming: Naming, { trail, value }: Place): [ConceptName, Fit][] {
+  const fits = matchName(naming);
+  const name = trail.at(-1) ?? '';
+  const isDay =
+    fits.length === 0 && /recent|latest/i.test(name) && (momentOf(value)?.getTime() ?? NaN) % DAY_MS === 0;
+  return isDay ? matchName(namingFor('')([name])).filter(([concept]) => concept === 'statementDate') : fits;
+}
+
 /** The figures of one reply, under each concept that their names fit. */
 export function figuresOfReply(places: Place[], path: string, now: Date): [ConceptName, Figure][] {
   const namingOf = namingFor(path);
@@ -78,7 +87,7 @@ export function figuresOfReply(places: Place[], path: string, now: Date): [Conce
       : (place.period ?? periodIn(naming.around) ?? asked);
     const period = periodIn(naming.own) ?? (said === 'trailing' ? said : (table?.period ?? said));
     const isStale = newest - (table?.times[0] ?? newest) > STALE_MS;
-    return matchName(naming).flatMap(([concept, fit]): [ConceptName, Figure][] => {
+    return fitsOf(naming, place).flatMap(([concept, fit]): [ConceptName, Figure][] => {
       const about: Concept = CONCEPTS[concept];
       if (!isOfKind(value, about)) return [];
       const number = numberIn(value);

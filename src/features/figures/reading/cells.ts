@@ -90,7 +90,7 @@ export function writtenIn(cell: string): Written | null {
   };
 }
 
-const RANGE = /^(.*?\d\D{0,4}?) ?(?:-|to) ?(\D{0,4}\d.*)$/;
+const RANGE = /^(.*?\d[^\d ]{0,4}(?: [A-Z]{3})?)(?: - |-| to )(\D{0,4}\d.*)$/;
 const WITH_CHANGE = /^(.*?\d[^ (]*(?: [A-Z]{3})?)(?: ?\( ?([-+]?[\d.,]+ ?%) ?\)| ([-+]?[\d.,]+ ?%))$/;
 
 function partsOf(pattern: RegExp, cell: string): [string, string] | null {

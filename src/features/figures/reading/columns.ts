@@ -5,7 +5,7 @@ import { oneLine } from '@/utils/reportedValues';
 import { shortened } from '@/utils/words';
 
 import { amountAndPercentIn, decimalMarkOf, isBlank, rangeIn, writtenIn, type Written } from './cells';
-import type { Grid, GridColumn } from './grid';
+import type { Grid, GridColumn, Pause } from './grid';
 import { readHeading, unitsIn, type Heading, type Units } from './headings';
 import type { DecimalMark } from './types';
 
@@ -113,11 +113,7 @@ function unitsReader(column: Draft, all: Draft[]): Column['unitsOf'] {
 const marksOf = ({ numbers }: Draft) => numbers.flatMap((written) => decimalMarkOf(written) ?? []);
 
 /** Each column with its meaning and what its cells are like, judged from `sample`. */
-export async function columnsOf(
-  grid: Grid,
-  sample: string[][],
-  pause: () => Promise<void>,
-): Promise<Column[]> {
+export async function columnsOf(grid: Grid, sample: string[][], pause: Pause): Promise<Column[]> {
   const drafts: Draft[] = [];
   for (const [at, column] of grid.columns.entries()) {
     drafts.push(...draftsOf(column, at, sample));

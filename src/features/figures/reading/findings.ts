@@ -1,6 +1,7 @@
 import { choiceOf, openAnswers } from './choices';
 import { priceCurrencyFinding, statementCurrencyFinding } from './currencyFindings';
 import { isNumberFigure, KINDS } from './figureKinds';
+import type { Pause } from './grid';
 import type { Finding, Findings, Layout } from './layout';
 import { numberCandidates } from './numberColumns';
 import { textCandidates } from './textColumns';
@@ -39,7 +40,7 @@ function findingOf(layout: Layout, figure: FigureName, now: Date): Finding {
 }
 
 /** What a sheet says of each figure by itself. */
-export async function findingsOf(layout: Layout, now: Date, pause: () => Promise<void>): Promise<Findings> {
+export async function findingsOf(layout: Layout, now: Date, pause: Pause): Promise<Findings> {
   const findings = {} as Findings;
   for (const figure of FIGURE_NAMES) {
     findings[figure] = findingOf(layout, figure, now);

@@ -13,3 +13,6 @@ export type GridRow = { number: number; cells: string[]; problem?: string };
 
 /** A table, or a copied page as a table of one row. `notes` are the lines that stand around the figures. */
 export type Grid = { kind: 'table' | 'page'; columns: GridColumn[]; rows: GridRow[]; notes: string[] };
+
+/** Awaited often in long work, to let the screen draw. */
+export type Pause = () => Promise<void>;

@@ -13,6 +13,7 @@ export type Units = { currencyMark?: string; power?: number };
 export type Heading = Units & { naming: Naming; fits: Map<ConceptName, Fit> };
 
 const LONGEST_HEADING = 120;
+const MOST_KEPT = 2000;
 const TOKEN = /[a-z]{0,2}[$¥]|[a-zł]+|\d+s?|[£€₹₩₺₪₽฿]/gi;
 // Currency codes that a heading uses as words.
 const WORD_CODES = /^(?:all|top|cup|pen|mad|sos|bob|xxx)$/i;
@@ -67,12 +68,12 @@ export function unitsIn(text: string): Units & { rest: string } {
 
 /** "Target/Price" is no target, though "P/E" and "Y/Y" are single words. */
 function isQuotient(text: string, { own }: Naming): boolean {
-  const sides = text.split('/').map((side) => wordsOf(side).filter((word) => word !== 'shares'));
+  const sides = text.split('/').map((side) => wordsOf(side).filter((word) => !/share/.test(word)));
   const isMonthly = /\bM\/M\b/i.test(text);
   return isMonthly || (sides.length > 1 && sides.flat().join() === own.join());
 }
 
-export function readHeading(text: string, above = ''): Heading {
+function headingOf(text: string, above: string): Heading {
   const { rest, ...units } = unitsIn(text);
   const naming = namingFor('')([rest]);
   const fits = new Map(matchName(naming));
@@ -85,6 +86,16 @@ export function readHeading(text: string, above = ''): Heading {
       fits.set(concept, { ...fit, doubtful: true });
   }
   return { ...units, naming, fits };
+}
+
+const alreadyRead = new Map<string, Heading>();
+
+/** `above` is a group's heading or a section's title. A page asks about each label several times, so readings are kept. */
+export function readHeading(text: string, above = ''): Heading {
+  const key = `${above}\n${text.slice(0, LONGEST_HEADING)}`;
+  if (alreadyRead.size > MOST_KEPT) alreadyRead.clear();
+  if (!alreadyRead.has(key)) alreadyRead.set(key, headingOf(text, above));
+  return alreadyRead.get(key)!;
 }
 
 /** What a label surely names. */

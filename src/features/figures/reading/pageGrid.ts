@@ -3,9 +3,10 @@ import { pacer } from '@/utils/pacer';
 import type { Grid } from './grid';
 import { linePieces, type Piece } from './pageLines';
 import { pagePairs } from './pagePairs';
-import { quotePairs, titlePairs } from './pageTitle';
+import { quotePairs } from './pageQuote';
+import { titlePairs } from './pageTitle';
 
-export const MAX_PAGE_LINES = 3000;
+export const PAGE_LIMITS = { lines: 3000, characters: 200_000 };
 
 const MOST_CELLS_IN_LINE = 200;
 
@@ -21,7 +22,7 @@ export async function pageGrid(cellLines: string[][]): Promise<Grid> {
   }
   const labelled = await pagePairs(lines, pause);
   const notes = filled.map((cells) => cells.join(' ').trim().slice(0, 200));
-  const pairs = [...titlePairs(notes), ...quotePairs(lines, labelled), ...labelled];
+  const pairs = [...titlePairs(notes), ...labelled, ...quotePairs(lines, labelled)];
   return {
     kind: 'page',
     columns: pairs.map(({ cell, ...column }) => column),

@@ -19,6 +19,7 @@ const isValue = (text: string) =>
 /** How many words from `at` make one value. None for a number that is part of a label, as in "52 Week High". */
 function valueLength(words: string[], at: number): number {
   const [word = '', next] = words.slice(at, at + 2);
+  if (!/[\d$£€(%]|^[A-Z]{3}$/.test(word) && !isBlank(word)) return 0;
   const isInBrackets = /\([^)]*$/.test(words.slice(0, at).join(' '));
   const isSpan =
     next !== undefined &&
@@ -42,6 +43,8 @@ function piecesOf(cell: string): Piece[] {
   if (label && rest && !/\d[.,%]/.test(label)) return [{ text: label, isValue: false }, ...piecesOf(rest)];
 
   const words = cell.replace(RUN_TOGETHER, '$1 $2').replace(PRICE_AND_CHANGE, '$1 $2').split(' ');
+  // Numbers within a sentence or a headline are no figures of the page.
+  if (!/\d/.test(words.slice(-2).join()) && !isBlank(words.at(-1) ?? '')) return whole;
   const pieces: Piece[] = [];
   for (let at = 0; at < words.length;) {
     const length = valueLength(words, at);
@@ -50,7 +53,6 @@ function piecesOf(cell: string): Piece[] {
     if (length === 0 && last && !last.isValue) last.text += ` ${text}`;
     else pieces.push({ text, isValue: length > 0 });
   }
-  // Numbers within a sentence or a headline are no figures of the page.
   return pieces.at(-1)?.isValue ? pieces : whole;
 }
 

@@ -4,7 +4,7 @@ import { kindOfConcept } from '@/services/figure-finder/meaning/concepts';
 import { isKnownWord, wordsOf } from '@/services/figure-finder/meaning/words';
 
 import { writtenIn } from './cells';
-import type { GridColumn } from './grid';
+import type { GridColumn, Pause } from './grid';
 import { conceptsOf } from './headings';
 import type { Piece } from './pageLines';
 
@@ -103,7 +103,7 @@ function alternatePairs(lines: Piece[][], start: number): { pairs: Pair[]; end: 
 }
 
 /** Every label that has a value, in the page's order. */
-export async function pagePairs(lines: Piece[][], pause: () => Promise<void>): Promise<Pair[]> {
+export async function pagePairs(lines: Piece[][], pause: Pause): Promise<Pair[]> {
   const pairs: Pair[] = [];
   let above = '';
   // The last line that was surely a value: only after one is it clear that a word's label comes first.
@@ -129,7 +129,11 @@ export async function pagePairs(lines: Piece[][], pause: () => Promise<void>): P
       add(pairsWithin(lines, at), at);
     } else if (isLoneLabel(next) && namesText(textOf(line)) && !namesText(textOf(next))) {
       const doubt = valueAt === at - 1 ? undefined : EITHER_SIDE;
-      add([{ heading: textOf(line), cell: textOf(next), doubt }], (at += 1));
+      const sides = [next, ...(doubt && isLoneLabel(lines[at - 1]) ? [lines[at - 1]] : [])];
+      add(
+        sides.map((side) => ({ heading: textOf(line), cell: textOf(side), doubt })),
+        (at += 1),
+      );
     } else if (!isValues(next)) {
       above = wordsOf(textOf(line)).length <= 4 ? textOf(line) : '';
     }

@@ -1,5 +1,6 @@
 import { readRows } from '@/services/tables/readRows';
 import { ExplainedError } from '@/utils/explainedError';
+import { numberText } from '@/utils/numberText';
 import { pacer } from '@/utils/pacer';
 
 import { columnsOf, spreadOf } from './columns';
@@ -8,7 +9,7 @@ import { findingsOf } from './findings';
 import type { Grid, GridRow } from './grid';
 import { conceptsOf } from './headings';
 import type { Findings, Layout } from './layout';
-import { MAX_PAGE_LINES, pageGrid } from './pageGrid';
+import { PAGE_LIMITS, pageGrid } from './pageGrid';
 import { cellsOfLine } from './pageLines';
 import { tableGrid } from './tableGrid';
 
@@ -27,6 +28,8 @@ const EVIDENCE_ROWS = 40;
 const NOTHING_FOUND =
   'No figures were found. Give a table with headings such as Ticker, Price and P/E, or a page with such labels beside their values.';
 
+const TOO_LONG = `No table’s headings were found, and a page can have at most ${numberText(PAGE_LIMITS.lines)} lines and ${numberText(PAGE_LIMITS.characters)} characters.`;
+
 async function figureCountOf({ columns }: Grid): Promise<number> {
   const pause = pacer();
   const concepts = new Set<string>();
@@ -40,12 +43,12 @@ async function figureCountOf({ columns }: Grid): Promise<number> {
 /** A page can hold a small table, of peers or of years, so the reading that finds more figures wins. */
 async function gridOf(text: string): Promise<Grid> {
   const rows = await readRows(text);
-  const table = tableGrid(rows);
+  const table = await tableGrid(rows);
+  const isLong = rows.length > PAGE_LIMITS.lines || text.length > PAGE_LIMITS.characters;
   const inTable = table?.rows.filter(({ problem }) => !problem).length ?? 0;
   let best = { grid: table, count: table ? await figureCountOf(table) : 0 };
-  if (table && ((best.count > 1 && inTable > rows.length * 0.8) || rows.length > MAX_PAGE_LINES))
-    return table;
-  if (rows.length > MAX_PAGE_LINES) throw new ExplainedError(NOTHING_FOUND);
+  if (table && ((best.count > 1 && inTable > rows.length * 0.8) || isLong)) return table;
+  if (isLong) throw new ExplainedError(TOO_LONG);
 
   // As copied, and as a spreadsheet saves two columns of labels and values.
   const pages = [

@@ -1,22 +1,32 @@
-import { hasTickerHeading, tickerColumnsOf } from '@/features/ticker-lists/tickerColumns';
+import { hasTickerHeading } from '@/features/ticker-lists/tickerColumns';
 import { agreedAmong } from '@/services/figure-finder/units/columns';
 import { MAX_ROWS, type TableRow } from '@/services/tables/readRows';
 import { ExplainedError } from '@/utils/explainedError';
 import { numberText } from '@/utils/numberText';
+import { pacer } from '@/utils/pacer';
 
 import { isBlank, writtenIn } from './cells';
-import type { Grid, GridRow } from './grid';
+import type { Grid, GridRow, Pause } from './grid';
 import { conceptsOf, unitsIn } from './headings';
 
 export const MAX_COLUMNS = 500;
 
+const ENOUGH_NAMES = 3;
 const ROWS_WITH_TITLES = 30;
 const ROWS_WITH_MENUS = 500;
+const ROWS_BETWEEN_PAUSES = 200;
+const UNDER_OTHERS = 'It stands under other headings than the first table’s.';
 const SLIPPED = 'Its cells do not line up with the headings.';
 
 const filledIn = ({ cells }: TableRow) => cells.filter(Boolean);
 const numbersAmong = (cells: string[]) => cells.filter((cell) => writtenIn(cell) !== null).length;
-const figureNamesAmong = (cells: string[]) => cells.filter((cell) => conceptsOf(cell).length > 0).length;
+
+/** Counted no further than is proof enough. */
+function figureNamesAmong(cells: string[]): number {
+  let count = 0;
+  cells.slice(0, MAX_COLUMNS).some((cell) => conceptsOf(cell).length > 0 && (count += 1) === ENOUGH_NAMES);
+  return count;
+}
 
 /** Words over numbers. A line of a page has as many values as labels. */
 function canBeHeadings(row: TableRow, under: TableRow[]): boolean {
@@ -29,14 +39,17 @@ function canBeHeadings(row: TableRow, under: TableRow[]): boolean {
   );
 }
 
-function headingRowOf(rows: TableRow[]): number {
+async function headingRowOf(rows: TableRow[], pause: Pause): Promise<number> {
   const isCandidate = (at: number) => canBeHeadings(rows[at]!, rows.slice(at + 1, at + 20));
-  const scores = rows.slice(0, ROWS_WITH_MENUS).map((row, at) => {
+  const scores: number[] = [];
+  for (const [at, row] of rows.slice(0, ROWS_WITH_MENUS).entries()) {
     const hasTicker = hasTickerHeading(row.cells);
-    if (!(hasTicker || at < ROWS_WITH_TITLES) || !isCandidate(at)) return 0;
-    // Three names are proof enough, and the first row that has them wins.
-    return Math.min(3, figureNamesAmong(filledIn(row).slice(0, MAX_COLUMNS))) + (hasTicker ? 2 : 0);
-  });
+    const isWeighed = (hasTicker || at < ROWS_WITH_TITLES) && isCandidate(at);
+    const names = isWeighed ? Math.min(ENOUGH_NAMES, figureNamesAmong(filledIn(row))) : 0;
+    if (hasTicker && names === ENOUGH_NAMES) return at;
+    scores.push(names + (isWeighed && hasTicker ? 2 : 0));
+    await pause();
+  }
   const best = Math.max(0, ...scores);
   if (best >= 2) return scores.indexOf(best);
   // Headings in another language, for the user to pick from.
@@ -62,30 +75,33 @@ function groupsOver(row: TableRow | undefined): string[] {
   return isTitle ? [] : row.cells.map((cell) => (group = cell || group));
 }
 
-function bodyOf(headings: string[], rows: TableRow[]): GridRow[] {
-  const body = rows.filter(
-    (row) => row.isBroken || filledIn(row).length > 1 || row.cells.length >= headings.length,
+async function bodyOf(headings: string[], rows: TableRow[], pause: Pause): Promise<GridRow[]> {
+  // A footer is one short cell.
+  const isRow = (row: TableRow) =>
+    row.isBroken || row.cells.length >= headings.length || filledIn(row).length > 1;
+  const usualLength = agreedAmong(
+    rows
+      .slice(0, ROWS_WITH_MENUS)
+      .filter(isRow)
+      .map(({ cells }) => cells.length),
   );
-  const usualLength = agreedAmong(body.slice(0, ROWS_WITH_MENUS).map(({ cells }) => cells.length));
-  const tickerAt = tickerColumnsOf(headings, [])?.ticker ?? -1;
+  const body: GridRow[] = [];
   let isUnderOthers = false;
-  return body.flatMap(({ number, cells, isBroken }) => {
-    const hasNumbers = cells.some((cell) => /^\W{0,3}\d[\d.,]*\W{0,2}$/.test(cell));
-    if (cells[tickerAt] === headings[tickerAt] || !hasNumbers) {
-      const isRepeat = headings.every((heading, at) => heading === (cells[at] ?? ''));
-      if (isRepeat || hasTickerHeading(cells)) {
-        isUnderOthers = !isRepeat;
-        return [];
-      }
+  for (const [at, row] of rows.entries()) {
+    if (at % ROWS_BETWEEN_PAUSES === 0) await pause();
+    const { number, cells, isBroken } = row;
+    const isRepeat = headings.every((heading, column) => heading === (cells[column] ?? ''));
+    if (isRepeat || (!cells.some((cell) => /\d[.,]\d/.test(cell)) && hasTickerHeading(cells))) {
+      isUnderOthers = !isRepeat;
+    } else if (isRow(row)) {
+      const hasSlipped =
+        isBroken ||
+        cells.slice(headings.length).some(Boolean) ||
+        cells.length !== (usualLength ?? cells.length);
+      body.push({ number, cells, problem: isUnderOthers ? UNDER_OTHERS : hasSlipped ? SLIPPED : undefined });
     }
-    if (isUnderOthers)
-      return [{ number, cells, problem: 'It stands under other headings than the first table’s.' }];
-    const hasSlipped =
-      isBroken ||
-      cells.slice(headings.length).some(Boolean) ||
-      cells.length !== (usualLength ?? cells.length);
-    return [{ number, cells, ...(hasSlipped && { problem: SLIPPED }) }];
-  });
+  }
+  return body;
 }
 
 /** With a stock to each column, as in a comparison, the columns become the rows. */
@@ -98,7 +114,7 @@ function upright(rows: TableRow[]): TableRow[] {
     top !== undefined &&
     tickers.length > 1 &&
     tickers.every(isTicker) &&
-    figureNamesAmong(tickers) < tickers.length / 2 &&
+    figureNamesAmong(tickers) < Math.min(ENOUGH_NAMES, tickers.length / 2) &&
     figureNamesAmong(under.map(({ cells }) => cells[0] ?? '')) > 2;
   if (!isTurned) return rows;
   const lines = [
@@ -109,10 +125,11 @@ function upright(rows: TableRow[]): TableRow[] {
 }
 
 /** The rows under the headings, or null when no row reads as headings. */
-export function tableGrid(written: TableRow[]): Grid | null {
+export async function tableGrid(written: TableRow[]): Promise<Grid | null> {
+  const pause = pacer();
   // Without lines drawn in dashes.
   const rows = upright(written.filter(({ cells }) => cells.some((cell) => /[^-=+:| ]/.test(cell))));
-  const at = headingRowOf(rows);
+  const at = await headingRowOf(rows, pause);
   const headings = rows[at]?.cells;
   if (!headings) return null;
   if (headings.length > MAX_COLUMNS)
@@ -121,7 +138,7 @@ export function tableGrid(written: TableRow[]): Grid | null {
   const next = rows[at + 1];
   const units = isUnitRow(next) ? next.cells : [];
   const groups = groupsOver(rows[at - 1]?.number === rows[at]!.number - 1 ? rows[at - 1] : undefined);
-  const body = bodyOf(headings, rows.slice(at + (units.length > 0 ? 2 : 1)));
+  const body = await bodyOf(headings, rows.slice(at + (units.length > 0 ? 2 : 1)), pause);
   if (body.filter(({ problem }) => !problem).length > MAX_ROWS)
     throw new ExplainedError(`That has more than the limit of ${numberText(MAX_ROWS)} rows.`);
   return {
