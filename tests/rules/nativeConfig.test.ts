@@ -88,6 +88,13 @@ describe('the generated native projects', () => {
     expect(cloud).not.toContain('<include');
   });
 
+  test('both releases keep their line tables in a source map, out of the bytecode', () => {
+    expect(source('ios/StockRatingScreener.xcodeproj/project.pbxproj')).toMatch(
+      /SOURCEMAP_FILE = "\$\(DERIVED_FILE_DIR\)[^}]*\};\s+name = Release/,
+    );
+    expect(source('android/app/build.gradle')).not.toMatch(/^\s*hermesFlags/m);
+  });
+
   test('an Android release is signed with the debug key, as the guide warns', () => {
     expect(source('android/app/build.gradle')).toMatch(/release \{[^}]*signingConfig signingConfigs\.debug/);
     expect(readFileSync('docs/building-for-a-phone.md', 'utf8')).toContain('debug key');
