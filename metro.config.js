@@ -7,8 +7,11 @@ const config = getDefaultConfig(__dirname);
 // In a browser, SQLite runs as WebAssembly and the fonts are WOFF2.
 config.resolver.assetExts.push('wasm', 'woff2');
 
+// Browsers get the source that phones bundle, so that one patch serves both.
+const ALIASES = new Map([['react-native-draggable-flatlist', 'react-native-draggable-flatlist/src']]);
+
 config.resolver.resolveRequest = (context, name, platform) => {
-  const found = context.resolveRequest(context, name, platform);
+  const found = context.resolveRequest(context, ALIASES.get(name) ?? name, platform);
   const isLeftOut =
     !context.dev &&
     found.type === 'sourceFile' &&
