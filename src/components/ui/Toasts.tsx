@@ -12,13 +12,7 @@ import { Inline } from './Layout';
 import { Text } from './Text';
 
 type ToastAction = { label: string; onPress: () => void };
-type Note = {
-  id: number;
-  message: string;
-  tone: Tone;
-  action?: ToastAction;
-  timer: ReturnType<typeof setTimeout>;
-};
+type Note = { id: number; message: string; tone: Tone; action?: ToastAction };
 
 const BRIEF_MS = 3000;
 const LONG_MS = 8000;
@@ -28,9 +22,10 @@ const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
 let notes: Note[] = [];
 let lastId = 0;
+const timers = new WeakMap<Note, ReturnType<typeof setTimeout>>();
 
 function show(current: Note[]): void {
-  for (const note of notes) if (!current.includes(note)) clearTimeout(note.timer);
+  for (const note of notes) if (!current.includes(note)) clearTimeout(timers.get(note));
   notes = current;
   if (notes.length === 0) Toast.hide();
   else Toast.show({ type: 'note', props: { notes: notes.slice(-MOST_SHOWN) }, autoHide: false });
@@ -42,8 +37,11 @@ function end(note: Note): void {
 
 /** It replaces a toast that only informs. One with an action stays beside it for its whole time. */
 export function showToast(message: string, tone: Tone, action?: ToastAction): void {
-  const timer = setTimeout(() => end(note), tone === 'negative' || action ? LONG_MS : BRIEF_MS);
-  const note = { id: (lastId += 1), message, tone, action, timer };
+  const note = { id: (lastId += 1), message, tone, action };
+  timers.set(
+    note,
+    setTimeout(() => end(note), tone === 'negative' || action ? LONG_MS : BRIEF_MS),
+  );
   show([...notes.filter((other) => other.action), note]);
   announce(action ? `${message}. ${action.label} is at the end of the screen.` : message);
 }
