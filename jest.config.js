@@ -24,7 +24,7 @@ const shared = {
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@exodus/bytes|standard-navigation|uuid|p-queue|p-timeout))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@exodus/bytes|standard-navigation|uuid))',
   ],
 
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
