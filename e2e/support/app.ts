@@ -85,6 +85,18 @@ export function driver(page, provider) {
       const [file] = await Promise.all([page.waitForEvent('download'), app.press('Export')]);
       return Buffer.concat(await (await file.createReadStream()).toArray()).toString();
     },
+    /** Gives the path of the file. */
+    async backUp() {
+      await app.press('Settings');
+      await app.sees(/Premium trial|trial ends/i);
+      const [file] = await Promise.all([page.waitForEvent('download'), app.press('Back up')]);
+      await app.sees(/ holds /);
+      return file.path();
+    },
+    async pickFile(buttonName, file) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press(buttonName)]);
+      await chooser.setFiles(file);
+    },
     async deleteAllData() {
       for (const name of ['Settings', 'Delete all data', 'Delete everything']) await app.press(name);
       await app.sees('I understand');
