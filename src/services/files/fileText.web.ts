@@ -1,0 +1,2 @@
+// The same call, over the browser's own decoders.
+export { legacyHookDecode as fileText } from '@exodus/bytes/encoding-browser.js';
