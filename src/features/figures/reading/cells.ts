@@ -33,7 +33,8 @@ const SUFFIX_POWERS = new Map(
 export const suffixPowerOf = (word: string) => SUFFIX_POWERS.get(word.toLowerCase().replace(/\.$/, ''));
 
 const LONGEST_CELL = 48;
-const PLAIN = /^(-?)(\d+(?:\.\d+)?)(%?)$/;
+// Most cells are this simple, and a table has tens of thousands.
+const PLAIN = /^(-?)(\$(?!.*[%x]))?(\d+(?:\.\d+)?)([%xKMBT]?)$/;
 const NO_FIGURE =
   /^[$£€]? ?(?:-*|[.?∞]|#?n\.?\/?[amd]\.?|n\.?m\.?f\.?|nan|nat|none|null|nil|<na>|-?inf(?:inity)?|undefined|#[a-z/0]+[!?]|not available|neg\.?|loss) ?[%x]?$/i;
 const DIGITS = String.raw`(?:\d{1,3}(?: \d{3})+(?:[.,]\d+)?|\d[\d.,'’٫٬]*|[.,]\d+)`;
@@ -55,28 +56,36 @@ const tidyCell = (cell: string) =>
 export const isBlank = (cell: string) =>
   cell === '' || (cell.length <= LONGEST_CELL && !PLAIN.test(cell) && NO_FIGURE.test(tidyCell(cell)));
 
-/** Null unless the whole cell is one number. Brackets, as in accounts, make it negative. */
+/** Null unless the whole cell is one number. */
 export function writtenIn(cell: string): Written | null {
   if (cell.length > LONGEST_CELL) return null;
   const plain = PLAIN.exec(cell);
-  if (plain)
-    return {
-      sign: plain[1] ? '-' : '',
-      digits: plain[2]!,
-      exponent: 0,
-      isPercent: plain[3] === '%',
-      isMultiple: false,
-    };
+  if (!plain) return /[\d\u0660-\uFF19]/.test(cell) ? dressedIn(cell) : null;
+  const [, sign, currencyMark, digits = '', unit = ''] = plain;
+  const [isPercent, isMultiple] = [unit === '%', unit === 'x'];
+  return {
+    sign: sign ? '-' : '',
+    digits,
+    exponent: 0,
+    suffixPower: unit ? suffixPowerOf(unit) : undefined,
+    isPercent,
+    isMultiple,
+    currencyMark,
+  };
+}
 
+/** Brackets, as in accounts, make it negative. */
+function dressedIn(cell: string): Written | null {
   const parts = WRITTEN.exec(tidyCell(cell));
   if (!parts) return null;
   const [, lead, before, inner, digits = '', exponent, closed, suffix, closedLater, after, tail] = parts;
   const marks = [lead, inner, closed, closedLater, tail].join('');
-  const count = (mark: string) => marks.split(mark).length - 1;
+
   const currencies = [before, after].filter((mark) => mark !== undefined);
   const [isPercent, isMultiple] = [marks.includes('%'), /[x×]/i.test(marks)];
   const units = [isPercent, isMultiple, suffix !== undefined || currencies.length > 0].filter(Boolean);
-  const isMuddled = count('(') !== count(')') || count('-') + count('+') > 1 || units.length > 1;
+  const isMuddled =
+    !/^[^()]*(?:\([^()]*\)[^()]*)?$/.test(marks) || /[-+].*[-+]/.test(marks) || units.length > 1;
   if (isMuddled || !currencies.every(isCurrencyMark)) return null;
   return {
     sign: marks.includes('-') || (marks.includes('(') && !marks.includes('+')) ? '-' : '',

@@ -29,8 +29,24 @@ function figureOf(column: Column, cells: string[], kind: Kind, fit = CHOSEN): Fi
   const { number = null, hasUnit = false } = read === 'unread' ? {} : (read ?? {});
   const { key, naming, period } = column;
   const doubtful = fit.doubtful || column.doubt !== undefined;
-  const place = { request: '', scope: '', path: key, trail: [key], value: number ?? column.cellOf(cells) };
-  return { ...place, ...fit, naming, period, doubtful, number, hasUnit, blank: number === null };
+  const { rank, extras } = fit;
+  const value = number ?? column.cellOf(cells);
+  const blank = number === null;
+  return {
+    request: '',
+    scope: '',
+    path: key,
+    trail: [],
+    value,
+    rank,
+    extras,
+    naming,
+    period,
+    doubtful,
+    number,
+    hasUnit,
+    blank,
+  };
 }
 
 const kindOf = (concept: ConceptName): Kind => {
