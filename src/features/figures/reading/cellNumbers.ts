@@ -25,7 +25,9 @@ export function cellNumber(
   const cell = column?.cellOf(cells) || text;
   const written = writtenIn(cell);
   if (!written) return isBlank(cell) ? null : 'unread';
-  const mark = isAmbiguous(written) ? (column?.decimalMark ?? decimalMark) : (decimalMarkOf(written) ?? '.');
+  // The user's own number is stored with a point.
+  const isOwn = cell === text;
+  const mark = decimalMarkOf(written) ?? (isAmbiguous(written) && !isOwn ? (column?.decimalMark ?? decimalMark) : '.');
   if (!mark || !suitsKind(written, kind)) return 'unread';
 
   const units = column?.unitsOf(cells) ?? {};

@@ -87,7 +87,7 @@ function draftsOf(column: GridColumn, at: number, sample: string[][]): Draft[] {
 }
 
 /** "Target price - Currency" is for "Target price", and a column of "millions" or "thousands" for every amount. */
-function unitsReader(column: Draft, all: Draft[]): Column['unitsOf'] {
+function unitsReader(column: Draft, all: Draft[], titlePower?: number): Column['unitsOf'] {
   const subjectOf = ({ naming }: Draft) =>
     naming.own.filter((word) => word !== 'currency' && word !== 'code');
   const ofCurrency = all
@@ -105,9 +105,15 @@ function unitsReader(column: Draft, all: Draft[]): Column['unitsOf'] {
     const code = ofCurrency?.cellOf(cells) ?? '';
     return {
       currencyMark: isBlank(code) ? column.currencyMark : code,
-      power: column.power ?? scales.get(scale),
+      power: column.power ?? scales.get(scale) ?? titlePower,
     };
   };
+}
+
+/** From a title such as "Amounts in USD millions", but not from "Companies above 2 billion". */
+function powerOfTitles(titles: string[]): number | undefined {
+  const phrases = titles.flatMap((title) => /(?:\bin |\()(?:\S{1,3} ?)?[a-z']+\b(?: of \w+)?/i.exec(title)?.[0] ?? []);
+  return agreedAmong(phrases.flatMap((phrase) => unitsIn(phrase).power ?? []));
 }
 
 const marksOf = ({ numbers }: Draft) => numbers.flatMap((written) => decimalMarkOf(written) ?? []);
@@ -124,6 +130,7 @@ export async function columnsOf(grid: Grid, sample: string[][], pause: Pause): P
   const unitColumns = drafts.filter(
     ({ naming }) => naming.own.includes('currency') || naming.own.includes('unit'),
   );
+  const titlePower = grid.kind === 'table' ? powerOfTitles(grid.notes) : undefined;
   const seen = new Map<string, number>();
   return drafts.map((draft, at) => {
     const name = draft.heading.toLowerCase();
@@ -134,7 +141,7 @@ export async function columnsOf(grid: Grid, sample: string[][], pause: Pause): P
       ...draft,
       key: `${seen.get(name)} ${name}`,
       decimalMark: marks.length === 0 && !hasCommas ? '.' : agreedAmong(marks),
-      unitsOf: unitsReader(draft, unitColumns),
+      unitsOf: unitsReader(draft, unitColumns, titlePower),
     };
   });
 }
