@@ -27,7 +27,8 @@ export function cellNumber(
   if (!written) return isBlank(cell) ? null : 'unread';
   // The user's own number is stored with a point.
   const isOwn = cell === text;
-  const mark = decimalMarkOf(written) ?? (isAmbiguous(written) && !isOwn ? (column?.decimalMark ?? decimalMark) : '.');
+  const mark =
+    decimalMarkOf(written) ?? (isAmbiguous(written) && !isOwn ? (column?.decimalMark ?? decimalMark) : '.');
   if (!mark || !suitsKind(written, kind)) return 'unread';
 
   const units = column?.unitsOf(cells) ?? {};

@@ -112,7 +112,9 @@ function unitsReader(column: Draft, all: Draft[], titlePower?: number): Column['
 
 /** From a title such as "Amounts in USD millions", but not from "Companies above 2 billion". */
 function powerOfTitles(titles: string[]): number | undefined {
-  const phrases = titles.flatMap((title) => /(?:\bin |\()(?:\S{1,3} ?)?[a-z']+\b(?: of \w+)?/i.exec(title)?.[0] ?? []);
+  const phrases = titles.flatMap(
+    (title) => /(?:\bin |\()(?:\S{1,3} ?)?[a-z']+\b(?: of \w+)?/i.exec(title)?.[0] ?? [],
+  );
   return agreedAmong(phrases.flatMap((phrase) => unitsIn(phrase).power ?? []));
 }
 
