@@ -1,7 +1,17 @@
 import { readNewestOf } from '@/features/saved-scans/scanStore';
 import { DAY_MS } from '@/utils/time';
 
-import { eventually, everythingShown, gone, open, press, screen, sees, type } from '../support/app';
+import {
+  eventually,
+  everythingShown,
+  fireEvent,
+  gone,
+  open,
+  press,
+  screen,
+  sees,
+  type,
+} from '../support/app';
 import { clock } from '../support/clock';
 import { device } from '../support/device';
 import { COPIED_PAGE, inDollars, tableOf } from '../support/figureTables';
@@ -129,8 +139,8 @@ describe('a table', () => {
     await openFile(tableOf(12));
     await sees('Which currency are the prices in?');
     expect(screen.queryByRole('button', { name: /^Save/ })).toBeNull();
-    await type('Currency', 'cad');
-    await press('Use');
+    await type('Another currency', 'cad');
+    fireEvent(screen.getByLabelText('Another currency'), 'submitEditing');
     await sees('12 stocks rated');
     await save('Save 12 scans');
     await sees('12 scans saved');

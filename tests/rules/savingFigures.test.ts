@@ -1,4 +1,4 @@
-import { gapsOf } from '@/features/figures/gapsText';
+import { gapsOf, warningOf } from '@/features/figures/gapsText';
 import { previewsOf, rankedByUpside, shareOut } from '@/features/figures/previews';
 import { changesIn, spreadOf } from '@/features/figures/previewText';
 import { rateEntry, stamped } from '@/features/figures/rateEntry';
@@ -150,6 +150,20 @@ describe('the preview', () => {
     expect(changesIn(previews, true)).toMatchObject({ compared: 4, count: 2 });
     expect(titles(true)).toEqual(['No longer compliant', 'Rating fell', 'No longer Undervalued']);
     expect(titles(false)).toEqual(['Rating fell', 'No longer Undervalued']);
+  });
+
+  test('warns above Save of a factor that no stock has, and of rows left out', async () => {
+    const scans = await rated([{ roePct: null, peRatio: null }, { roePct: null }]);
+    expect(warningOf({ scans, badRows: ['Row 4'] })).toBe(
+      'Rated without return on equity. 1 row left out. See below.',
+    );
+    expect(warningOf({ scans: await rated(many(2)), badRows: [] })).toBe('');
+  });
+
+  test('names the stocks that lack a Halal figure which others have', async () => {
+    expect(gapsOf(await rated([{ debt: null, revenue: null }, {}]))).toEqual([
+      expect.stringMatching(/^1 of 2 stocks \(QAAA\): A Halal figure is missing/),
+    ]);
   });
 
   test('says what no stock has, what some lack, and what is set aside', async () => {

@@ -53,7 +53,7 @@ export const FIGURE_GROUPS: Record<string, FieldName[]> = {
   'Advanced metrics': between('beta', 'dividendYieldPct'),
 };
 
-const NEEDED_TO_PASS: FieldName[] = [...between('industry', 'impureIncome'), 'statementCurrency'];
+export const NEEDED_TO_PASS: FieldName[] = [...between('industry', 'impureIncome'), 'statementCurrency'];
 
 export const REQUIRED_FIGURES: NamedFigure[] = ['ticker', 'price', 'currency'];
 

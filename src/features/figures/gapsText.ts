@@ -1,10 +1,10 @@
 import { FACTOR_KEYS } from '@/features/rating/bands';
-import { FACTORS } from '@/features/rating/factors';
+import { FACTORS, valueOf } from '@/features/rating/factors';
 import { countText, numberText } from '@/utils/numberText';
-import { namedList } from '@/utils/words';
+import { namedList, wordList } from '@/utils/words';
 
-import { costsOf, FIGURES } from './figureNames';
-import type { EnteredScan } from './rateEntry';
+import { costsOf, FIGURES, NEEDED_TO_PASS } from './figureNames';
+import type { EnteredScan, RatedEntry } from './rateEntry';
 import { STOCK_FIELDS } from './typedStock';
 
 const FEW = 5;
@@ -25,6 +25,13 @@ export function gapsOf(scans: EnteredScan[]): string[] {
     const { cost } = FIGURES[field];
     return cost && stocks.length > 0 && !absent.includes(field) ? `${whichText(stocks, scans)}: ${cost}` : [];
   });
+  const halalGaps = lacking.filter(({ field }) => NEEDED_TO_PASS.includes(field));
+  const unpassable = [...new Set(halalGaps.flatMap(({ stocks }) => stocks))];
+  if (unpassable.length > 0 && !halalGaps.some(({ field }) => absent.includes(field))) {
+    patchy.push(
+      `${whichText(unpassable, scans)}: A Halal figure is missing, so that screen can fail but not pass.`,
+    );
+  }
   const setAside = FACTOR_KEYS.flatMap((factor) => {
     const stocks = scans.filter(({ factorsSetAside }) => factorsSetAside.includes(factor));
     if (stocks.length === 0) return [];
@@ -32,4 +39,14 @@ export function gapsOf(scans: EnteredScan[]): string[] {
     return `${whichText(stocks, scans)}: ${FACTORS[factor].name} is set aside, because other figures speak against it. Each result says why.`;
   });
   return [...costsOf(absent), ...patchy, ...setAside];
+}
+
+/** The gaps that bear on a whole table, short enough to stand above Save. Empty when there are none. */
+export function warningOf({ scans, badRows }: RatedEntry): string {
+  const absent = FACTOR_KEYS.filter((factor) => scans.every((scan) => valueOf(factor, scan) === null));
+  const warnings = [
+    absent.length > 0 && `Rated without ${wordList(absent.map((factor) => FACTORS[factor].mention))}.`,
+    badRows.length > 0 && `${countText(badRows.length, 'row')} left out.`,
+  ].filter(Boolean);
+  return warnings.length > 0 ? `${warnings.join(' ')} See below.` : '';
 }

@@ -30,9 +30,9 @@ function readPagePrice(typed: string): Reading<string> {
 /** The field for a figure that the user may give themselves, when the text lacks it. */
 export function ownAnswerFor(figure: FigureName, { rowCount }: Sheet): OwnAnswer | null {
   if (figure === 'currency') {
-    return { label: 'Currency', hint: 'Any code, such as CAD. GBX means pence.', read: readQuotedCurrency };
+    return { label: 'Another currency', hint: 'Its code, such as CAD.', read: readQuotedCurrency };
   }
-  if (figure === 'statementCurrency') return { label: 'Currency of the statements', read: readCurrency };
+  if (figure === 'statementCurrency') return { label: 'Another currency for these', read: readCurrency };
   if (rowCount > 1) return null;
   if (figure === 'ticker') return { label: 'Ticker', read: readRealTicker };
   return figure === 'price' ? { label: 'Price', read: readPagePrice } : null;

@@ -3,7 +3,7 @@ import { RATING_BANDS } from '@/features/rating/bands';
 import { newsOf, type News } from '@/features/rounds/roundNews';
 import { countText, numberText } from '@/utils/numberText';
 
-import type { Preview } from './previews';
+import type { Preview, Shares } from './previews';
 
 export type Share = BadgeContent & { count: number };
 
@@ -21,9 +21,10 @@ export function spreadOf(previews: Preview[]): Share[] {
   return shares.filter(({ count }) => count > 0);
 }
 
-export function tableTitle(rated: number, stocks: number): string {
-  if (rated === 0) return `${countText(stocks, 'stock')} read`;
-  return `${rated < stocks ? `${numberText(rated)} of ` : ''}${countText(stocks, 'stock')} rated`;
+export function tableTitle({ toSave, repeats, beyondPlan }: Shares): string {
+  if (toSave.length === 0) return `${countText(repeats.length + beyondPlan, 'stock')} read`;
+  const part = beyondPlan > 0 ? `${numberText(toSave.length)} of ` : '';
+  return `${part}${countText(toSave.length + beyondPlan, repeats.length > 0 ? 'more stock' : 'stock')} rated`;
 }
 
 /** `compared` stocks have an earlier scan, and `count` of them are in the `news`. */

@@ -7,7 +7,7 @@ import { numberText } from '@/utils/numberText';
 
 import type { Sheet } from '../reading/readSheet';
 import { choicesIn } from '../reading/reviewSheet';
-import type { FigureName, FigureReview, Source } from '../reading/types';
+import type { FigureName, Review, Source } from '../reading/types';
 import { SheetChoices } from './SheetChoices';
 
 const MOST_COLUMNS = 3;
@@ -15,7 +15,7 @@ const MOST_COLUMNS = 3;
 type Props = {
   sheet: Sheet;
   figure: FigureName;
-  review: FigureReview;
+  figures: Review['figures'];
   onChoose: (answer: Source | null) => void;
 };
 
@@ -31,12 +31,15 @@ function columnsFor(sheet: Sheet, figure: FigureName, keys: string[]) {
 }
 
 /** Changes a figure to any column, in any unit that its cells allow. */
-export function ColumnPicker({ sheet, figure, review, onChoose }: Props) {
+export function ColumnPicker({ sheet, figure, figures, onChoose }: Props) {
   const [filter, setFilter] = useState('');
+  const review = figures[figure];
   const wanted = filter.trim().toLowerCase();
   const likely = [...(review.chosen ? [review.chosen] : []), ...review.choices];
-  const matching = sheet.columns.filter(({ heading, sample }) =>
-    `${heading} ${sample}`.toLowerCase().includes(wanted),
+  // Columns that feed other figures are offered only to a search.
+  const taken = Object.values(figures).map(({ chosen }) => chosen?.answer.column);
+  const matching = sheet.columns.filter(({ key, heading, sample }) =>
+    wanted ? `${heading} ${sample}`.toLowerCase().includes(wanted) : !taken.includes(key),
   );
   const keys = [
     ...(wanted ? [] : likely.flatMap(({ answer }) => answer.column ?? [])),

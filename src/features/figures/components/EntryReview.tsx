@@ -7,7 +7,7 @@ import { useNow } from '@/services/queries/Clock';
 import { localDay } from '@/utils/time';
 import { readDay } from '@/utils/typedDay';
 
-import { gapsOf } from '../gapsText';
+import { gapsOf, warningOf } from '../gapsText';
 import { shareOut } from '../previews';
 import { changesIn } from '../previewText';
 import type { Entry } from '../rateEntry';
@@ -87,13 +87,7 @@ export function EntryReview({ entry, asOf, saving, cue, beforeSaving }: Props) {
       )}
       {scans.length > 1 && (
         <>
-          <TablePreview
-            cue={cue}
-            previews={shares.toSave}
-            stocks={scans.length}
-            badRows={badRows.length}
-            changes={changes}
-          >
+          <TablePreview cue={cue} shares={shares} warning={warningOf(data)} changes={changes}>
             {controls}
           </TablePreview>
           {gaps}

@@ -15,7 +15,7 @@ export function FiguresScreen() {
   // A link can repeat a parameter, which then comes as a list.
   const [from, ticker] = [String(link.from ?? ''), String(link.ticker ?? '')];
   return (
-    <Screen title="Your figures" subtitle="Rate real stocks with no provider. Nothing leaves this device.">
+    <Screen title="Your figures" subtitle="Rate real stocks with no provider and no key.">
       {from ? (
         <FromScan key={from} id={from} />
       ) : (

@@ -1,5 +1,5 @@
 import type { Sheet } from '../reading/readSheet';
-import type { Review } from '../reading/types';
+import { SAME_AS_PRICE, type Review } from '../reading/types';
 import { cellText, originText, SHEET_FIGURES, SHEET_GROUPS } from '../sheetText';
 import type { SheetControls } from '../useSheet';
 import { ColumnPicker } from './ColumnPicker';
@@ -12,7 +12,8 @@ const DOUBTS = { asked: 'To answer', leftOut: 'Left out', sure: null, answered: 
 /** Which column feeds each figure, with a sample value. */
 export function SheetFigures({ sheet, figures, answer }: Props) {
   const values = SHEET_FIGURES.map((figure) => {
-    const value = figures[figure].chosen?.value ?? null;
+    const { chosen } = figures[figure];
+    const value = (chosen?.answer.text === SAME_AS_PRICE ? figures.currency.chosen : chosen)?.value ?? null;
     return [figure, typeof value === 'string' ? cellText(value) : value];
   });
   return (
@@ -28,7 +29,7 @@ export function SheetFigures({ sheet, figures, answer }: Props) {
         <ColumnPicker
           sheet={sheet}
           figure={figure}
-          review={figures[figure]}
+          figures={figures}
           onChoose={(chosen) => {
             answer(figure, chosen);
             close();

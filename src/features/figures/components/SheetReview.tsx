@@ -49,7 +49,7 @@ export function SheetReview({ open, saving, knownTicker, pickDay, answer, askAga
               <Text muted>Your answers for these headings last time:</Text>
               <Bullets lines={recalledLines(recalled, review)} />
               <Wrap>
-                <Button label="Ask me again" onPress={askAgain} />
+                <Button label="Ask me again" disabled={saving.isUnderWay} onPress={askAgain} />
               </Wrap>
             </>
           )}

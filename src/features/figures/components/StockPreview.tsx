@@ -1,8 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { Answer } from '@/components/ui/Answer';
+import { Badge } from '@/components/ui/Badge';
 import { Wrap } from '@/components/ui/Layout';
 import { Heading, Text } from '@/components/ui/Text';
+import { TopicNotice } from '@/features/disclaimer/components/ShortNotice';
+import { halalBadge } from '@/features/halal/halalText';
+import { PremiumGate } from '@/features/premium/components/PremiumGate';
 import { CautionsCard } from '@/features/rating/components/CautionsCard';
 import { ReasonsCard } from '@/features/rating/components/ReasonsCard';
 import { StepsCard } from '@/features/rating/components/StepsCard';
@@ -24,7 +28,19 @@ export function StockPreview({ scan, cue, changes, gaps, children }: Props) {
           <Heading>{scan.ticker}</Heading>
           <Text muted>{scan.companyName}</Text>
         </Wrap>
-        <VerdictCard appraisal={scan}>{children}</VerdictCard>
+        <VerdictCard
+          appraisal={scan}
+          badges={
+            <PremiumGate>
+              <Wrap>
+                <Badge {...halalBadge(scan.halal.status, false)} />
+              </Wrap>
+              <TopicNotice topic="halal" />
+            </PremiumGate>
+          }
+        >
+          {children}
+        </VerdictCard>
       </Answer>
       <CautionsCard cautions={scan.cautions} />
       <ChangesPreview changes={changes} />

@@ -7,9 +7,8 @@ import { Column } from '@/components/ui/Layout';
 import { Heading, Text } from '@/components/ui/Text';
 import { ShortNotice, TopicNotice } from '@/features/disclaimer/components/ShortNotice';
 import { ScanRow } from '@/features/saved-scans/components/ScanRow';
-import { countText } from '@/utils/numberText';
 
-import { rankedByUpside, type Preview } from '../previews';
+import { rankedByUpside, type Preview, type Shares } from '../previews';
 import { spreadOf, tableTitle, type PreviewChanges } from '../previewText';
 import { ChangesPreview } from './ChangesPreview';
 import { RatingSpread } from './RatingSpread';
@@ -17,17 +16,18 @@ import { RatingSpread } from './RatingSpread';
 const MOST_ROWS = 5;
 
 type Props = PropsWithChildren<{
-  /** Only those that can be saved. */
-  previews: Preview[];
+  shares: Shares;
   cue: unknown;
-  stocks: number;
-  badRows: number;
+  /** What the cards further down hold that matters before saving. */
+  warning: string;
   changes: PreviewChanges;
 }>;
 
 /** How a table's stocks are rated, and the top of their ranking. `children` save them. */
-export function TablePreview({ previews, cue, stocks, badRows, changes, children }: Props) {
-  const title = tableTitle(previews.length, stocks);
+export function TablePreview({ shares, cue, warning, changes, children }: Props) {
+  const title = tableTitle(shares);
+  // Only what can be saved is shown.
+  const previews = shares.toSave;
   return (
     <>
       <Answer cue={cue} spoken={title}>
@@ -38,7 +38,7 @@ export function TablePreview({ previews, cue, stocks, badRows, changes, children
               <ShortNotice />
             </>
           )}
-          {badRows > 0 && <Text tone="caution">{`${countText(badRows, 'row')} left out, named below.`}</Text>}
+          {warning !== '' && <Text tone="caution">{warning}</Text>}
           {children}
         </Card>
       </Answer>
@@ -48,7 +48,7 @@ export function TablePreview({ previews, cue, stocks, badRows, changes, children
   );
 }
 
-function TopRows({ previews }: Pick<Props, 'previews'>) {
+function TopRows({ previews }: { previews: Preview[] }) {
   const [explained, setExplained] = useState<string | null>(null);
   return (
     <Column>
