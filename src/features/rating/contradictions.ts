@@ -10,6 +10,7 @@ import { Decimal, type Exact, type Numeric } from '@/utils/decimal';
 import { finiteOrNull } from '@/utils/finite';
 import { arrivingFigure } from '@/utils/floatNoise';
 import { numberText } from '@/utils/numberText';
+import { isOldStatement, STATEMENT_MONTHS } from '@/utils/statementAge';
 
 import { MARKET_VALUE_LIMIT_PCT } from './bands';
 import { oldQuoteAge, UNRATED_QUOTE_DAYS } from './quoteAge';
@@ -22,14 +23,13 @@ type Stock = Reported & Figures & { scannedAt: string };
 export type SetAside = Partial<Record<NumberFundamental, string>>;
 
 export const CONTRADICTION_EDGES = {
-  statementMonths: 18,
   fillerRoe: 9999,
   rangeWidening: 1.5,
   marketValueTimes: 30,
   decidingTimes: 1.8,
 };
 
-const { statementMonths, fillerRoe, rangeWidening, marketValueTimes, decidingTimes } = CONTRADICTION_EDGES;
+const { fillerRoe, rangeWidening, marketValueTimes, decidingTimes } = CONTRADICTION_EDGES;
 
 const SERIES_FAULTS: Record<SeriesFault, string> = {
   noStart: 'The price history has no price from about six months ago',
@@ -42,10 +42,7 @@ const zerosAmong = (stock: Stock, fields: NumberFundamental[]) =>
   fields.filter((field) => stock[field] === 0);
 
 function statementsAreOld({ statementsAt, quotedAt, scannedAt }: Stock): boolean {
-  if (!statementsAt) return false;
-  const oldest = new Date(quotedAt ?? scannedAt);
-  oldest.setUTCMonth(oldest.getUTCMonth() - statementMonths);
-  return Date.parse(statementsAt) < oldest.getTime();
+  return statementsAt ? isOldStatement(new Date(statementsAt), new Date(quotedAt ?? scannedAt)) : false;
 }
 
 /** Whether the first amount lies in the widened 52-week range and the second does not. */
@@ -98,7 +95,7 @@ const RULES: { reason: string; fields: (stock: Stock) => NumberFundamental[] | f
       oldQuoteAge(quotedAt, scannedAt, UNRATED_QUOTE_DAYS) !== null && ['marketCap'],
   },
   {
-    reason: `The newest financial statements are over ${statementMonths} months older than the price`,
+    reason: `The newest financial statements are over ${STATEMENT_MONTHS} months older than the price`,
     fields: (stock) =>
       statementsAreOld(stock) && [
         'revenueGrowthPct',

@@ -1,11 +1,12 @@
 import { SERIES_EDGES } from '@/services/market-data/types';
 import { numberText, signedText } from '@/utils/numberText';
+import { STATEMENT_MONTHS } from '@/utils/statementAge';
 
 import { CAUTION_EDGES, MIN_FACTORS, MISSING_PE_POINTS, SCORE_PER_POINT, UNDERVALUED } from './bands';
 import { CONTRADICTION_EDGES } from './contradictions';
 import { OLD_QUOTE_DAYS, UNRATED_QUOTE_DAYS } from './quoteAge';
 
-const { statementMonths, fillerRoe, rangeWidening, marketValueTimes, decidingTimes } = CONTRADICTION_EDGES;
+const { fillerRoe, rangeWidening, marketValueTimes, decidingTimes } = CONTRADICTION_EDGES;
 
 export const METHOD_TEXT = {
   formula: `Each factor earns a sub-score from −2 to +2. Their average, times ${SCORE_PER_POINT} and rounded to a whole number, is the score.`,
@@ -25,7 +26,7 @@ export const METHOD_TEXT = {
     'These figures are set aside before the rating and the Halal screen. They count as missing, the result says why, and nothing is repaired by guessing.',
   contradictions: [
     `The rating and the market value, when the price is over ${UNRATED_QUOTE_DAYS} days old.`,
-    `Growth, margin, return on equity, sales, debt, cash and impermissible income, when the newest statements are over ${statementMonths} months older than the price.`,
+    `Growth, margin, return on equity, sales, debt, cash and impermissible income, when the newest statements are over ${STATEMENT_MONTHS} months older than the price.`,
     'Growth, margin and return on equity when all three are exactly 0, and with them a P/E of exactly 0.',
     'Cash of exactly 0, and with it a debt or impermissible income of exactly 0.',
     'The margin, when sales are negative.',
