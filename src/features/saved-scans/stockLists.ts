@@ -20,7 +20,7 @@ const GIVEN = '(SELECT value AS ticker, key AS place FROM json_each(?)) LEFT JOI
 
 function conditionOf(view: ListView): Clause {
   const { ratings, industry, seesHalal } = view;
-  const changed = `ticker IN (SELECT ticker FROM standingChanges WHERE changedAt > ? ${seesHalal ? '' : NO_HALAL_CHANGE})`;
+  const changed = `EXISTS (SELECT 1 FROM standingChanges c WHERE c.ticker = stocks.ticker AND changedAt > ? ${seesHalal ? '' : NO_HALAL_CHANGE})`;
   const tests: [boolean, Clause][] = [
     [true, ['TRUE']],
     [industry !== '', ['industry = ?', industry]],

@@ -117,7 +117,6 @@ export const SCAN_LISTS = `
     became NOT NULL,
     PRIMARY KEY (ticker, kind, seq)
   ) WITHOUT ROWID;
-  CREATE INDEX changesByTime ON verdictChanges (changedAt, became);
 
   -- The changes that led to a verdict which the stock still has.
   CREATE VIEW standingChanges AS
