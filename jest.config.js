@@ -34,7 +34,7 @@ const onPlatform = (platform) => ({
   ...shared,
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/phoneDecoding.ts'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/phoneSetup.ts'],
   testMatch: ['<rootDir>/tests/app/**/*.test.ts'],
 });
 

@@ -73,5 +73,5 @@ export const noCounts = (): BackupCounts => ({
 /** A record's line holds its JSON as it was stored, under the name of its kind. */
 export const lineOf = (kind: keyof BackupCounts, json: string) => `{"${kind}":${json}}`;
 
-/** Line ends are left out of the sum, since mail and sync tools change them. */
-export const withLine = (checksum: number, line: string) => crcOf(line, checksum);
+/** Every line counts as ending in LF, since mail and sync tools change line ends. */
+export const withLine = (checksum: number, line: string) => crcOf(`${line}\n`, checksum);

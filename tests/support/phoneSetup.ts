@@ -3,3 +3,8 @@ const { Buffer } = globalThis;
 globalThis.Buffer = undefined;
 jest.requireActual('@exodus/bytes/encoding-lite.js');
 globalThis.Buffer = Buffer;
+
+// react-native-modal uses this deprecated module, of which React Native warns at its first use.
+const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+void jest.requireActual('react-native').InteractionManager;
+warn.mockRestore();
