@@ -5,7 +5,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { serveExamples } from '../tests/support/exampleProvider';
 import { KEY } from '../tests/support/loopbackProvider';
 import { serveOnLoopback } from '../tests/support/loopbackServer';
-import { expect, test } from './support/app';
+import { driver, expect, test } from './support/app';
 import { cutOffTexts, doubleTextSize } from './support/layout';
 
 async function findFigures({ app, page }, addresses) {
@@ -98,5 +98,68 @@ test('Test reviews the figures and uses no scan, and the key can be removed', as
   await app.press('Back');
   await app.sees('5 of 5 free scans left today');
   await app.submit('ACME');
-  await app.sees('A data provider and its key are needed');
+  await expect(page.getByLabel('Provider key').filter({ visible: true })).toBeVisible();
+});
+
+test('a key is gone with its tab unless it is remembered, and a remembered one goes with the data', async ({
+  app,
+  page,
+  provider,
+}) => {
+  const reopen = async () => {
+    await page.evaluate(() => sessionStorage.clear());
+    await page.goto('/');
+  };
+  const storedKeys = () => page.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]));
+  await app.startConnected();
+  provider.stock('ACME');
+  await reopen();
+  await app.submit('ACME');
+  const remember = page.getByRole('checkbox', { name: 'Remember on this device' });
+  await expect(remember).not.toBeChecked();
+  await page.getByLabel('Provider key').fill(KEY);
+  await remember.click();
+  await app.press('Save key');
+  await app.sees('The six factors');
+
+  await reopen();
+  await app.scanAndReturn('ACME');
+  await app.deleteAllData();
+  expect(await storedKeys()).not.toContain(KEY);
+});
+
+test('a second tab sends nothing, and a redirect is named', async ({ app, page, provider, context }) => {
+  await app.start();
+  await app.connect({ key: undefined });
+  const second = await context.newPage();
+  await second.goto('/settings/provider');
+  const other = driver(second, provider);
+  await other.field('Test symbol').fill('ACME');
+  await other.press('Test');
+  await other.sees(/another tab/);
+  expect(provider.requests).toEqual([]);
+  await second.close();
+
+  provider.route('/stock/ACME', (response) => response.writeHead(302, { location: '/elsewhere' }).end());
+  await app.connect();
+  await page.goto('/settings/provider');
+  await app.field('Test symbol').fill('ACME');
+  await app.press('Test');
+  await app.sees('The data provider redirects this request');
+  expect(provider.asked('/elsewhere')).toBe(0);
+});
+
+test('a saved set-up passes axe, and nothing of it is cut at 320 px with doubled text', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.startConnected();
+  await page.goto('/settings/connect');
+  await app.sees('/stock/{symbol}');
+  expect(
+    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag22aa']).analyze()).violations,
+  ).toEqual([]);
+  await doubleTextSize(page);
+  expect(await cutOffTexts(page)).toEqual([]);
 });

@@ -15,7 +15,7 @@ for (const [answer, reply] of Object.entries(MISSING_FILE)) {
     provider.stock('ACME');
     await app.startConnected();
     await app.scanAndReturn('ACME');
-    await page.route('**/providerKit-*.js', (route) => route.fulfill(reply));
+    await page.route('**/savedGateway-*.js', (route) => route.fulfill(reply));
     await page.reload();
     await app.submit('ACME');
     await app.sees('Reload to carry on');

@@ -4,11 +4,7 @@ import { loadLateCode } from './lateCode/loadLateCode';
 import { FakeMarketDataSource } from './market-data/FakeMarketDataSource';
 import type { MarketDataSource } from './market-data/types';
 import type { Budget } from './provider/gateway/budget';
-import { connectProvider, type ProviderConnection } from './provider/gateway/connection';
-import type { Errand } from './provider/gateway/errand';
 import type { ProviderGateway } from './provider/gateway/ProviderGateway';
-import { line } from './provider/gateway/providerLine';
-import { storedLedger } from './provider/gateway/storedLedger';
 import { randomId } from './randomId';
 
 type Services = {
@@ -19,7 +15,6 @@ type Services = {
   /** The saved provider's gateway. It rejects with `noProvider` while there is no profile, or no key. */
   openGateway: () => Promise<ProviderGateway>;
   readBudget: () => Promise<Budget | null>;
-  connectProvider: (errand?: Errand) => Promise<ProviderConnection>;
 };
 
 const now = () => services.now();
@@ -33,7 +28,4 @@ export const services: Services = {
   samples: new FakeMarketDataSource(),
   openGateway: async () => (await loadGateway()).openSavedGateway(now),
   readBudget: async () => (await loadGateway()).readSavedBudget(now),
-  connectProvider: (errand) => connectProvider(now, errand),
 };
-
-Object.assign(line, { now, ledger: storedLedger });

@@ -65,12 +65,6 @@ export class KeyMissingError extends MarketDataError {
   }
 }
 
-/** The next ticker would meet the same failure, so a run over many stops at it. */
-export function stopsEveryTicker(error: unknown): boolean {
-  const kind = failureKindOf(error);
-  return kind !== 'notFound' && kind !== 'notInPlan' && kind !== 'badReply' && kind !== 'badTicker';
-}
-
 export function failureKindOf(error: unknown): FailureKind | null {
   return error instanceof MarketDataError ? error.kind : null;
 }
@@ -80,12 +74,4 @@ export function worstOf(errors: unknown[]): unknown {
   const rank = (error: unknown) =>
     [...PROVIDER_FAILURES, 'cancelled'].findIndex((kind) => kind === failureKindOf(error));
   return [...errors].sort((a, b) => rank(a) - rank(b))[0];
-}
-
-/** Like `Promise.all`, but waits for every result and rejects with the failure that matters most. */
-export async function allOrWorst<T extends readonly unknown[] | []>(work: T) {
-  const results = await Promise.allSettled<readonly unknown[]>(work);
-  const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
-  if (errors.length > 0) throw worstOf(errors);
-  return Promise.all(work);
 }
