@@ -53,3 +53,30 @@ test('on one request a second a scan says that it is waiting, and completes', as
   }
   expect(provider.requests).toHaveLength(6);
 });
+
+test.describe('in a browser that was closed, and so has lost the key', () => {
+  test.beforeEach(async ({ app, page, provider }) => {
+    provider.stock('ACME');
+    await app.startConnected();
+    await app.scanAndReturn('ACME');
+    await page.evaluate(() => sessionStorage.clear());
+    await page.reload();
+    await app.submit('ACME');
+    await app.sees(/^Your key for .* is needed/);
+  });
+
+  test('Scan asks for it, and then scans', async ({ app, page, provider }) => {
+    await expect(app.button('Open the saved result')).toBeVisible();
+    await expect(page.getByRole('checkbox', { name: 'Remember on this device' })).not.toBeChecked();
+    await page.getByLabel('Provider key').fill(KEY);
+    await app.press('Save key');
+    await app.sees('The six factors');
+    expect(provider.asked('/stock/ACME')).toBe(2);
+  });
+
+  test('with no connection, the saved result opens', async ({ app, page }) => {
+    await page.evaluate(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+    await app.press('Scan');
+    await app.sees('No connection – showing last saved result');
+  });
+});
