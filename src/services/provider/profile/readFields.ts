@@ -1,4 +1,5 @@
 import { Decimal } from '@/utils/decimal';
+import { arrivingFigure } from '@/utils/floatNoise';
 import { isCurrencyCode, quotedUnit } from '@/utils/money';
 
 import { momentOf, plainText, strictNumber } from '@/utils/reportedValues';
@@ -12,15 +13,12 @@ import { periodEndOf } from './rowDates';
 type FieldExpressions = ProviderProfile['fields'];
 type Unit = ReturnType<typeof quotedUnit>;
 
-// Drops floating-point error, so that (85 / 100 - 1) * 100 is −15 and not just under it.
-const PERCENT_PLACES = 9;
-
 function fieldReader(fields: FieldExpressions, replies: object) {
   const raw = (field: keyof FieldExpressions) => evaluate(fields[field], replies);
   const text = (field: keyof FieldExpressions) => plainText(raw(field));
   const number = (field: keyof FieldExpressions) => {
     const value = strictNumber(raw(field));
-    return value !== null && field.endsWith('Pct') ? Decimal(value).round(PERCENT_PLACES).toNumber() : value;
+    return value === null ? null : arrivingFigure(field, value);
   };
   const unit = (field: keyof FieldExpressions) => {
     const code = text(field);

@@ -53,7 +53,9 @@ function callOn(name: string, anchor: Figure, lists: Figure[][]): string {
   const inOneRow = table && lists.flat().every((line) => line.table?.sorted === table.sorted);
   const text = (line: Figure) =>
     inOneRow ? undressed(fromHere(cellOf(line)), line.value) : orNull(operandBeside(anchor, line));
-  const call = `${name}(${lists.map((lines) => `[${lines.map(text).join(', ')}]`.replace(/^\[\]$/, '`null`')).join(', ')})`;
+  // An empty list cannot be written with brackets alone.
+  const listText = (lines: Figure[]) => (lines.length > 0 ? `[${lines.map(text).join(', ')}]` : '`null`');
+  const call = `${name}(${lists.map(listText).join(', ')})`;
   return inOneRow ? `(${table.sorted}[-1] | ${call})` : call;
 }
 
@@ -75,58 +77,43 @@ const hasTotal = (totals: Figure[], part: Figure) =>
 const sumText = (...parts: (Figure | undefined)[]) =>
   parts.flatMap((part) => (part ? nameText(part) : [])).join(' plus ');
 
+/** Always questions: which parts a provider has left out, or counted twice, cannot be told from their names. */
+function debtFromParts(long: Figure, market: Market): Proposal[] {
+  const [short, [leases]] = [linesBeside(long, 'shortDebt', market), linesBeside(long, 'leases', market)];
+  const longs = [...new Set([long, ...linesBeside(long, 'longDebt', market)])];
+  const sum = callOn('debt_of', long, [[], longs, short]);
+  const scale = statementScale(long, market);
+  const alone = derived(sum, sumText(long, short[0]), [long], false, scale);
+  if (!leases) return [alone];
+  const withLeases = `${sum} + not_null(${orNull(operandBeside(long, leases))}, \`0\`)`;
+  return [alone, derived(withLeases, sumText(long, short[0], leases), [long], false, scale)];
+}
+
+function cashFromParts(cash: Figure, market: Market): Proposal {
+  const securities = linesBeside(cash, 'securities', market);
+  const [first] = securities;
+  if (!first) return amount(cash, market, false);
+  const assets = linesBeside(cash, 'currentAssets', market);
+  const sum = callOn('cash_of', cash, [[], [cash], securities, assets]);
+  return derived(sum, sumText(cash, first), [cash, first], true, statementScale(cash, market));
+}
+
 export function debtProposals(market: Market): Proposal[] {
   const totals = balances(market, 'debt');
-  const stated = totals.map((total) => checkedTotal('debt_of', total, ['longDebt', 'shortDebt'], market));
-  // Which parts a provider has left out, or counted twice, cannot be told from their names.
-  const sums = balances(market, 'longDebt')
-    .filter((long) => !hasTotal(totals, long))
-    .flatMap((long) => {
-      const [short, [leases]] = [linesBeside(long, 'shortDebt', market), linesBeside(long, 'leases', market)];
-      const longs = [...new Set([long, ...linesBeside(long, 'longDebt', market)])];
-      const sum = callOn('debt_of', long, [[], longs, short]);
-      const offer = (expression: string, how: string) =>
-        derived(expression, how, [long], false, statementScale(long, market));
-      return [
-        offer(sum, sumText(long, short[0])),
-        ...(leases
-          ? [
-              offer(
-                `${sum} + not_null(${orNull(operandBeside(long, leases))}, \`0\`)`,
-                sumText(long, short[0], leases),
-              ),
-            ]
-          : []),
-      ];
-    });
-  return [...stated, ...sums];
+  const parts = balances(market, 'longDebt').filter((long) => !hasTotal(totals, long));
+  return [
+    ...totals.map((total) => checkedTotal('debt_of', total, ['longDebt', 'shortDebt'], market)),
+    ...parts.flatMap((long) => debtFromParts(long, market)),
+  ];
 }
 
 export function cashProposals(market: Market): Proposal[] {
   const totals = balances(market, 'cashAndSecurities');
-  const stated = totals.map((total) =>
-    checkedTotal('cash_of', total, ['cash', 'securities', 'currentAssets'], market),
-  );
-  const sums = balances(market, 'cash')
-    .filter((cash) => !hasTotal(totals, cash))
-    .map((cash) => {
-      const securities = linesBeside(cash, 'securities', market);
-      if (!securities[0]) return amount(cash, market, false);
-      const sum = callOn('cash_of', cash, [
-        [],
-        [cash],
-        securities,
-        linesBeside(cash, 'currentAssets', market),
-      ]);
-      return derived(
-        sum,
-        sumText(cash, securities[0]),
-        [cash, securities[0]],
-        true,
-        statementScale(cash, market),
-      );
-    });
-  return [...stated, ...sums];
+  const parts = balances(market, 'cash').filter((cash) => !hasTotal(totals, cash));
+  return [
+    ...totals.map((total) => checkedTotal('cash_of', total, ['cash', 'securities', 'currentAssets'], market)),
+    ...parts.map((cash) => cashFromParts(cash, market)),
+  ];
 }
 
 export function equityProposals(market: Market): Proposal[] {
