@@ -2,14 +2,14 @@ import { watchDownloads } from '../bench/downloads';
 import { deferred } from '../tests/support/loopbackProvider';
 import { expect, test } from './support/app';
 
-test('Scan loads at most 430 KB of JavaScript and 850 KB in all', async ({ app, context, page }) => {
+test('Scan loads at most 404 KB of JavaScript and 783 KB in all', async ({ app, context, page }) => {
   const downloads = watchDownloads(context, 'dist');
   await app.start();
   await app.sees('No scans yet');
   await page.waitForLoadState('networkidle');
   expect(downloads.matching(/\.wasm$/)).toHaveLength(1);
-  expect(downloads.kb(/\.js$/)).toBeLessThanOrEqual(430);
-  expect(downloads.kb()).toBeLessThanOrEqual(850);
+  expect(downloads.kb(/\.js$/)).toBeLessThanOrEqual(404);
+  expect(downloads.kb()).toBeLessThanOrEqual(783);
 });
 
 test('until its code arrives, any link shows only the app’s name', async ({ app, page }) => {

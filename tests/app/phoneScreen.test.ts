@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-router/build/utils/splash';
 import { DeviceEventEmitter } from 'react-native';
 
@@ -29,10 +30,10 @@ test('a multi-line field is brought above the keyboard while it has the focus, a
   await open('/watchlist');
   await press('Add stocks');
   const field = await screen.findByLabelText('Tickers');
-  fireEvent(field, 'focus');
+  await act(async () => fireEvent(field, 'focus'));
   showKeyboard();
   expect(scrollToNearest).toHaveBeenCalledTimes(1);
-  fireEvent(field, 'blur');
+  await act(async () => fireEvent(field, 'blur'));
   showKeyboard();
   expect(scrollToNearest).toHaveBeenCalledTimes(1);
 });

@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '@/features/history/components/HistoryScreen';
+import { lateScreen } from '@/components/ui/lateScreen';
+
+export default lateScreen('HistoryScreen', () => import('@/features/shell/listScreens'));

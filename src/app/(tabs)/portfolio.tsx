@@ -1,1 +1,3 @@
-export { PortfolioScreen as default } from '@/features/portfolio/components/PortfolioScreen';
+import { lateScreen } from '@/components/ui/lateScreen';
+
+export default lateScreen('PortfolioScreen', () => import('@/features/shell/listScreens'));

@@ -1,1 +1,3 @@
-export { WatchedStocksScreen as default } from '@/features/watchlist/components/WatchedStocksScreen';
+import { lateScreen } from '@/components/ui/lateScreen';
+
+export default lateScreen('WatchedStocksScreen', () => import('@/features/shell/listScreens'));

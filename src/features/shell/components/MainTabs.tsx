@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { BelowToasts } from '@/components/ui/Toasts';
 import { usePageStyle } from '@/components/ui/usePageStyle';
 import { radius, space, surface, tones } from '@/constants/theme';
+import { useLateCode } from '@/services/queries/useLateCode';
 
 const TABS: { name: string; label: string; icon: GlyphName }[] = [
   { name: 'index', label: 'Scan', icon: 'search' },
@@ -15,7 +17,11 @@ const TABS: { name: string; label: string; icon: GlyphName }[] = [
   { name: 'portfolio', label: 'Portfolio', icon: 'portfolio' },
 ];
 
+const loadLists = () => import('../listScreens');
+
 export function MainTabs() {
+  // Fetched behind the first screen that opens over the tabs, so that they then open at once, offline too.
+  useLateCode('lists', loadLists, !useIsFocused());
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
