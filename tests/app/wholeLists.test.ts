@@ -22,6 +22,7 @@ import { clock } from '../support/clock';
 import { device } from '../support/device';
 import { KEY, MIDDLING, tickersOf } from '../support/loopbackProvider';
 import { givenHolding, givenPremium, givenScan, rowCount, withProvider } from '../support/records';
+import { startRound } from '../support/rounds';
 import { aMoment } from '../support/waiting';
 
 const mockAwakeFor = new Set();
@@ -141,6 +142,17 @@ test('a round that the plan’s day stops says what it needs, blocks nothing, an
   await press('Continue');
   await sees('7 scanned.');
   expect(provider.requests).toHaveLength(7);
+});
+
+test('an unfinished list is ended only after a question', async () => {
+  await startRound('list', { tickers: TICKERS, isPremium: false });
+  await open('/history');
+  await sees('5 scanned, 2 left.');
+  await press('Close');
+  await sees(/^2 stocks left to scan will be forgotten/);
+  await press('End the list');
+  await gone('5 scanned, 2 left.');
+  expect([await rowCount('roundStocks'), await rowCount('scans')]).toEqual([0, 5]);
 });
 
 test('a round asks for a missing key, and keeps the screen awake only while it runs', async () => {

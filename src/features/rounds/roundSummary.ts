@@ -13,7 +13,7 @@ import {
 
 export type Summary = { tally: Tally; news: News[]; failures: StockFailure[]; wereCompared: boolean };
 
-/** Null when the list has no round, or a finished one whose scans have all been deleted. */
+/** Null when the list has no round, or a finished one with no scans to show: they were deleted, or it fetched prices. */
 export async function readSummary(list: RoundList, seesHalal: boolean): Promise<Summary | null> {
   const tally = await readTally(list);
   if (tally.total === 0) return null;

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { Text } from '@/components/ui/Text';
+import { finePrint } from '@/constants/theme';
 import { useIsPremium } from '@/features/premium/usePlan';
 import { loadLateCode } from '@/services/lateCode/loadLateCode';
 import { hasProvider } from '@/services/provider/gateway/providerSetup';
@@ -12,15 +13,19 @@ import type { RoundList } from '../round';
 
 const loadForecast = () => loadLateCode(() => import('../forecast'));
 
-type Props = { about: unknown[]; read: (isPremium: boolean) => Promise<string | null> };
+type Props = { isFine?: boolean; about: unknown[]; read: (isPremium: boolean) => Promise<string | null> };
 
-function ForecastLine({ about, read }: Props) {
+function ForecastLine({ isFine, about, read }: Props) {
   const isPremium = useIsPremium();
   const { data: text, refetch } = useStored(['forecast', ...about, isPremium], () => read(isPremium));
   // The provider's day can turn while the screen stands open.
   const minute = Math.floor(useNow().getTime() / MINUTE_MS);
   useEffect(() => void refetch({ cancelRefetch: false }), [minute, refetch]);
-  return text ? <Text variant="small">{text}</Text> : null;
+  return text ? (
+    <Text variant="small" style={isFine && finePrint}>
+      {text}
+    </Text>
+  ) : null;
 }
 
 /** The requests and days that scanning these tickers as a list would take. */
@@ -46,6 +51,7 @@ export function ScanAllForecast({ list }: { list: RoundList }) {
   if (list !== 'watchlist' && list !== 'portfolio') return null;
   return (
     <ForecastLine
+      isFine
       about={['all', list]}
       read={async (isPremium) =>
         (await hasProvider()) ? (await loadForecast()).scanAllForecast(list, isPremium) : null

@@ -13,34 +13,45 @@ import type { News } from '../roundNews';
 import type { Summary } from '../roundSummary';
 import { failureLines } from '../roundText';
 
-const SHOWN_AT_FIRST = 6;
-const SHOWN_PER_TAP = 60;
+const LINKS_AT_FIRST = 4;
+const FAILURES_AT_FIRST = 20;
+const SHOWN_PER_TAP = 100;
 
 /** The stocks that a round changed or could not scan. */
 export function RoundNews({ news, failures, wereCompared }: Summary) {
+  const { shown, moreButton } = useFirstFew(failures, FAILURES_AT_FIRST);
   return (
     <>
       {wereCompared && news.length === 0 && <Text>No verdict changed.</Text>}
       {news.map((kind) => (
         <NewsLinks key={kind.title} {...kind} />
       ))}
-      {failureLines(failures).map((line) => (
+      {failureLines(shown).map((line) => (
         <Text key={line} variant="small">
           {line}
         </Text>
       ))}
+      {moreButton}
     </>
   );
 }
 
+function useFirstFew<Item>(items: Item[], atFirst: number) {
+  const [count, setCount] = useState(atFirst);
+  const more = Math.min(items.length - count, SHOWN_PER_TAP);
+  return {
+    shown: items.slice(0, count),
+    moreButton: more > 0 && <Button label={`Show ${more} more`} onPress={() => setCount(count + more)} />,
+  };
+}
+
 function NewsLinks({ title, tone, stocks }: News) {
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  const more = Math.min(stocks.length - shown, SHOWN_PER_TAP);
+  const { shown, moreButton } = useFirstFew(stocks, LINKS_AT_FIRST);
   return (
     <Column gap="xs">
       <Text variant="badge" tone={tone}>{`${title} (${numberText(stocks.length)})`}</Text>
       <Wrap gap="xs">
-        {stocks.slice(0, shown).map(({ scanId, label }) => (
+        {shown.map(({ scanId, label }) => (
           <Tappable
             key={scanId}
             role="link"
@@ -52,7 +63,7 @@ function NewsLinks({ title, tone, stocks }: News) {
             </Text>
           </Tappable>
         ))}
-        {more > 0 && <Button label={`Show ${more} more`} onPress={() => setShown(shown + more)} />}
+        {moreButton}
       </Wrap>
     </Column>
   );

@@ -75,7 +75,7 @@ export function ScanScreen() {
         <Inline>
           <Column grow gap="xxs">
             <Text variant="small" muted>
-              Or type, paste or open figures of your own.
+              Or use figures of your own.
             </Text>
             <PremiumGate locked={<ScansLeft />} />
           </Column>
