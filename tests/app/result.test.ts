@@ -3,6 +3,7 @@ import * as whyText from '@/features/rating/whyText';
 import { buildScan } from '@/features/saved-scans/scanRecord';
 import { saveScan } from '@/features/saved-scans/scanStore';
 import { change } from '@/services/database/database';
+import * as lateCode from '@/services/lateCode/loadLateCode';
 
 import { eventually, everythingShown, open, press, screen, sees } from '../support/app';
 import { device } from '../support/device';
@@ -158,6 +159,22 @@ describe('Result', () => {
     await press('Re-scan');
     await sees(/^That scan was made by earlier rules/);
     expect(everythingShown()).not.toMatch(/A re-scan may differ|compliant→/);
+  });
+
+  test('an earlier pass is Unknown, not Compliant, when today’s rules cannot be fetched', async () => {
+    await givenPremium();
+    const scan = { ...scanOf('ACME'), rulesVersion: 2 };
+    await saveScan(scan, true);
+    const { loadLateCode } = lateCode;
+    const offline = jest
+      .spyOn(lateCode, 'loadLateCode')
+      .mockImplementation((load) =>
+        loadLateCode(load).then((code) => (code.halalToday ? Promise.reject(new Error('offline')) : code)),
+      );
+    await open(`/result/${scan.id}`);
+    await sees(/Today’s could not be loaded/);
+    expect(everythingShown()).not.toMatch(/Halal: compliant|stop passing/);
+    offline.mockRestore();
   });
 
   test('a pass reads Re-check once the last price is under its edge', async () => {

@@ -1,12 +1,11 @@
-import { RULES_VERSION } from '@/features/rating/bands';
-
 import { activityReason, judgeActivity, type CompanyLabels } from './activity';
+import { isEarlierPass, type Screened } from './earlierPass';
 import { statusOf, type HalalResult } from './screenHalal';
 
 /** The result to show for a saved scan. An older pass stands only while today's rules allow its line of business. */
-export function halalToday(scan: CompanyLabels & { rulesVersion: number; halal: HalalResult }): HalalResult {
+export function halalToday(scan: CompanyLabels & Screened): HalalResult {
   const { halal } = scan;
-  if (scan.rulesVersion >= RULES_VERSION || halal.status !== 'COMPLIANT') return halal;
+  if (!isEarlierPass(scan)) return halal;
   const activity = judgeActivity(scan);
   if (activity.finding === 'allowed') return halal;
   return {

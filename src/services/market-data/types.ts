@@ -52,6 +52,4 @@ export type MarketDataSource = {
   getFundamentals(ticker: string): Promise<Fundamentals>;
 };
 
-export type NamedSource = { name: string; source: MarketDataSource };
-
 export type SymbolMatch = { ticker: string; name: string };

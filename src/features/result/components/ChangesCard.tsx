@@ -2,19 +2,19 @@ import { Bullets } from '@/components/ui/Bullets';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { halalChanges } from '@/features/halal/halalChanges';
-import { halalToday } from '@/features/halal/halalToday';
 import { useIsPremium } from '@/features/premium/usePlan';
 import { changesBetween } from '@/features/rating/sinceLastScan';
 import type { Scan } from '@/features/saved-scans/scanRecord';
 import { momentText } from '@/utils/time';
 
-const asShown = (scan: Scan) => ({ ...scan, halal: halalToday(scan) });
+import { useHalalToday } from '../useHalalToday';
 
 export function ChangesCard({ before, after }: { before: Scan; after: Scan }) {
-  const changes = [
-    changesBetween(before, after),
-    ...(useIsPremium() ? [halalChanges(asShown(before), asShown(after))] : []),
-  ];
+  const was = useHalalToday(before);
+  const is = useHalalToday(after);
+  const halal =
+    useIsPremium() && was && is && halalChanges({ ...before, halal: was }, { ...after, halal: is });
+  const changes = [changesBetween(before, after), ...(halal ? [halal] : [])];
   const figures = changes.flatMap((change) => change.figures);
   const verdicts = changes.flatMap((change) => change.verdicts);
   const otherSource = before.source === after.source ? '' : `, which came from ${before.source}`;

@@ -9,7 +9,6 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { HalalCard } from '@/features/halal/components/HalalCard';
 import { halalBadge } from '@/features/halal/halalText';
-import { halalToday } from '@/features/halal/halalToday';
 import { PremiumGate, UpgradePrompt } from '@/features/premium/components/PremiumGate';
 import { useIsPremium } from '@/features/premium/usePlan';
 import { RULES_VERSION } from '@/features/rating/bands';
@@ -26,6 +25,7 @@ import { isSampleTicker } from '@/utils/ticker';
 import { shortened } from '@/utils/words';
 
 import { datesLine, scanAgeText, sourceLine } from '../originText';
+import { useHalalToday } from '../useHalalToday';
 import { useRescan } from '../useRescan';
 import { AdvancedCard } from './AdvancedCard';
 import { AlertMeButton } from './AlertMeButton';
@@ -46,12 +46,12 @@ export function ScanResult({ scan, previous, newerId, needsRecheck, staleMessage
   const isPremium = useIsPremium();
   const now = useNow();
   const [cautionJumps, setCautionJumps] = useState(0);
-  const halal = halalToday(scan);
+  const halal = useHalalToday(scan);
   const target = newerId === null && undervaluedPrice(scan);
 
   const badges = (isPremium || isSampleTicker(ticker)) && (
     <Wrap>
-      {isPremium && <Badge {...halalBadge(halal.status, needsRecheck)} />}
+      {isPremium && halal && <Badge {...halalBadge(halal.status, needsRecheck)} />}
       <SampleBadge ticker={ticker} />
     </Wrap>
   );
@@ -100,7 +100,13 @@ export function ScanResult({ scan, previous, newerId, needsRecheck, staleMessage
       <StepsCard appraisal={scan} />
       <AdvancedCard scan={scan} />
       <PremiumGate locked={<UpgradePrompt feature="Halal screening" />}>
-        <HalalCard stock={{ ...scan, halal }} needsRecheck={needsRecheck} isEntered={scan.entered !== null} />
+        {halal && (
+          <HalalCard
+            stock={{ ...scan, halal }}
+            needsRecheck={needsRecheck}
+            isEntered={scan.entered !== null}
+          />
+        )}
       </PremiumGate>
       <ResultActions scan={scan} />
       <Text variant="small" muted>
