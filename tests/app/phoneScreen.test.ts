@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-router/build/utils/splash';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, FlatList } from 'react-native';
 
 import { scrollToNearest } from '@/components/ui/scrollToNearest';
 
@@ -27,9 +27,11 @@ test('the splash is hidden each time that the root mounts, as when a scene recon
 test('a multi-line field is brought above the keyboard while it has the focus, and not after', async () => {
   const showKeyboard = () =>
     DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 544, height: 300 } });
+  jest.spyOn(FlatList.prototype, 'getScrollResponder').mockReturnValue({});
   await open('/watchlist');
   await press('Add stocks');
   const field = await screen.findByLabelText('Tickers');
+  scrollToNearest.mockClear();
   await act(async () => fireEvent(field, 'focus'));
   showKeyboard();
   expect(scrollToNearest).toHaveBeenCalledTimes(1);
