@@ -1,10 +1,10 @@
 import { FakeBilling } from './billing/FakeBilling';
 import type { Billing } from './billing/types';
-import { loadLateCode } from './lateCode/loadLateCode';
 import { FakeMarketDataSource } from './market-data/FakeMarketDataSource';
 import type { MarketDataSource } from './market-data/types';
 import type { Budget } from './provider/gateway/budget';
 import type { ProviderGateway } from './provider/gateway/ProviderGateway';
+import { loadGateway, readProfileText } from './provider/gateway/providerSetup';
 import { randomId } from './randomId';
 
 type Services = {
@@ -18,7 +18,6 @@ type Services = {
 };
 
 const now = () => services.now();
-const loadGateway = () => loadLateCode(() => import('./provider/gateway/savedGateway'));
 
 /** The one place where the clock, the store and the data sources are chosen. Tests replace its members. */
 export const services: Services = {
@@ -27,5 +26,6 @@ export const services: Services = {
   billing: new FakeBilling(now),
   samples: new FakeMarketDataSource(),
   openGateway: async () => (await loadGateway()).openSavedGateway(now),
-  readBudget: async () => (await loadGateway()).readSavedBudget(now),
+  readBudget: async () =>
+    (await readProfileText()) === null ? null : (await loadGateway()).readSavedBudget(now),
 };

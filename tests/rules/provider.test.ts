@@ -1,7 +1,10 @@
 import { readFileSync } from 'node:fs';
 
+import * as fc from 'fast-check';
+
 import { FakeMarketDataSource } from '@/services/market-data/FakeMarketDataSource';
 import { requestStock } from '@/services/market-data/stockRequests';
+import { jsonOutline } from '@/services/provider/gateway/jsonOutline';
 import { endGateway } from '@/services/provider/gateway/lifetime';
 import { readSetup, removeKey, restoreProfile, saveSetup } from '@/services/provider/gateway/providerSetup';
 import { readProfile } from '@/services/provider/profile/readProfile';
@@ -197,6 +200,26 @@ describe('failures', () => {
   )('a reply is refused as %s', async (cause, text) => {
     provider.route('/stock/ACME', (response) => response.end(text));
     await expect(fetched()).rejects.toThrow(cause);
+  });
+
+  test('property: a reply’s depth and widest object are told from its text alone', () => {
+    const isNested = (value) => typeof value === 'object' && value !== null;
+    const most = (value, of) => Math.max(0, ...Object.values(value).map(of));
+    const depth = (value) => (isNested(value) ? 1 + most(value, depth) : 0);
+    const names = (value) =>
+      isNested(value)
+        ? Math.max(Array.isArray(value) ? 0 : Object.keys(value).length, most(value, names))
+        : 0;
+    fc.assert(
+      fc.property(fc.json(), (text) => {
+        const value = JSON.parse(text);
+        expect(jsonOutline(text)).toEqual({
+          depth: depth(value),
+          mostNames: names(value),
+          isUnclosed: false,
+        });
+      }),
+    );
   });
 
   test('many small rows, and brackets in text, are within those limits', async () => {

@@ -1,4 +1,5 @@
-import { readSetup, type ProviderSetup } from '@/services/provider/gateway/providerSetup';
+import { readSetup } from '@/services/provider/gateway/providerSetup';
+import type { ProviderSetup } from '@/services/provider/gateway/savedGateway';
 import type { ProviderProfile } from '@/services/provider/profile/profileSchema';
 import { useStored } from '@/services/queries/useStored';
 import { causeOf } from '@/utils/explainedError';

@@ -28,6 +28,7 @@ export function CorrectionStep({ saved, draft, correction }: Props) {
     setAnswers((current) => withAnswer(current, field, choice));
   const review = reviewCorrection(saved, draft, answers);
   const { findings, open, corrected } = review;
+  const [showsOthers, setShowsOthers] = useState(review.givesNone);
   const { ticker, requests } = draft.examples;
   const save = useAction({
     meta: { shownInline: true },
@@ -54,7 +55,7 @@ export function CorrectionStep({ saved, draft, correction }: Props) {
       {requests.length > 0 && (
         <FigureList
           values={review.values}
-          groups={review.groups}
+          groups={review.groupsOf(showsOthers)}
           doubtOf={review.doubtOf}
           picker={(field, close) => (
             <FigurePicker
@@ -70,6 +71,7 @@ export function CorrectionStep({ saved, draft, correction }: Props) {
           )}
         />
       )}
+      {!showsOthers && <Button label="Pick another figure from it" onPress={() => setShowsOthers(true)} />}
       <Card title="What changes">
         <Bullets lines={review.changes} />
         <SaveButton

@@ -53,13 +53,17 @@ export function reviewCorrection(saved: ProviderProfile, draft: ProviderDraft, a
     draft.examples.ticker,
     draft.askedAt,
   );
-  const isShown = (field: FieldName) =>
-    isAtHand(field) ||
+  const isGiven = (field: FieldName) =>
     readBy(field).some((name) => name in draft.replies) ||
     draft.findings[field]?.choices.some(({ requests }) => requests.length > 0);
-  const groups = Object.entries(FIGURE_GROUPS).map(
-    ([title, fields]) => [title, fields.filter(isShown)] as const,
-  );
+  // A figure that the profile lacks, or states outright, can be picked from this reply too.
+  const groupsOf = (withOthers: boolean) => {
+    const isShown = (field: FieldName) => isGiven(field) || (withOthers && isAtHand(field));
+    const groups = Object.entries(FIGURE_GROUPS).map(
+      ([title, fields]) => [title, fields.filter(isShown)] as const,
+    );
+    return Object.fromEntries(groups.filter(([, fields]) => fields.length > 0));
+  };
 
   const choiceOf = (field: FieldName): FieldChoice | null | undefined => {
     const expression = saved.fields[field];
@@ -75,7 +79,8 @@ export function reviewCorrection(saved: ProviderProfile, draft: ProviderDraft, a
     open,
     corrected,
     values,
-    groups: Object.fromEntries(groups.filter(([, fields]) => fields.length > 0)),
+    groupsOf,
+    givesNone: !FIGURE_ORDER.some(isGiven),
     currency: isAtHand('currency') ? corrected.fields.currency : undefined,
     choiceOf,
     doubtOf: (field: FieldName) =>

@@ -12,8 +12,9 @@ import { costsOf, quoteRequestsOf, type Budget } from './budget';
 import type { JobOptions } from './job';
 import type { JobQueue } from './JobQueue';
 import type { KnownCurrencies } from './knownCurrencies';
-import { ProviderHost, type PathRequest, type RepliesByPath } from './ProviderHost';
+import { ProviderHost, type RepliesByPath } from './ProviderHost';
 import { RecentQuotes } from './RecentQuotes';
+import type { PathRequest } from './requestCost';
 import { searchProvider, type SearchResult } from './symbolSearch';
 
 type NamedRequest = PathRequest & { name: string };

@@ -3,8 +3,7 @@ import { fetchReply, type ProviderAddress } from './fetchReply';
 import type { JobOptions } from './job';
 import type { JobQueue } from './JobQueue';
 import type { Plan } from './planRules';
-
-export type PathRequest = { path: string; cost?: number; optional?: boolean };
+import { distinctRequests, type PathRequest } from './requestCost';
 
 /** `gap` is why an optional request gave nothing. */
 export type Reply = { body: unknown; gap?: 'notFound' | 'notInPlan' };
@@ -17,19 +16,6 @@ type Sending = Pick<JobOptions, 'purpose' | 'signal' | 'stop' | 'onWait'> & {
   onSend?: (path: string) => void;
   onReply?: (replies: RepliesByPath) => void;
 };
-
-/** A path that is named twice is sent once. */
-export function distinctRequests(requests: PathRequest[]): Required<PathRequest>[] {
-  return [...new Set(requests.map(({ path }) => path))].map((path) => {
-    const alike = requests.filter((request) => request.path === path);
-    const cost = Math.max(...alike.map((request) => request.cost ?? 1));
-    return { path, cost, optional: alike.every(({ optional }) => optional) };
-  });
-}
-
-export function totalCost(requests: PathRequest[]): number {
-  return distinctRequests(requests).reduce((sum, { cost }) => sum + cost, 0);
-}
 
 /** An address with its key, its plan and its queue. The key goes no further than this. */
 export class ProviderHost {

@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@/utils/time';
 
 import type { ProviderProfile } from '../profile/profileSchema';
 import { PERIODS, spanOf, type Limits, type Period } from './limits';
-import { totalCost } from './ProviderHost';
+import { totalCost } from './requestCost';
 import { SECOND_MS, type RequestCount } from './RequestCount';
 
 export type JobKind = 'scan' | 'quote';

@@ -4,19 +4,16 @@ import type { Reading } from '@/utils/reading';
 import { hideFromLog } from '../../failureLog';
 import { loadLateCode } from '../../lateCode/loadLateCode';
 import { readPreference, removePreference, writePreference } from '../../preferences';
-import { readSecret, removeSecret, writeSecret } from '../../secrets/secrets';
+import { removeSecret, writeSecret } from '../../secrets/secrets';
 import { BUNDLED_PROFILE } from '../profile/bundledProfile';
-import type { ProviderProfile } from '../profile/profileSchema';
 import { endGateway } from './lifetime';
 import { readKey } from './readKey';
+import type { ProviderSetup } from './savedGateway';
+import { originOf, readProfileText, readStoredKey, type StoredKey } from './storedProvider';
 
-/** A key is stored with the host it was given for, and is used for no other. */
-type StoredKey = { origin: string; key: string };
+export { readProfileText };
 
-export type ProviderSetup = { profile: ProviderProfile; key: string | null };
 type SetupProblems = { profile?: string; key?: string };
-
-const originOf = (profile: ProviderProfile) => new URL(profile.baseUrl).origin;
 
 type Change = 'saved' | 'removed';
 
@@ -32,32 +29,23 @@ function changeSetup(change: Change, work: () => Promise<void>): Promise<void> {
   return endGateway(work).finally(() => listeners.forEach((listener) => listener(change)));
 }
 
-function loadProfileChecks() {
-  return loadLateCode(() => import('./profileChecks'));
-}
-
-export async function readProfileText(): Promise<string | null> {
-  return (await readPreference('providerProfile')) ?? BUNDLED_PROFILE;
+export function loadGateway() {
+  return loadLateCode(() => import('./savedGateway'));
 }
 
 /** Whether the user has connected one. It reads no profile, so it loads none of the provider's libraries. */
 export async function hasProvider(): Promise<boolean> {
-  return (await readPreference('providerProfile')) !== null || (await readSecret('providerKey')) !== null;
+  return (await readPreference('providerProfile')) !== null || (await readStoredKey()) !== null;
 }
 
 export async function readSetup(): Promise<ProviderSetup | null> {
   const text = await readProfileText();
-  if (text === null) return null;
-  const { value: profile, problem } = (await loadProfileChecks()).readSavedProfile(text);
-  if (!profile) throw new ExplainedError(`The saved provider profile cannot be used. ${problem}`);
-  const stored = await readSecret<StoredKey>('providerKey');
-  hideFromLog(stored?.key ?? '');
-  return { profile, key: stored?.origin === originOf(profile) ? stored.key : null };
+  return text === null ? null : (await loadGateway()).setupOf(text);
 }
 
 /** Removes a key that was given for another host, and gives the one that stays. */
 async function storeProfile(text: string | null, origin: string | undefined): Promise<StoredKey | null> {
-  const stored = await readSecret<StoredKey>('providerKey');
+  const stored = await readStoredKey();
   // An untouched built-in profile is not copied, so that a later build's version replaces it.
   if (text === null || text === BUNDLED_PROFILE) await removePreference('providerProfile');
   else await writePreference('providerProfile', text);
@@ -72,12 +60,12 @@ export async function saveSetup(
   typedKey: string,
   isRemembered = false,
 ): Promise<SetupProblems | null> {
-  const checks = await loadProfileChecks();
+  const checks = await loadGateway();
   const isUnchanged = profileText === (await readProfileText());
   const profile = isUnchanged ? checks.readSavedProfile(profileText) : checks.readProfile(profileText);
   const key: Reading<string | null> = typedKey.trim() === '' ? { value: null } : readKey(typedKey);
   if (!profile.value || key.problem) return { profile: profile.problem, key: key.problem };
-  const keys = [key.value ?? '', (await readSecret<StoredKey>('providerKey'))?.key ?? ''];
+  const keys = [key.value ?? '', (await readStoredKey())?.key ?? ''];
   if (checks.profileHoldsKey(profileText, profile.value, keys)) return { profile: checks.KEY_IN_PROFILE };
 
   const origin = originOf(profile.value);
@@ -93,7 +81,7 @@ export async function saveSetup(
 /** Puts a backup's profile, or none, in place of the saved one. The key stays only if its host does. */
 export async function restoreProfile(text: string | null): Promise<void> {
   const inUse = text ?? BUNDLED_PROFILE;
-  const profile = inUse === null ? undefined : (await loadProfileChecks()).readSavedProfile(inUse).value;
+  const profile = inUse === null ? undefined : (await loadGateway()).readSavedProfile(inUse).value;
   await changeSetup('saved', async () => void (await storeProfile(text, profile && originOf(profile))));
 }
 

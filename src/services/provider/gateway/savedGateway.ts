@@ -4,6 +4,8 @@ import { ExplainedError } from '@/utils/explainedError';
 import { selectFirst } from '../../database/database';
 import { hideFromLog } from '../../failureLog';
 import { KeyMissingError, MarketDataError } from '../../market-data/failures';
+import type { ProviderProfile } from '../profile/profileSchema';
+import { readProfile, readSavedProfile } from '../profile/readProfile';
 import { budgetOf, usedOf, type Budget } from './budget';
 import type { ProviderAddress } from './fetchReply';
 import { JobQueue } from './JobQueue';
@@ -12,9 +14,14 @@ import { gatewayLifetime } from './lifetime';
 import { tightened, type Limits } from './limits';
 import { ProviderGateway } from './ProviderGateway';
 import { ProviderHost } from './ProviderHost';
-import { readSetup, type ProviderSetup } from './providerSetup';
 import { RequestCount } from './RequestCount';
+import { originOf, readProfileText, readStoredKey } from './storedProvider';
 import { openStoredSpending } from './storedSpending';
+
+export { KEY_IN_PROFILE, profileHoldsKey } from './keyInProfile';
+export { readProfile, readSavedProfile };
+
+export type ProviderSetup = { profile: ProviderProfile; key: string | null };
 
 type Opened = {
   setup: ProviderSetup | null;
@@ -25,10 +32,20 @@ type Opened = {
 
 const opened = new WeakMap<AbortSignal, Promise<Opened>>();
 
+/** A stored profile, with the stored key if that was given for its host. */
+export async function setupOf(profileText: string): Promise<ProviderSetup> {
+  const { value: profile, problem } = readSavedProfile(profileText);
+  if (!profile) throw new ExplainedError(`The saved provider profile cannot be used. ${problem}`);
+  const stored = await readStoredKey();
+  hideFromLog(stored?.key ?? '');
+  return { profile, key: stored?.origin === originOf(profile) ? stored.key : null };
+}
+
 async function open(lifetime: AbortSignal, now: () => Date): Promise<Opened> {
   // A second browser tab cannot open the database. It must send nothing, since it could neither count nor save.
   await selectFirst('SELECT 1');
-  const [setup, stored] = await Promise.all([readSetup(), openStoredSpending()]);
+  const [text, stored] = await Promise.all([readProfileText(), openStoredSpending()]);
+  const setup = text === null ? null : await setupOf(text);
   const queues = new Map<string, JobQueue>();
   const queueFor = (baseUrl: string) => {
     const { origin } = new URL(baseUrl);
@@ -85,7 +102,7 @@ export async function openTrialHost(
 ): Promise<ProviderHost> {
   const { setup, queueFor } = await current(now);
   const { origin, host } = new URL(address.baseUrl);
-  const saved = setup && new URL(setup.profile.baseUrl).origin === origin ? setup : null;
+  const saved = setup && originOf(setup.profile) === origin ? setup : null;
   const key = typedKey || saved?.key || '';
   hideFromLog(key);
   if (address.key && key === '') throw new ExplainedError(`Enter your key for ${host} first.`);
