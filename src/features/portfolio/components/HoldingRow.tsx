@@ -17,7 +17,7 @@ import { lotText } from '@/features/splits/splitText';
 import { useNow } from '@/services/queries/Clock';
 import type { Numeric } from '@/utils/decimal';
 import { priceTextFor } from '@/utils/money';
-import { ageText, DAY_MS } from '@/utils/time';
+import { ageText, DAY_MS, HOUR_MS } from '@/utils/time';
 
 import type { Holding } from '../holding';
 import { mayHaveSplit, valueHolding } from '../valuation';
@@ -40,11 +40,11 @@ export function HoldingRow({ holding, scan, failure, onScan }: Props) {
   const isRoomy = useIsRoomy();
   const valuation = valueHolding(holding);
   const showPrice = (price: Numeric, code: string) => priceTextFor(shares, price, code);
-  // A price that needs no warning is set among the other figures. With no room, it takes the name's place.
-  const fresh =
-    lastPrice && !failure && !oldPriceAge(lastPrice, now)
-      ? { price: `at ${showPrice(lastPrice.price, lastPrice.currency)}`, age: briefPriceAge(lastPrice, now) }
-      : null;
+  // A price that needs no warning is set among the other figures.
+  const fresh = lastPrice && !failure && !oldPriceAge(lastPrice, now) ? lastPrice : null;
+  const price = fresh && <FinePrint>{`at ${showPrice(fresh.price, fresh.currency)}`}</FinePrint>;
+  const showsAge =
+    fresh && (isRoomy || now.getTime() - Date.parse(fresh.quotedAt ?? fresh.fetchedAt) >= HOUR_MS);
   const isOldScan = scan && now.getTime() - Date.parse(scan.scannedAt) > OLD_SCAN_MS;
   const aside = [isOldScan && `Scanned ${ageText(scan.scannedAt, now)}`, note].filter(Boolean).join(' · ');
   return (
@@ -60,11 +60,12 @@ export function HoldingRow({ holding, scan, failure, onScan }: Props) {
         />
       }
     >
-      <TitleLine title={ticker} name={fresh && !isRoomy ? `${fresh.price}, ${fresh.age}` : scan?.companyName}>
-        {fresh && isRoomy && <FinePrint>{fresh.age}</FinePrint>}
+      <TitleLine title={ticker} name={isRoomy ? scan?.companyName : undefined}>
+        {!isRoomy && price}
+        {showsAge && <FinePrint>{briefPriceAge(fresh, now)}</FinePrint>}
         <ValueText valuation={valuation} currency={currency} />
       </TitleLine>
-      <VerdictLine scan={scan}>{fresh && isRoomy && <FinePrint>{fresh.price}</FinePrint>}</VerdictLine>
+      <VerdictLine scan={scan}>{isRoomy && price}</VerdictLine>
       <Wrap spread gap="xs" style={styles.figures}>
         <FinePrint>{lotText(holding, { isBrief: !isRoomy })}</FinePrint>
         {mayHaveSplit(holding) ? (
