@@ -1,20 +1,13 @@
 import { termsText, type PriceAlert } from '@/features/alert-triggers/priceAlert';
-import { priceTextFor, toMainUnits } from '@/utils/money';
-import { numberText } from '@/utils/numberText';
 import { dayText } from '@/utils/time';
 
+import { lotText } from './lotText';
 import { predates } from './priceJump';
 import { alertAfter, lotAfter, type Lot, type Split } from './split';
 import type { Position } from './splitStore';
 
 /** A holding or an alert as it is, and as the split would leave it. */
 export type SplitChange = { id: string; before: string; after: string | null; isLikely: boolean };
-
-export function lotText({ shares, avgCost, currency }: Lot, { isBrief = false } = {}): string {
-  const cost = priceTextFor(shares, toMainUnits(avgCost, currency), currency);
-  const noun = isBrief ? '' : shares === '1' ? ' share' : ' shares';
-  return `${numberText(shares)}${noun} at ${cost}`;
-}
 
 function alertAfterText(alert: PriceAlert, split: Split): string {
   const after = alertAfter(alert, split);

@@ -7,7 +7,7 @@ import { Choices } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
 import { showToast } from '@/components/ui/Toasts';
 import { DIRECTIONS, type AlertTerms, type PriceAlert } from '@/features/alert-triggers/priceAlert';
-import { useStockDraft } from '@/features/portfolio/useStockDraft';
+import { useStockDraft } from '@/features/figures/useStockDraft';
 import { CurrencyField, TickerField } from '@/features/prices/components/TickerFields';
 import type { Priced } from '@/features/prices/lastPrices';
 import { usePriceFailures } from '@/features/prices/usePriceFailures';

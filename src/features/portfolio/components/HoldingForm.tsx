@@ -8,6 +8,7 @@ import { goBack } from '@/components/ui/ScreenHeader';
 import { showToast } from '@/components/ui/Toasts';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useStockDraft } from '@/features/figures/useStockDraft';
 import { CurrencyField, TickerField } from '@/features/prices/components/TickerFields';
 import { RecordSplitButton } from '@/features/splits/components/RecordSplitButton';
 import { useNow } from '@/services/queries/Clock';
@@ -17,7 +18,6 @@ import { localDay } from '@/utils/time';
 
 import { asTyped, readHolding, type Holding, type HoldingValues } from '../holding';
 import { deleteHolding, saveHolding } from '../holdingStore';
-import { useStockDraft } from '../useStockDraft';
 
 export function HoldingForm({ saved, ticker }: { saved: Holding | null; ticker: string }) {
   const today = localDay(useNow());

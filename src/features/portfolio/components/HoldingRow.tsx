@@ -13,7 +13,7 @@ import { useIsRoomy } from '@/features/rating/components/useIsRoomy';
 import { ratingBadge } from '@/features/rating/verdictText';
 import { RowMark, TitleLine, VerdictLine } from '@/features/saved-scans/components/StockLines';
 import type { ScanSummary } from '@/features/saved-scans/scanSummary';
-import { lotText } from '@/features/splits/splitText';
+import { lotText } from '@/features/splits/lotText';
 import { useNow } from '@/services/queries/Clock';
 import type { Numeric } from '@/utils/decimal';
 import { priceTextFor } from '@/utils/money';
