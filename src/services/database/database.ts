@@ -44,9 +44,9 @@ async function migrate(sql: Sql): Promise<void> {
   const version =
     (await sql.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new ExplainedError(NEWER_DATABASE);
-  for (let next = version; next < MIGRATIONS.length; next += 1) {
-    await atomically(sql, () => sql.execAsync(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`));
-  }
+  if (version === MIGRATIONS.length) return;
+  const steps = [...MIGRATIONS.slice(version), `PRAGMA user_version = ${MIGRATIONS.length}`];
+  await atomically(sql, () => sql.execAsync(steps.join(';')));
 }
 
 async function connect(): Promise<SQLiteDatabase> {
@@ -70,6 +70,11 @@ async function opened(): Promise<Sql> {
   }
   isMigrated = true;
   return connection;
+}
+
+/** A failure is left to the first query, which meets it again and has a screen to show it on. */
+export function openDatabaseAhead(): void {
+  enqueue(opened).catch(() => undefined);
 }
 
 export function selectAll<Row>(query: string, params: SQLiteBindValue[] = []): Promise<Row[]> {
