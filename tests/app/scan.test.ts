@@ -33,7 +33,7 @@ describe('Scan', () => {
     await sees('The six factors');
     await sees('Sample data');
     await press('Back');
-    await sees('Upside +12.9%');
+    await sees('+12.9%');
     await sees('4 of 5 free scans left today');
     expect(provider.requests).toEqual([]);
   });

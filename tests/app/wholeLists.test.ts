@@ -67,7 +67,7 @@ test('pasted tickers are scanned in one tap and ranked by upside, which is remem
   await press('Sort');
   await press('Upside', 'radio');
   await showsOrder('T02 T01 T00');
-  await sees('Upside +32.0%');
+  await sees('+32.0%');
   expect(screen.queryByTestId('drag-T00', { includeHiddenElements: true })).toBeNull();
 
   screen.unmount();

@@ -14,7 +14,7 @@ import { isSampleTicker } from '@/utils/ticker';
 import { HOUR_MS } from '@/utils/time';
 
 import { MATCHES_SHOWN, matchSamples, mergeMatches } from './matchSymbols';
-import { isCompanyName, needsSearchFirst, ownMatch, tidyQuery } from './nameOrTicker';
+import { isCompanyName, isLikelyName, needsSearchFirst, ownMatch, tidyQuery } from './nameOrTicker';
 import { searchNote } from './searchNote';
 
 // Longer than a slow typist's gap between keys, since each search is a request of the plan's few.
@@ -81,7 +81,7 @@ export function useSymbolMatches(typed: string, ask: Ask) {
     return client.fetchQuery(searchFor(isOnItsWay ? 'search' : 'user', job)).then(
       (result) => isCompanyName(query, savedNow, result?.matches),
       // A saved stock goes on to its scan, which opens the saved result when there is no connection.
-      (error) => !ownMatch(query, savedNow) && failureKindOf(error) !== 'noProvider',
+      (error) => isLikelyName(query, savedNow) && failureKindOf(error) !== 'noProvider',
     );
   };
 
