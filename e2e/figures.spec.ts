@@ -92,10 +92,7 @@ test('a real ticker with no provider leads to the form, whose answer comes into 
   await app.start();
   await page.setViewportSize({ width: 360, height: 640 });
   await app.submit('ACME');
-  await app
-    .button(/figures/)
-    .last()
-    .click();
+  await app.press('Type ACME’s figures');
   await expect(app.field('Ticker')).toHaveValue('ACME');
   await app.press('Read the figures');
   await expect(app.text('Enter a price above 0.')).toBeInViewport();

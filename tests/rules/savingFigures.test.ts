@@ -176,7 +176,7 @@ describe('the preview', () => {
       'No analyst target, so no upside.',
       'No debt, so the Halal screen can fail a stock but never pass one.',
       '1 of 3 stocks (QAAA): No P/E ratio, so that factor scores −1.',
-      expect.stringMatching(/^1 of 3 stocks \(QAAB\): Return on equity is set aside/),
+      expect.stringMatching(/^1 of 3 stocks \(QAAB\): Return on equity is given but set aside/),
     ]);
   });
 });

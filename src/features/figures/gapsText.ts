@@ -36,7 +36,7 @@ export function gapsOf(scans: EnteredScan[]): string[] {
     const stocks = scans.filter(({ factorsSetAside }) => factorsSetAside.includes(factor));
     if (stocks.length === 0) return [];
     if (scans.length === 1) return stocks[0]!.sentences[factor];
-    return `${whichText(stocks, scans)}: ${FACTORS[factor].name} is set aside, because other figures speak against it. Each result says why.`;
+    return `${whichText(stocks, scans)}: ${FACTORS[factor].name} is given but set aside. Each result says why.`;
   });
   return [...costsOf(absent), ...patchy, ...setAside];
 }

@@ -11,6 +11,9 @@ export type SheetQuestion = FigureReview & {
   isNeeded: boolean;
 };
 
+/** Without these, old statements or a meaningless return on equity would be rated as sound. */
+const SAFEGUARDS: FigureName[] = ['statementsAt', 'equity'];
+
 /** The questions to show, and `fault` in their place when no answer could make the text usable. */
 export function questionsOf({ sheet, asked }: OpenSheet, { figures, problem }: Review) {
   const isLacking = (figure: FigureName) => REQUIRED_FIGURES.includes(figure) && !figures[figure].chosen;
@@ -23,7 +26,7 @@ export function questionsOf({ sheet, asked }: OpenSheet, { figures, problem }: R
       ...(asked[figure] ?? figures[figure]),
       figure,
       isOpen: isOpen(figure),
-      isNeeded: FIGURES[figure].cost !== undefined,
+      isNeeded: FIGURES[figure].cost !== undefined || SAFEGUARDS.includes(figure),
     }),
   );
   return {

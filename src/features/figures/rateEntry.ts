@@ -30,6 +30,8 @@ export async function rateEntry(
 ): Promise<RatedEntry> {
   const scannedAt = now.toISOString();
   const rated: RatedEntry = { scans: [], badRows: [], unreadCells: [] };
+  // Not in the task that has just drawn the review.
+  await new Promise((resolve) => setTimeout(resolve));
   const pause = pacer();
   for (const stock of stocks(dateOnly(asOf))) {
     if (stock.problem !== undefined) {

@@ -12,7 +12,7 @@ export async function recallAnswers(sheet: Sheet): Promise<Answers> {
     'SELECT answers FROM sheetAnswers WHERE signature = ? AND json_valid(answers)',
     [sheet.signature],
   );
-  return found ? stillValid(sheet, JSON.parse(found.answers)) : {};
+  return found ? stillValid(sheet, Object(JSON.parse(found.answers))) : {};
 }
 
 export function rememberAnswers({ signature }: Sheet, answers: Answers): Promise<void> {

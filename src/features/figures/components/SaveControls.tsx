@@ -24,7 +24,7 @@ type Props = PropsWithChildren<{
 /** Save, its progress, and why fewer may be saved than were read. `children` stand above the button. */
 export function SaveControls({ shares, scansLeft, saving, onSave, children }: Props) {
   const { request, saved, outcome, error } = saving;
-  if (request && (saving.isUnderWay || saving.isDone)) {
+  if (request && saving.isUnderWay) {
     return (
       <Callout tone="action" message={progressText(saved, request.scans.length)}>
         <Wrap>

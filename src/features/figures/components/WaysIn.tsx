@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { Callout } from '@/components/ui/Callout';
 import { Chip } from '@/components/ui/Choices';
 import { Wrap } from '@/components/ui/Layout';
 import { useConfirm } from '@/components/ui/useConfirm';
@@ -54,8 +55,12 @@ export function WaysIn({ ticker, earlier, startsTyping }: Props) {
   const isLeaving = useIsFocused() && saving.isDone;
   const leave = useEffectEvent(() => openSaved(saving.outcome!.savedIds, saving.request!.changed));
   useEffect(() => {
-    if (isLeaving) leave();
+    if (!isLeaving) return;
+    // Taking down the review and drawing History are too much for one task.
+    const timer = setTimeout(() => leave());
+    return () => clearTimeout(timer);
   }, [isLeaving]);
+  if (saving.isDone) return <Callout tone="positive" message="Saved." />;
 
   const chooseWay = (typing: boolean) => () => {
     if (saving.isUnderWay) return;
