@@ -3,8 +3,8 @@ import { isCurrencyCode, quotedUnit } from '@/utils/money';
 import { tidyTyping, type Reading } from '@/utils/reading';
 import { readCurrency } from '@/utils/typedCurrency';
 
-import { currenciesOf } from './reading/currencyMarks';
 import { readTypedCell } from './reading/cells';
+import { currenciesOf } from './reading/currencyMarks';
 import type { Sheet } from './reading/readSheet';
 import type { FigureName } from './reading/types';
 import { readRealTicker, readTypedPrice } from './typedStock';
