@@ -1,10 +1,8 @@
 // Which columns can be the ticker, the names and the statements' date.
-import { addMonths } from 'date-fns/addMonths';
-
 import { isTickerHeading, tickerColumnsOf } from '@/features/ticker-lists/tickerColumns';
 import { byKeys } from '@/services/figure-finder/compare';
 import { momentOf, plainText } from '@/utils/reportedValues';
-import { STATEMENT_MONTHS } from '@/utils/statementAge';
+import { isOldStatement, STATEMENT_MONTHS } from '@/utils/statementAge';
 
 import { isBlank } from './cells';
 import type { Column } from './columns';
@@ -60,7 +58,7 @@ function tickerCandidates({ kind, columns, sample, headings }: Layout): Candidat
 /** Old dates all down a column more likely mean an old file than so many companies that stopped reporting. */
 function ageDoubt(column: Column, sample: string[][], now: Date): string | undefined {
   const dates = sample.flatMap((cells) => momentOf(column.cellOf(cells)) ?? []);
-  return dates.filter((date) => addMonths(date, STATEMENT_MONTHS) < now).length > dates.length / 2
+  return dates.filter((date) => isOldStatement(date, now)).length > dates.length / 2
     ? `Most of these dates are over ${STATEMENT_MONTHS} months ago. If all the figures are that old, change the “as of” day.`
     : undefined;
 }
