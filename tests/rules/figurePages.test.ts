@@ -117,6 +117,22 @@ test('an industry is taken only when it is clear which line is its value', async
   });
 });
 
+test('a menu’s last item is no section’s title, and a section’s title no label', async () => {
+  const menu = await page('Overview', 'Chart', 'History', 'Forecast', 'Price', '$41.20', 'P/E', '18.4');
+  expect(menu.first).toMatchObject({ price: 41.2, peRatio: 18.4 });
+  const section = await page('Price', '$41.20', 'Industry', 'P/E', '25.0');
+  expect(section.first).toMatchObject({ industry: null, peRatio: null });
+});
+
+test('a menu of figures’ names is no row of headings', async () => {
+  const { first } = await read([
+    'Price\tRevenue\tDividend\tChart',
+    'Ticker\tACME',
+    ...PAIRS.map((pair) => pair.join('\t')),
+  ]);
+  expect(first.price).toBe(41.2);
+});
+
 test('an abbreviation is no ticker, and two companies are a question', async () => {
   const labelled = await read(['Price\t$41.20', 'Levered free cash flow (LFCF)', '1.2B'], {});
   expect(labelled.problem).toBe('No ticker was found on the page.');

@@ -18,7 +18,7 @@ test('it prints the notice, the rating, the upside, the sentences and the empty 
   );
   expect(stdout.match(/^- /gm)).toHaveLength(6);
   expect(stdout).toMatch(
-    /^Lifted by all six factors\.$.*^Undervalued: .*^Strong Buy is the highest rating\.\nFour steps from Buy: /ms,
+    /^Lifted by all six factors\.$.*^Undervalued: .*^Strong Buy is the highest rating\.\nFive steps from Buy: /ms,
   );
 });
 

@@ -6,7 +6,8 @@ import { shortened } from '@/utils/words';
 
 import { amountAndPercentIn, decimalMarkOf, isBlank, rangeIn, writtenIn, type Written } from './cells';
 import type { Grid, GridColumn, Pause } from './grid';
-import { readHeading, unitsIn, type Heading, type Units } from './headings';
+import { readHeading, type Heading, type Units } from './headings';
+import { powerOfTitles, unitsReader } from './statedUnits';
 import type { DecimalMark } from './types';
 
 export type Column = Heading & {
@@ -63,7 +64,7 @@ function draftsOf(column: GridColumn, at: number, sample: string[][]): Draft[] {
   const whole = draftOf(column, at, sample);
   if (whole.numbers.length > whole.filled / 2) return [whole];
   const holds = (split: typeof rangeIn) => sample.some((cells) => split(cells[at] ?? ''));
-  const half = (split: typeof rangeIn, part: 0 | 1, words: string, name = column.name ?? column.heading) =>
+  const half = (split: typeof rangeIn, part: number, words: string, name = column.name ?? column.heading) =>
     draftOf(
       { ...column, heading: `${column.heading}, ${words}`, name },
       at,
@@ -71,11 +72,8 @@ function draftsOf(column: GridColumn, at: number, sample: string[][]): Draft[] {
       (cell) => split(cell)?.[part] ?? cell,
     );
   if (whole.fits.get('range52')?.doubtful === false && holds(rangeIn)) {
-    const ends = (cell: string) =>
-      /high.*low/i.test(column.heading)
-        ? ((rangeIn(cell)?.reverse() as [string, string] | undefined) ?? null)
-        : rangeIn(cell);
-    return [half(ends, 0, 'low end', '52 week low'), half(ends, 1, 'high end', '52 week high')];
+    const [low, high] = /high.*low/i.test(column.heading) ? [1, 0] : [0, 1];
+    return [half(rangeIn, low, 'low end', '52 week low'), half(rangeIn, high, 'high end', '52 week high')];
   }
   if (!holds(amountAndPercentIn)) return [whole];
   const amount = half(amountAndPercentIn, 0, 'amount');
@@ -84,38 +82,6 @@ function draftsOf(column: GridColumn, at: number, sample: string[][]): Draft[] {
   // Beside a ratio's own number, a percentage is its change.
   const isRatio = percent.fits.has('margin') || percent.fits.has('roe');
   return [{ ...amount, fits }, isRatio ? { ...percent, doubt: 'The cell holds two numbers.' } : percent];
-}
-
-/** "Target price - Currency" is for "Target price", and a column of "millions" or "thousands" for every amount. */
-function unitsReader(column: Draft, all: Draft[], titlePower?: number): Column['unitsOf'] {
-  const subjectOf = ({ naming }: Draft) =>
-    naming.own.filter((word) => word !== 'currency' && word !== 'code');
-  const ofCurrency = all
-    .filter((other) => other !== column && other.naming.own.includes('currency'))
-    .filter(
-      (other) =>
-        subjectOf(other).length > 0 && subjectOf(other).every((word) => column.naming.own.includes(word)),
-    )
-    .sort((a, b) => subjectOf(b).length - subjectOf(a).length)[0];
-  const ofScale = all.find(({ naming, numbers }) => naming.own.at(-1) === 'unit' && numbers.length === 0);
-  const scales = new Map<string, number | undefined>();
-  return (cells) => {
-    const scale = ofScale?.cellOf(cells) ?? '';
-    if (!scales.has(scale)) scales.set(scale, unitsIn(scale).power);
-    const code = ofCurrency?.cellOf(cells) ?? '';
-    return {
-      currencyMark: isBlank(code) ? column.currencyMark : code,
-      power: column.power ?? scales.get(scale) ?? titlePower,
-    };
-  };
-}
-
-/** From a title such as "Amounts in USD millions", but not from "Companies above 2 billion". */
-function powerOfTitles(titles: string[]): number | undefined {
-  const phrases = titles.flatMap(
-    (title) => /(?:\bin |\()(?:\S{1,3} ?)?[a-z']+\b(?: of \w+)?/i.exec(title)?.[0] ?? [],
-  );
-  return agreedAmong(phrases.flatMap((phrase) => unitsIn(phrase).power ?? []));
 }
 
 const marksOf = ({ numbers }: Draft) => numbers.flatMap((written) => decimalMarkOf(written) ?? []);

@@ -44,8 +44,10 @@ const KNOWN_CODES = new Map<string, string[]>();
 export const CURRENCY_MARK = String.raw`[a-z]{0,2}[$¥]|[£€₹₩₺₪₽฿]|pence|[a-z]{3}|zł|(?:kr|r[smp])\.?|p`;
 
 /** The codes that a sign or a code can mean. Pence are GBX. */
-export function currenciesOf(mark: string): string[] {
-  const signed = SIGNS.get(mark.toLowerCase().replace(/\.$/, ''));
+export function currenciesOf(written: string): string[] {
+  if (written === '') return [];
+  const mark = written.normalize('NFKC').replace(/\.$/, '');
+  const signed = SIGNS.get(mark.toLowerCase());
   if (signed || !isCurrencyCode(mark)) return signed ?? [];
   const code = mark === 'GBp' ? 'GBX' : mark.toUpperCase();
   if (!KNOWN_CODES.has(code)) KNOWN_CODES.set(code, isIsoCurrency(quotedUnit(code).currency) ? [code] : []);

@@ -16,3 +16,6 @@ export type Grid = { kind: 'table' | 'page'; columns: GridColumn[]; rows: GridRo
 
 /** Awaited often in long work, to let the screen draw. */
 export type Pause = () => Promise<void>;
+
+export const looksLikeTicker = (cell: string) =>
+  /^(?:[A-Z]+:)?[A-Z][A-Z\d]{0,9}(?:[-./ ][A-Z]{1,4})?$/.test(cell);

@@ -25,6 +25,12 @@ const namesText = (label: string) =>
   label.length <= LONGEST_LABEL &&
   (hasTickerHeading([label]) || kindsOf(label).some((kind) => kind === 'text' || kind === 'time'));
 
+// A ticker such as C or CASH spells a figure's name too.
+const namesFigure = (text: string) =>
+  namesText(text) || (!/^[A-Z]+$/.test(text) && conceptsOf(text).length > 0);
+
+const isShortLabel = (line?: Piece[]) => isLoneLabel(line) && wordsOf(textOf(line)).length <= 4;
+
 /** A day's change beside a price is no second value. */
 const isChange = ({ text }: Piece) => /^[-+(▲▼]|%\)?$/.test(text);
 
@@ -38,9 +44,9 @@ function leadsWithNow(lines: Piece[][], at: number): boolean {
 }
 
 function pairOf(label: Piece, [value, ...more]: Piece[], lines: Piece[][], at: number): Pair {
-  const isChanged =
+  const isPriceAndChange =
     !writtenIn(value!.text)?.isPercent && more.every(isChange) && conceptsOf(label.text).includes('price');
-  const isOne = more.length === 0 || isChanged || leadsWithNow(lines, at);
+  const isOne = more.length === 0 || isPriceAndChange || leadsWithNow(lines, at);
   return { heading: label.text, cell: value!.text, ...(!isOne && { doubt: SEVERAL }) };
 }
 
@@ -54,7 +60,7 @@ function pairsWithin(lines: Piece[][], at: number): Pair[] {
     const values = end < 0 ? rest : rest.slice(0, end);
     if (values.length > 0) pairs.push(pairOf(label!, values, lines, at));
     // A menu is a line of labels alone.
-    else if ((line.length === 2 || !isLabels(line)) && namesText(label!.text) && !namesText(rest[0].text)) {
+    else if ((line.length === 2 || !isLabels(line)) && namesText(label!.text) && !namesFigure(rest[0].text)) {
       pairs.push({ heading: label!.text, cell: rest[0].text });
       place += 1;
     }
@@ -118,24 +124,28 @@ export async function pagePairs(lines: Piece[][], pause: Pause): Promise<Pair[]>
     await pause();
     const [line = [], next] = lines.slice(at, at + 2);
     if (isOverItsValues(lines, at)) {
+      at += 1;
       add(
         line.map(({ text }, place) => ({ heading: text, cell: next![place]!.text })),
-        (at += 1),
+        at,
       );
     } else if (isValues(line)) {
       const { pairs: found, end } = alternatePairs(lines, at);
-      add(found, (at = end - 1));
+      at = end - 1;
+      add(found, at);
     } else if (!isLoneLabel(line)) {
       add(pairsWithin(lines, at), at);
-    } else if (isLoneLabel(next) && namesText(textOf(line)) && !namesText(textOf(next))) {
+    } else if (isLoneLabel(next) && namesText(textOf(line)) && !namesFigure(textOf(next))) {
       const doubt = valueAt === at - 1 ? undefined : EITHER_SIDE;
       const sides = [next, ...(doubt && isLoneLabel(lines[at - 1]) ? [lines[at - 1]] : [])];
+      at += 1;
       add(
         sides.map((side) => ({ heading: textOf(line), cell: textOf(side), doubt })),
-        (at += 1),
+        at,
       );
     } else if (!isValues(next)) {
-      above = wordsOf(textOf(line)).length <= 4 ? textOf(line) : '';
+      const isInMenu = [1, 2, 3].every((back) => isShortLabel(lines[at - back]));
+      above = isShortLabel(line) && !isInMenu ? textOf(line) : '';
     }
   }
   return pairs;

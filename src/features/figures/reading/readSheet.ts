@@ -6,7 +6,7 @@ import { pacer } from '@/utils/pacer';
 import { columnsOf, spreadOf } from './columns';
 import { marketOfRow, type Evidence } from './evidence';
 import { findingsOf } from './findings';
-import type { Grid, GridRow } from './grid';
+import { looksLikeTicker, type Grid, type GridRow } from './grid';
 import { conceptsOf } from './headings';
 import type { Findings, Layout } from './layout';
 import { PAGE_LIMITS, pageGrid } from './pageGrid';
@@ -40,14 +40,23 @@ async function figureCountOf({ columns }: Grid): Promise<number> {
   return concepts.size;
 }
 
+/** Tickers such as C and CASH would pass for a page's labels. */
+function listsStocks(table: Grid | null): boolean {
+  const rows = table?.rows.slice(0, SAMPLE_ROWS) ?? [];
+  return [0, 1].some(
+    (at) => rows.filter(({ cells }) => looksLikeTicker(cells[at] ?? '')).length > rows.length * 0.7,
+  );
+}
+
 /** A page can hold a small table, of peers or of years, so the reading that finds more figures wins. */
 async function gridOf(text: string): Promise<Grid> {
   const rows = await readRows(text);
   const table = await tableGrid(rows);
   const isLong = rows.length > PAGE_LIMITS.lines || text.length > PAGE_LIMITS.characters;
-  const inTable = table?.rows.filter(({ problem }) => !problem).length ?? 0;
+  const inTable = table?.rows.filter(({ cells }) => cells.length > table.columns.length / 2).length ?? 0;
   let best = { grid: table, count: table ? await figureCountOf(table) : 0 };
-  if (table && ((best.count > 1 && inTable > rows.length * 0.8) || isLong)) return table;
+  const isPlainlyTable = inTable > (rows.length - 1) * 0.8 && (best.count > 1 || listsStocks(table));
+  if (table && (isPlainlyTable || isLong)) return table;
   if (isLong) throw new ExplainedError(TOO_LONG);
 
   // As copied, and as a spreadsheet saves two columns of labels and values.

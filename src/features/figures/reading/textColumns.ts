@@ -8,6 +8,7 @@ import { isBlank } from './cells';
 import type { Column } from './columns';
 import { currenciesOf } from './currencyMarks';
 import { CONCEPT_OF } from './figureKinds';
+import { looksLikeTicker } from './grid';
 import { MOST_CANDIDATES, OTHER_MEANING, type Candidate, type Layout } from './layout';
 import type { FigureName, NumberFigure } from './types';
 
@@ -15,7 +16,6 @@ export type TextFigure = Exclude<FigureName, NumberFigure>;
 
 const LONGEST_NAME = 100;
 const MOST_SECTORS = 30;
-const TICKER_LIKE = /^(?:[A-Z]+:)?[A-Z][A-Z\d]{0,9}(?:[-./ ][A-Z]{1,4})?$/;
 
 /** A cell as that figure, or null. */
 export function cellText(figure: Exclude<TextFigure, 'ticker'>, cell: string): string | null {
@@ -47,7 +47,7 @@ function tickerCandidates({ kind, columns, sample, headings }: Layout): Candidat
   const named = columns.find((column) => column.at === at && column.filled > 0);
   if (named) return [{ column: named }];
   return columns.flatMap((column) => {
-    const tickers = new Set(sample.map(column.cellOf).filter((cell) => TICKER_LIKE.test(cell)));
+    const tickers = new Set(sample.map(column.cellOf).filter(looksLikeTicker));
     // A data library writes the tickers first, as the rows' labels, under no heading.
     const isRowLabel = column.at === 0 && /^(?:|index|unnamed: 0)$/i.test(headings[0] ?? '');
     const doubt = isRowLabel ? undefined : 'Its heading does not say that these are tickers.';

@@ -41,7 +41,7 @@ aftertax, after taxes
 pe, pe ratio, price earnings, price to earnings, price to earning, price earning
 ps, price to sales, price sales, price to revenue
 pb, price to book, price book, pbv, ptb
-eps, earnings per share, earning per share, net income per share, profit per share
+eps, earnings per share, earnings share, earning per share, net income per share, profit per share
 roe, return on equity, return on average equity, return on common equity, return on shareholders equity, return equity
 equity, equities
 shareholders, shareholder, stockholders, stockholder, owners, parent, attributable

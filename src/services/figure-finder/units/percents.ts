@@ -56,6 +56,7 @@ function workedOut(ratio: Ratio, market: Market): number[] {
         ...mixed([
           yearly('eps') / yearly('revenuePerShare'),
           yearly('priceToSales') / yearly('pe'),
+          settledMarketCap(market) / yearly('pe') / total(market, 'revenue'),
           (yearly('eps') * settledMarketCap(market)) / price / total(market, 'revenue'),
         ]),
       ];
