@@ -313,6 +313,7 @@ describe('rows', () => {
 describe('what cannot be read', () => {
   test.each([
     [['Name,Price,P/E', 'Acme Works,10,3', 'Bolt Works,12,4'], /No ticker column/],
+    [[',Papel,Preço', '0,AA,10', '1,BB,12'], /ticker is not certain/],
     [['Ticker,Name', 'AA,Acme Works', 'BB,Bolt Works'], /No price column/],
   ])('%j says what is missing', async (lines, cause) => {
     expect((await read(lines)).problem).toMatch(cause);

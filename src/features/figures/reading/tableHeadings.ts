@@ -49,9 +49,12 @@ export async function headingRowOf(rows: TableRow[], pause: Pause): Promise<numb
   if (best >= 2) return scores.indexOf(best);
   // Headings in another language, for the user to pick from.
   const widths = rows.slice(0, ROWS_WITH_TITLES).map((row) => filledIn(row).length);
-  const widest = widths.indexOf(Math.max(...widths));
+  // The heading over the rows' numbers may be empty.
+  const widest = widths.findIndex((width) => width >= Math.max(3, ...widths) - 1);
   const isOverRows = widths.slice(widest + 1).filter((width) => width > 2).length > 1;
-  return isOverRows && isCandidate(widest) && numbersAmong(filledIn(rows[widest]!)) === 0 ? widest : -1;
+  return widest >= 0 && isOverRows && isCandidate(widest) && numbersAmong(filledIn(rows[widest]!)) === 0
+    ? widest
+    : -1;
 }
 
 /** A second line of headings, such as "USD" under "Price" and "%" under "ROE". */

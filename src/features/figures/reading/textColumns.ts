@@ -12,7 +12,7 @@ import { looksLikeTicker } from './grid';
 import { MOST_CANDIDATES, OTHER_MEANING, type Candidate, type Layout } from './layout';
 import type { FigureName, NumberFigure } from './types';
 
-export type TextFigure = Exclude<FigureName, NumberFigure>;
+type TextFigure = Exclude<FigureName, NumberFigure>;
 
 const LONGEST_NAME = 100;
 const MOST_SECTORS = 30;

@@ -1,7 +1,7 @@
 import { NUMBER_FUNDAMENTALS, type StockData } from '@/services/market-data/types';
 
 export const NUMBER_FIGURES = ['price', ...NUMBER_FUNDAMENTALS] as const;
-export const TEXT_FIGURES = [
+const TEXT_FIGURES = [
   'ticker',
   'currency',
   'statementCurrency',
