@@ -58,7 +58,8 @@ function mostWithin(requests, spanMs) {
 
 function mostInOne(requests, stampLength, dayStartsAt) {
   const totals = {};
-  for (const { shownAt, cost } of requests) {
+  // A job that has begun is finished, even if the clock is then set back into a period that is spent.
+  for (const { shownAt, cost } of requests.filter(({ isSetBack }) => !isSetBack)) {
     const stamp = new Date(shownAt - Date.parse(`1970-01-01T${dayStartsAt}Z`))
       .toISOString()
       .slice(0, stampLength);
@@ -98,11 +99,18 @@ async function live({ costs, limits }, script) {
     const { fault, replyMs } = script[Number(ticker.slice(1))];
     world.keyless += Number(!world.hasKey);
     if (fault === 'offline') return Promise.reject(new transport.NoConnectionError('unreachable'));
+    const shownAt = clock.now().getTime();
+    const earlier =
+      Number(part) > 0 && world.received.findLast((one) => one.ticker === ticker && one.part === '0');
+    const isSetBack = earlier?.offsetMs > world.offsetMs;
     world.received.push({
       ticker,
+      part,
       cost: costs[part] ?? 1,
+      shownAt,
+      isSetBack,
       elapsed: world.elapsed,
-      shownAt: clock.now().getTime(),
+      offsetMs: world.offsetMs,
     });
     return new Promise((resolve, reject) => {
       const answer = () =>

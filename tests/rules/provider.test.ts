@@ -277,6 +277,14 @@ describe('failures', () => {
     },
   );
 
+  test('a key that is echoed in escapes goes no further either', async () => {
+    const escaped = KEY.replace('s', '\\u0073');
+    provider.route('/stock/ACME', (response) =>
+      response.end(`{"price":5,"currency":"USD","companyName":"${escaped}"}`),
+    );
+    expect((await fetched()).companyName).toBeNull();
+  });
+
   test('the sample source fails in each of four ways', async () => {
     const source = new FakeMarketDataSource();
     const sample = async () => (await requestStock({ samples: source }, 'ALDER.DEMO')).data;

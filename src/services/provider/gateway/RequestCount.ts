@@ -7,8 +7,8 @@ export const SECOND_MS = 1000;
 const TRAVEL_MS = { warm: 100, cold: SECOND_MS };
 const WARM_FOR_MS = 10 * SECOND_MS;
 const REMEMBERED_MS = 2 * MINUTE_MS;
-// Earlier periods are kept for when a clock that was set forward comes back.
-const TALLIES_KEPT = 8;
+// Earlier periods, a day of hours among them, are kept for when the clock is set back.
+const TALLIES_KEPT = 32;
 
 export type Used = { all: number; automatic: number };
 export type Sent = { at: number; cost: number; automatic: boolean };

@@ -4,7 +4,7 @@ import { MarketDataError, ProviderDownError, type FailureKind } from '../../mark
 import { holds } from '../profile/expressions';
 import type { ProviderProfile } from '../profile/profileSchema';
 import { jsonOutline } from './jsonOutline';
-import { eraseKey } from './keyEchoes';
+import { eraseKey, mayHoldKey } from './keyEchoes';
 import { spanOf, type Period } from './limits';
 import { providerSaysSpent } from './spentPlan';
 import { sendGet } from './transport';
@@ -95,5 +95,5 @@ export async function fetchReply(
   if (kind === 'badReply' && status < 300 && body !== undefined)
     throw new MarketDataError(kind, 'The data provider answered with an error in place of figures');
   if (kind) throw new MarketDataError(kind);
-  return eraseKey(body, key);
+  return mayHoldKey(text, key) ? eraseKey(body, key) : body;
 }

@@ -7,12 +7,21 @@ function holdsWord(text: string, word: string): boolean {
   return parts.some((after, at) => at > 0 && !/[a-z\d]$/i.test(parts[at - 1]!) && !/^[a-z\d]/i.test(after));
 }
 
+function includesKey(text: string, key: string): boolean {
+  const lower = text.toLowerCase();
+  return lower.includes(key.toLowerCase()) || lower.includes(encodeURIComponent(key).toLowerCase());
+}
+
+/** False for nearly every reply, which then need not be walked. An escape could spell the key unseen. */
+export function mayHoldKey(json: string, key: string): boolean {
+  return key !== '' && (json.includes('\\') || includesKey(json, key));
+}
+
 export function holdsKey(text: string, key: string): boolean {
   if (key === '' || text.length < key.length) return false;
   if (key.length < DISTINCTIVE_LENGTH)
     return text === key || (key.length >= WORD_LENGTH && holdsWord(text, key));
-  const lower = text.toLowerCase();
-  return lower.includes(key.toLowerCase()) || lower.includes(encodeURIComponent(key).toLowerCase());
+  return includesKey(text, key);
 }
 
 /**
