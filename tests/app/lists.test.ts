@@ -63,6 +63,20 @@ describe('Watchlist', () => {
     expect(await storedOrder()).toBe('CCC,BBB');
   });
 
+  test('each of two removals can be undone, whole and in its place', async () => {
+    await openWatchlist();
+    const before = await readWatchlist();
+    await press('Edit', 'switch');
+    for (const ticker of ['AAA', 'BBB']) {
+      await press(`Remove ${ticker}`);
+      await sees(`${ticker} removed from your watchlist`);
+    }
+    fireEvent.press(screen.getAllByRole('button', { name: 'Undo' })[0]);
+    await gone('AAA removed from your watchlist');
+    await press('Undo');
+    await eventually(async () => expect([shownOrder(), await readWatchlist()]).toEqual(['AAA,BBB,CCC', before]));
+  });
+
   test('a failed write says so, and the screen matches what is stored', async () => {
     await openWatchlist();
     device.broken.sql = [/UPDATE watchItems/, 'database or disk is full'];
