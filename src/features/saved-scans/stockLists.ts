@@ -13,6 +13,7 @@ import { SEARCHED, searchPatterns } from './searchPatterns';
 type Clause = [sql: string, ...params: string[]];
 
 const IS_COMPLIANT = "(halalStatus IS 'COMPLIANT' AND NOT needsRecheck)";
+const UNSCANNED_LAST = 'newestSeq IS NULL, ';
 const NO_HALAL_CHANGE = "AND kind != 'halal'";
 
 /** The tickers of the one parameter, each beside its row of `stocks` if it has one. */
@@ -36,7 +37,7 @@ function conditionOf(view: ListView): Clause {
   return [clauses.map(([sql]) => sql).join(' AND '), ...clauses.flatMap(([, ...params]) => params)];
 }
 
-/** The sound stocks, then the doubtful, then the unscanned; in each, the best first and a missing figure last. */
+/** The sound stocks, then the doubtful; in each, the best first and a missing figure last. */
 function rankingBy(sort: Exclude<ListView['sort'], 'own' | 'name'>): string {
   // A doubtful target says nothing against the other five factors.
   const isDoubtful =
@@ -47,11 +48,11 @@ function rankingBy(sort: Exclude<ListView['sort'], 'own' | 'name'>): string {
       : sort === 'peRatio'
         ? 'iif(peRatio > 0, -peRatio, NULL) DESC'
         : `${FACTORS[sort].field} DESC`;
-  return `newestSeq IS NULL, ${isDoubtful}, ${best}, ticker`;
+  return `${isDoubtful}, ${best}, ticker`;
 }
 
-function orderOf({ sort }: ListView, ownOrder: string): string {
-  return sort === 'own' ? ownOrder : sort === 'name' ? 'ticker' : rankingBy(sort);
+function orderOf({ sort }: ListView, ownOrder: string, rankedFirstBy = ''): string {
+  return sort === 'own' ? ownOrder : sort === 'name' ? 'ticker' : rankedFirstBy + rankingBy(sort);
 }
 
 /** Selects `column` from the scanned stocks that the view shows. Their own order is the most recent first. */
@@ -89,7 +90,7 @@ export function readMatchingIds(view: ListView): Promise<string[]> {
 export function pickTickers(tickers: string[], view: ListView): Promise<string[]> {
   const [condition, ...params] = conditionOf(view);
   return selectValues([
-    `SELECT ticker AS value FROM ${GIVEN} WHERE ${condition} ORDER BY ${orderOf(view, 'place')}`,
+    `SELECT ticker AS value FROM ${GIVEN} WHERE ${condition} ORDER BY ${orderOf(view, 'place', UNSCANNED_LAST)}`,
     JSON.stringify(tickers),
     ...params,
   ]);

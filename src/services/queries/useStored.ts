@@ -2,7 +2,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 
 import { STORED } from './queryClient';
 
-const PAGE_SIZE = 30;
+const PAGE_SIZE = 20;
 
 export type PageRange = { limit: number; offset: number };
 

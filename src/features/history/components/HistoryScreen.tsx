@@ -47,8 +47,9 @@ export function HistoryScreen() {
     (range) => readNewestScans(range, view),
     isReady,
   );
-  const shown = useFirstRowsFirst(query.data, view, query.isSuccess && !query.isPlaceholderData);
-  const { data: saved } = useStored(['historyCounts'], countHistory);
+  const rowsAreRead = query.isSuccess && !query.isPlaceholderData;
+  const shown = useFirstRowsFirst(query.data, view, rowsAreRead);
+  const { data: saved, error: countError } = useStored(['historyCounts'], countHistory, query.isSuccess);
   const [isSearching, setIsSearching] = useState(false);
   const listForm = useScanList();
   const clearing = useMutation({ mutationFn: clearHistory });
@@ -91,7 +92,11 @@ export function HistoryScreen() {
           {hasScans && isRoomy && clearButton}
         </>
       }
-      query={{ data: saved || shown?.length ? shown : undefined, error: query.error, refetch: query.refetch }}
+      query={{
+        data: saved || shown?.length ? shown : undefined,
+        error: query.error ?? countError,
+        refetch: query.refetch,
+      }}
       empty={
         hasScans ? (
           <NoMatch controls={controls} />
@@ -116,7 +121,7 @@ export function HistoryScreen() {
         />
       )}
       {hasScans && <ListFilters controls={controls}>{!isRoomy && clearButton}</ListFilters>}
-      {hasScans && isFiltered(view) && <Matches view={view} />}
+      {hasScans && isFiltered(view) && <Matches view={view} rowsAreRead={rowsAreRead} />}
       <ListNotices hasRows={hasScans} />
       {dialog}
     </ListScreen>

@@ -19,10 +19,12 @@ import { useWatchMatches } from '../useWatchMatches';
 const ACTION = { role: 'button', checked: false } as const;
 
 /** How many stocks pass the filters, and what can be done with all of them. */
-export function Matches({ view }: { view: ListView }) {
+export function Matches({ view, rowsAreRead }: { view: ListView; rowsAreRead: boolean }) {
   const { data: count } = useQuery({
     queryKey: [STORED, 'matchCount', { ...view, sort: undefined }],
     queryFn: () => countMatches(view),
+    // Counting reads every stock, and the rows must not wait behind it.
+    enabled: rowsAreRead,
     placeholderData: keepPreviousData,
   });
   const watchMatches = useWatchMatches();

@@ -77,8 +77,12 @@ export const SCAN_LISTS = `
     upsidePct REAL,
     ${FACTOR_COLUMNS.map((column) => `${column} REAL`)}
   ) WITHOUT ROWID;
-  CREATE INDEX stocksByRecency ON stocks (newestSeq, scanCount);
-  CREATE INDEX stocksByIndustry ON stocks (industry);
+  -- Each holds all that its queries read, since in a browser a page of the file costs more than the work on it.
+  CREATE INDEX stocksByRecency
+    ON stocks (newestSeq, scanCount, companyName, rating, insufficientData, undervalued, halalStatus, needsRecheck);
+  CREATE INDEX stocksByIndustry ON stocks (industry, newestSeq, scannedAt, upsidePct, ${FACTOR_COLUMNS});
+  CREATE INDEX stocksByUpside ON stocks (doubt IS NOT NULL, upsidePct DESC, ticker, newestSeq);
+  CREATE INDEX stocksByScore ON stocks (doubt IS NOT NULL, iif(insufficientData, NULL, score) DESC, ticker, newestSeq);
 
   CREATE VIEW newestScans AS
     SELECT scans.*, newestSeq, scanCount FROM stocks JOIN scans ON seq = newestSeq AND scans.ticker = stocks.ticker;
