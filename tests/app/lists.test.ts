@@ -74,7 +74,9 @@ describe('Watchlist', () => {
     fireEvent.press(screen.getAllByRole('button', { name: 'Undo' })[0]);
     await gone('AAA removed from your watchlist');
     await press('Undo');
-    await eventually(async () => expect([shownOrder(), await readWatchlist()]).toEqual(['AAA,BBB,CCC', before]));
+    await eventually(async () =>
+      expect([shownOrder(), await readWatchlist()]).toEqual(['AAA,BBB,CCC', before]),
+    );
   });
 
   test('a failed write says so, and the screen matches what is stored', async () => {
