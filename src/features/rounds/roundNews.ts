@@ -17,14 +17,16 @@ type Kind = {
 export type News = { title: string; tone: NewsTone; stocks: { scanId: string; label: string }[] };
 
 const rankOf = (rating: Rating) => -RATING_BANDS.findIndex((band) => band.rating === rating);
-const ratingMove = ({ previousRating, rating }: ScanSummary) =>
-  previousRating === null ? 0 : rankOf(rating) - rankOf(previousRating);
-const ratingDetail = ({ previousRating, rating }: ScanSummary) =>
-  ratingChangeText(previousRating ?? rating, rating);
+const ratingBefore = ({ changes, rating }: ScanSummary) => changes.rating?.was ?? rating;
+const ratingMove = (scan: ScanSummary) => rankOf(scan.rating) - rankOf(ratingBefore(scan));
+const ratingDetail = (scan: ScanSummary) => ratingChangeText(ratingBefore(scan), scan.rating);
 
+/** The verdict before and the verdict now, if they differ. */
+const halalChange = ({ changes, halalStatus }: ScanSummary) =>
+  changes.halal ? [changes.halal.was, halalStatus] : [];
 /** Between two verdicts that were both reached. */
-const halalMoved = ({ previousHalalStatus: was, halalStatus: is }: ScanSummary) =>
-  was !== null && was !== is && was !== 'UNKNOWN' && is !== 'UNKNOWN';
+const halalMoved = (scan: ScanSummary) =>
+  Boolean(scan.changes.halal) && !halalChange(scan).includes('UNKNOWN');
 const halalDetail = ({ halalStatus }: ScanSummary) => `now ${HALAL_WORDS[halalStatus]}`;
 
 /** The worst news first. */
@@ -33,43 +35,41 @@ const KINDS: Kind[] = [
     title: 'No longer compliant',
     tone: 'negative',
     isHalal: true,
-    applies: (scan) => halalMoved(scan) && scan.previousHalalStatus === 'COMPLIANT',
+    applies: (scan) => halalMoved(scan) && halalChange(scan)[0] === 'COMPLIANT',
     detail: halalDetail,
   },
   { title: 'Rating fell', tone: 'negative', applies: (scan) => ratingMove(scan) < 0, detail: ratingDetail },
   {
     title: 'No longer Undervalued',
     tone: 'caution',
-    applies: (scan) => !scan.undervalued && scan.wasUndervalued === true,
+    applies: (scan) => scan.changes.undervalued?.was === 1,
   },
   {
     title: 'Halal verdict changed',
     tone: 'caution',
     isHalal: true,
-    applies: (scan) =>
-      halalMoved(scan) && ![scan.previousHalalStatus, scan.halalStatus].includes('COMPLIANT'),
+    applies: (scan) => halalMoved(scan) && !halalChange(scan).includes('COMPLIANT'),
     detail: halalDetail,
   },
   {
     title: 'Halal verdict now unknown',
     tone: 'caution',
     isHalal: true,
-    applies: ({ previousHalalStatus: was, halalStatus: is }) =>
-      is === 'UNKNOWN' && was !== null && was !== is,
+    applies: (scan) => halalChange(scan)[1] === 'UNKNOWN',
   },
   { title: 'Insufficient data', tone: 'caution', applies: (scan) => scan.insufficientData },
   {
     title: 'Halal verdict no longer unknown',
     tone: 'neutral',
     isHalal: true,
-    applies: ({ previousHalalStatus: was, halalStatus: is }) => was === 'UNKNOWN' && is !== was,
+    applies: (scan) => halalChange(scan)[0] === 'UNKNOWN',
     detail: halalDetail,
   },
   { title: 'Rating rose', tone: 'positive', applies: (scan) => ratingMove(scan) > 0, detail: ratingDetail },
   {
     title: 'Newly Undervalued',
     tone: 'positive',
-    applies: (scan) => scan.undervalued && scan.wasUndervalued === false,
+    applies: (scan) => scan.changes.undervalued?.was === 0,
   },
   {
     title: 'Newly compliant',
