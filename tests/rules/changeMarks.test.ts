@@ -69,7 +69,7 @@ test('insufficient data shows no rating mark, and Result passes over it as the r
 test('property: after any saves and deletions, lists hold what saving only the kept scans gives', async () => {
   const figures = fc.constantFrom({}, MIDDLING, SPARSE, INDEBTED, { ...SPARSE, ...INDEBTED }, { debt: null });
   const step = fc.record({ ticker: fc.constantFrom('A', 'B'), figures, isDeleted: fc.boolean() });
-  const withoutSeqs = (rows) => rows.map(({ seq, previousSeq, newestSeq, ...row }) => row);
+  const withoutSeqs = (rows) => rows.map(({ seq, newestSeq, ...row }) => row);
   const lists = async () => [
     withoutSeqs(Object.values(await readNewestOf(['A', 'B']))),
     withoutSeqs(await readTickerHistory('A', PAGE)),

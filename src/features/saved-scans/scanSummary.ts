@@ -25,11 +25,11 @@ type Change<Verdict> = { was: Verdict; at: string };
 
 export type Changes = { rating?: Change<Rating>; undervalued?: Change<0 | 1>; halal?: Change<HalalStatus> };
 
-/** What a list row shows of a scan. The earlier verdicts are those of the scan before, or null. */
+/** What a list row shows of a scan. */
 export type ScanSummary = ScanColumns & {
-  previousRating: Rating | null;
-  wasUndervalued: boolean | null;
-  previousHalalStatus: HalalStatus | null;
+  previousRating?: Rating | null;
+  wasUndervalued?: boolean | null;
+  previousHalalStatus?: HalalStatus | null;
   /** For a stock's row, each verdict's latest change. For one scan among several, its own. */
   changes: Changes;
   /** The last price has been at or under `halalAbove` since this scan. */
@@ -65,7 +65,7 @@ export async function selectSummaries(
        (SELECT json_group_object(kind, json_object('was', was, 'at', changedAt))
         FROM (SELECT kind, was, changedAt, MAX(c.seq) FROM ${CHANGES[changes]} GROUP BY kind)) AS changes
      FROM json_each((WITH chosen (seq) AS (${chosen}) SELECT json_group_array(seq) FROM chosen)) place
-     CROSS JOIN comparedScans scan ON scan.seq = place.value CROSS JOIN stocks USING (ticker) ORDER BY place.key`,
+     CROSS JOIN scans scan ON scan.seq = place.value CROSS JOIN stocks USING (ticker) ORDER BY place.key`,
     params,
   );
   // SQLite gives booleans back as 0 and 1.
@@ -76,6 +76,5 @@ export async function selectSummaries(
     needsRecheck: Boolean(row.needsRecheck),
     insufficientData: Boolean(row.insufficientData),
     undervalued: Boolean(row.undervalued),
-    wasUndervalued: row.wasUndervalued === null ? null : Boolean(row.wasUndervalued),
   }));
 }
