@@ -96,6 +96,11 @@ test('a real ticker with no provider leads to the form, whose answer comes into 
   await expect(app.field('Ticker')).toHaveValue('ACME');
   await app.press('Read the figures');
   await expect(app.text('Enter a price above 0.')).toBeInViewport();
+  // The rating follows each key, but only the button moves the page to it.
+  await app.field('Price').pressSequentially('22');
+  await app.sees('The six factors');
+  await page.waitForTimeout(500);
+  await expect(app.field('Price')).toBeInViewport();
 
   const figures = {
     Price: '$227.50',

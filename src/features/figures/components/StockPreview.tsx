@@ -23,7 +23,7 @@ type Props = PropsWithChildren<{ scan: Scan; cue: unknown; changes: PreviewChang
 export function StockPreview({ scan, cue, changes, gaps, children }: Props) {
   return (
     <>
-      <Answer cue={cue} spoken={spokenVerdict(scan)}>
+      <Answer cue={cue} spoken={cue === null ? undefined : spokenVerdict(scan)}>
         <Wrap>
           <Heading>{scan.ticker}</Heading>
           <Text muted>{scan.companyName}</Text>

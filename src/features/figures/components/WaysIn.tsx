@@ -43,6 +43,9 @@ export function WaysIn({ ticker, earlier, startsTyping }: Props) {
   const pasted = useSheet();
   const [typedDay, setTypedDay] = useState<string>();
   const saving = useSaving();
+  // The rating follows each keystroke, but only the button brings it into view.
+  const [cue, setCue] = useState<number | null>(null);
+  if (cue !== null && !draft.values) setCue(null);
 
   const earlierDay = earlier?.quotedAt ? quoteDay(earlier.quotedAt) : undefined;
   // An old price must not pass for today's just because its form was opened again.
@@ -65,10 +68,13 @@ export function WaysIn({ ticker, earlier, startsTyping }: Props) {
   const chooseWay = (typing: boolean) => () => {
     if (saving.isUnderWay) return;
     saving.forget();
+    setCue(null);
     setIsTyping(typing);
   };
   const submit = () => {
-    if (draft.submit()) Keyboard.dismiss();
+    if (!draft.submit()) return;
+    Keyboard.dismiss();
+    setCue(draft.submits);
   };
   const closeSheet = () => {
     saving.forget();
@@ -97,7 +103,7 @@ export function WaysIn({ ticker, earlier, startsTyping }: Props) {
               entry={typedEntry(draft.values)}
               asOf={{ day: typedDay ?? priceDay, pick: setTypedDay }}
               saving={saving}
-              cue={draft.submits}
+              cue={cue}
             />
           )}
         </>
