@@ -15,7 +15,10 @@ const sheetOf = (text) => readSheet(text, clock.now());
 async function askedOf(text, answers = {}) {
   const sheet = await sheetOf(text);
   const { questions, ...rest } = questionsOf({ sheet, asked: {} }, reviewSheet(sheet, answers));
-  return { ...rest, titles: questions.map((question) => questionTitle(question.figure, question)) };
+  return {
+    ...rest,
+    titles: questions.map(({ figure, choices, example }) => questionTitle(figure, choices, example)),
+  };
 }
 
 describe('questions', () => {
@@ -30,7 +33,7 @@ describe('questions', () => {
 
   test('a unit is asked about with both readings', async () => {
     const { canRate, titles } = await askedOf('Ticker,Price (USD),ROE\nAAA,10,0.25\nBBB,20,0.31');
-    expect([canRate, titles]).toEqual([false, ['Is the return on equity 25% or 0.25%?']]);
+    expect([canRate, titles]).toEqual([false, ['Is AAA’s return on equity 25% or 0.25%?']]);
   });
 
   test('old statements are not rated as current while their date is a question', async () => {

@@ -67,6 +67,14 @@ test('pence become pounds, and a dollar sign fits any dollar', () => {
   expect(read({ currency: 'CAD', price: '$25' }).price.value).toBe(25);
 });
 
+test('a bare number beside one marked as pence is asked about', () => {
+  expect(read({ currency: 'GBP', price: '72p', analystTarget: '90' }).analystTarget.problem).toMatch(
+    /marked “p”/,
+  );
+  expect(read({ currency: 'GBP', price: '72', analystTarget: '90p' }).price.problem).toMatch(/marked “p”/);
+  expect(read({ currency: 'GBP', price: '£7', analystTarget: '9' }).analystTarget.value).toBe(9);
+});
+
 test('an untouched field is missing, never 0', async () => {
   const scan = await scanOf({});
   for (const name of NUMBER_FUNDAMENTALS) expect(scan.entered[name]).toBeNull();

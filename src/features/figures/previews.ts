@@ -1,6 +1,6 @@
 import { columnsOf } from '@/features/saved-scans/saveScans';
 import { readNewestOf } from '@/features/saved-scans/scanStore';
-import type { ScanSummary } from '@/features/saved-scans/scanSummary';
+import type { Changes, ScanColumns, ScanSummary } from '@/features/saved-scans/scanSummary';
 import { pacer } from '@/utils/pacer';
 
 import { batchesOf } from './batches';
@@ -10,17 +10,21 @@ import { findRepeats } from './repeats';
 /** A scan, its row as a list would show it, its stock's last scan, and the id under which the same figures were saved today. */
 export type Preview = { scan: EnteredScan; row: ScanSummary; last?: ScanSummary; savedId?: string };
 
-function rowOf(scan: EnteredScan, last: ScanSummary | undefined): ScanSummary {
-  const lastRated = last && !last.insufficientData && !scan.insufficientData ? last : undefined;
+function changesSince(last: ScanSummary, now: ScanColumns): Changes {
+  const at = now.scannedAt;
+  const areRated = !last.insufficientData && !now.insufficientData;
   return {
-    ...columnsOf(scan),
-    previousRating: lastRated?.rating ?? null,
-    wasUndervalued: lastRated?.undervalued ?? null,
-    previousHalalStatus: last?.halalStatus ?? null,
-    changes: {},
-    needsRecheck: false,
-    scanCount: 1 + (last?.scanCount ?? 0),
+    rating: areRated && last.rating !== now.rating ? { was: last.rating, at } : undefined,
+    undervalued:
+      areRated && last.undervalued !== now.undervalued ? { was: last.undervalued ? 1 : 0, at } : undefined,
+    halal: last.halalStatus !== now.halalStatus ? { was: last.halalStatus, at } : undefined,
   };
+}
+
+function rowOf(scan: EnteredScan, last: ScanSummary | undefined): ScanSummary {
+  const columns = columnsOf(scan);
+  const changes = last ? changesSince(last, columns) : {};
+  return { ...columns, changes, needsRecheck: false, scanCount: 1 + (last?.scanCount ?? 0) };
 }
 
 /** Sets each scan beside what is saved of its stock. It ends early once `signal` is aborted. */

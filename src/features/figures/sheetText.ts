@@ -4,7 +4,7 @@ import { capitalised, shortened } from '@/utils/words';
 import { FIGURE_GROUPS, FIGURES, nameInSentence, type NamedFigure } from './figureNames';
 import { figureText } from './figureText';
 import type { Sheet } from './reading/readSheet';
-import { FIGURE_NAMES, type Choice, type FigureName, type FigureReview, type Review } from './reading/types';
+import { FIGURE_NAMES, type Choice, type FigureName, type Review } from './reading/types';
 
 const MAX_CELL_LENGTH = 60;
 
@@ -43,13 +43,13 @@ export function choiceDetail(figure: FigureName, choice: Choice): string | undef
   return capitalised(originText(choice)) + (isAsWritten ? '' : `. Written ${cellText(choice.sample)}`);
 }
 
-export function questionTitle(figure: FigureName, { choices }: FigureReview): string {
+export function questionTitle(figure: FigureName, choices: Choice[], example?: string): string {
   if (figure === 'currency') return 'Which currency are the prices in?';
   if (figure === 'statementCurrency') return 'Which currency are debt, cash and revenue in?';
   const labels = [...new Set(choices.map((choice) => choiceLabel(figure, choice)))];
-  const name = nameInSentence(figure);
-  if (labels.length === 0) return `What is the ${name}?`;
-  return labels.length > 2 ? `Which is the ${name}?` : `Is the ${name} ${labels.join(' or ')}?`;
+  const name = `${example ? `${example}’s` : 'the'} ${nameInSentence(figure)}`;
+  if (labels.length === 0) return `What is ${name}?`;
+  return labels.length > 2 ? `Which is ${name}?` : `Is ${name} ${labels.join(' or ')}?`;
 }
 
 export function recalledLines(recalled: FigureName[], { figures }: Review): string[] {

@@ -93,6 +93,19 @@ function readStatementsDay(typed: string, today: string): Reading<string | null>
   return problem === undefined ? { value: dateOnly(value) } : { problem };
 }
 
+const PRICE_LEVELS = ['price', 'analystTarget', 'low52', 'high52'] as const;
+
+/** Beside a price marked as pence, a bare 90 may be pence or pounds. */
+function unitDoubts(typed: Typing): Partial<Record<NumberFigure, { problem: string }>> {
+  const cells = PRICE_LEVELS.map((name) => ({ name, cell: readTypedCell(typed[name]).value }));
+  const minorMark = cells
+    .flatMap(({ cell }) => cell?.currencyMark ?? [])
+    .find((mark) => currenciesOf(mark).some((code) => quotedUnit(code).perMainUnit > 1));
+  const bare = cells.filter(({ cell }) => minorMark && cell && !cell.currencyMark);
+  const problem = `Another price here is marked “${minorMark}”. Mark this one too, with that or with its currency.`;
+  return Object.fromEntries(bare.map(({ name }) => [name, { problem }]));
+}
+
 /** Only the ticker, the currency and the price are needed. Any other field that is blank or "N/A" is missing. */
 export function readTypedStock(typed: Typing, today: string): Readings<TypedStock> {
   const currency = readCurrency(typed.currency);
@@ -118,6 +131,7 @@ export function readTypedStock(typed: Typing, today: string): Readings<TypedStoc
     sector: readLabel(typed.sector),
     industry: readLabel(typed.industry),
     statementsAt: readStatementsDay(typed.statementsAt, today),
+    ...unitDoubts(typed),
   };
 }
 

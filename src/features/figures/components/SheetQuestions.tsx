@@ -20,11 +20,11 @@ export function SheetQuestions({ questions, open, knownTicker, answer }: Props) 
   return (
     <Card title="Questions" stripe={questions.some(({ isOpen }) => isOpen) ? 'caution' : 'positive'}>
       {questions.map((question) => {
-        const { figure, doubt, choices, isOpen, isNeeded } = question;
+        const { figure, doubt, choices, example, isOpen, isNeeded } = question;
         const note = [doubt, !isNeeded && OPTIONAL].filter(Boolean).join(' ');
         return (
           <Column key={figure}>
-            <Heading level={3}>{questionTitle(figure, question)}</Heading>
+            <Heading level={3}>{questionTitle(figure, choices, example)}</Heading>
             {note !== '' && (
               <Text variant="small" muted>
                 {note}
