@@ -45,13 +45,7 @@ export function CorrectionStep({ saved, draft, correction }: Props) {
       title="Check the figures"
       subtitle={`What this address says about ${ticker}. Your other addresses stay as they are.`}
     >
-      <QuestionsCard
-        findings={findings}
-        answers={answers}
-        answer={answer}
-        ticker={ticker}
-        isDone={open.length === 0}
-      />
+      <QuestionsCard findings={findings} answers={answers} answer={answer} ticker={ticker} />
       {requests.length > 0 && (
         <FigureList
           values={review.values}

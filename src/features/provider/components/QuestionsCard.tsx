@@ -1,6 +1,7 @@
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { Heading, Text } from '@/components/ui/Text';
+import { openFields } from '@/services/provider/set-up/answers';
 import type { Findings } from '@/services/provider/set-up/findings/types';
 
 import { questionsOf } from '../questions';
@@ -11,14 +12,13 @@ import { FigureOptions } from './FigureOptions';
 type Props = Pick<GuidedSetup, 'answers' | 'answer'> & {
   findings: Findings;
   ticker: string;
-  isDone: boolean;
 };
 
-export function QuestionsCard({ findings, answers, answer, ticker, isDone }: Props) {
+export function QuestionsCard({ findings, answers, answer, ticker }: Props) {
   const questions = questionsOf(findings, answers);
   if (questions.length === 0) return null;
   return (
-    <Card title="Questions" stripe={isDone ? 'positive' : 'caution'}>
+    <Card title="Questions" stripe={openFields(findings, answers).length === 0 ? 'positive' : 'caution'}>
       <Text muted>
         The replies leave these open. Compare with {ticker} on any finance site. If no answer fits, change the
         figure in the list below.

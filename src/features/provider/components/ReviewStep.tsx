@@ -30,13 +30,7 @@ export function ReviewStep({ setup, draft, onSaved }: Props) {
       title="Check the figures"
       subtitle={`What ${new URL(examples.origin).host} says about ${ticker}. Look it over, then save at the end.`}
     >
-      <QuestionsCard
-        findings={findings}
-        answers={answers}
-        answer={answer}
-        ticker={ticker}
-        isDone={open.length === 0}
-      />
+      <QuestionsCard findings={findings} answers={answers} answer={answer} ticker={ticker} />
       <FiguresReview
         {...figures}
         open={open}

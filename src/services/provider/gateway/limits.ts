@@ -6,7 +6,7 @@ export type Limits = NonNullable<ProviderProfile['limits']>;
 
 /** A job waits for a second or a minute to pass. Past the limit of one of these it is refused. */
 export const PERIODS = ['perMonth', 'perDay', 'perHour'] as const;
-export const COUNTED_LIMITS = [...PERIODS, 'perMinute', 'perSecond'] as const;
+const COUNTED_LIMITS = [...PERIODS, 'perMinute', 'perSecond'] as const;
 
 export type Period = (typeof PERIODS)[number];
 export type Span = { start: number; end: number };
