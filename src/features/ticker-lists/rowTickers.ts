@@ -10,7 +10,8 @@ export type RowTicker =
   | { ticker: string; reason?: undefined }
   | { ticker?: undefined; reason: Reason; text: string; asWritten?: string };
 
-const BLANK = /^(?:[-–—\s]*|n\/a|#n\/a|null|none|nan)$/i;
+// NAN in capitals is a ticker.
+const BLANK = /^(?:[-–—\s]*|#?[Nn]\/[Aa]|null|NULL|[Nn]one|NaN|nan)$/;
 const OTHER_KIND =
   /option|future|bond|fixed income|cash|money market|\bindex$|indices|crypto|coin|forex|^fx|currenc|warrant|rights?$|treasur|bills?$|forward|swap|^(?:opt|fop|fut|war)$/i;
 const OTHER_NAME =
