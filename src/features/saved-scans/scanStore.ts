@@ -18,12 +18,6 @@ export async function newestScanId(ticker: string): Promise<string | null> {
   );
 }
 
-export function readSummaries(ids: string[]): Promise<ScanSummary[]> {
-  return selectSummaries('own', 'SELECT seq FROM scans WHERE id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(ids),
-  ]);
-}
-
 /** The newest scan of each of the stocks that were scanned last. */
 export function readRecentScans(limit: number): Promise<ScanSummary[]> {
   return selectSummaries('latest', 'SELECT newestSeq FROM stocks ORDER BY newestSeq DESC LIMIT ?', [limit]);

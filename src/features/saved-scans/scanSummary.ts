@@ -27,9 +27,6 @@ export type Changes = { rating?: Change<Rating>; undervalued?: Change<0 | 1>; ha
 
 /** What a list row shows of a scan. */
 export type ScanSummary = ScanColumns & {
-  previousRating?: Rating | null;
-  wasUndervalued?: boolean | null;
-  previousHalalStatus?: HalalStatus | null;
   /** For a stock's row, each verdict's latest change. For one scan among several, its own. */
   changes: Changes;
   /** The last price has been at or under `halalAbove` since this scan. */
