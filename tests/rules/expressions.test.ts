@@ -98,6 +98,11 @@ test.each([
   expect(requestsReadBy(expression, ['quote', 'stats', 'daily'])).toEqual(requests);
 });
 
+test('an expression inside maybe() reads only what it names', () => {
+  const expression = 'not_null(maybe(&a.x, @), maybe(&(b | c), @))';
+  expect(requestsReadBy(expression, ['a', 'b', 'c'])).toEqual(['a', 'b']);
+});
+
 test('only figures that a refused request left empty are put down to the plan', () => {
   const fields = {
     price: 'q.p',

@@ -1,6 +1,14 @@
 import { compile } from '@jmespath-community/jmespath';
 
-type Node = { type?: string; name?: string; left?: Node; right?: Node; condition?: Node; child?: Node };
+type Node = {
+  type?: string;
+  name?: string;
+  left?: Node;
+  right?: Node;
+  condition?: Node;
+  child?: Node;
+  children?: Node[];
+};
 
 const CHAINS = ['Subexpression', 'Pipe', 'IndexExpression'];
 
@@ -16,6 +24,8 @@ export function requestsReadBy(expression: string | undefined, requests: string[
     if (type === 'Root') return true;
     if (type === 'Current' || type === 'Identity') return onReplies;
     if (CHAINS.includes(type)) return givesReplies(right, givesReplies(left, onReplies));
+    if (type === 'Function' && name === 'maybe')
+      return givesReplies(node.children?.[0]?.child, givesReplies(node.children?.[1], onReplies));
     if (type === 'Field' && onReplies) names.add(name);
 
     const onRows =
