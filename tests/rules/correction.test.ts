@@ -72,3 +72,12 @@ test('a price picked from a new address moves the quote there, and a typed curre
   });
   expect(Object.keys(corrected.requests)).toEqual(['income', 'live']);
 });
+
+test('dropping an address keeps a figure that only may read others', () => {
+  const fields = { ...SAVED.fields, debt: 'not_null(maybe(&quote.debt, @))' };
+  expect(withoutRequest({ ...SAVED, fields }, 'income').fields).toEqual({
+    price: 'quote.last',
+    currency: 'quote.currency',
+    debt: fields.debt,
+  });
+});
