@@ -78,7 +78,7 @@ test('500 stocks from one paste are screened in at most 10 taps, with no request
   await app.tab('History');
   await app.press('Scan a list');
   await app.field('Tickers').click();
-  await app.field('Tickers').fill(tickers.join('\n'));
+  await app.field('Tickers').fill(tickers.join(', '));
   await app.sees('This list needs 500 requests.');
   await app.press('Scan 500 stocks');
   await expect(app.text('500 scanned.')).toBeVisible({ timeout: 120_000 });

@@ -11,8 +11,8 @@ import { notifications } from '@/services/notifications/notifications';
 import { onSetupChange } from '@/services/provider/gateway/providerSetup';
 import { useStored } from '@/services/queries/useStored';
 
-import { readAlertedTickers } from './dueAlerts';
 import { checkAlerts } from './checkAlerts';
+import { readAlertedTickers } from './dueAlerts';
 
 // Foregrounds that follow the first within this time share one check at its end.
 const SHARED_MS = 10_000;

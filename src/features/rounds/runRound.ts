@@ -25,7 +25,8 @@ export async function runRound(list: RoundList, { isPremium, stopping, onProgres
   const { total } = await readTally(list);
   const pace = await readPace(list, tickers, isPremium);
   const left = new Set(tickers);
-  let readAt = services.now().getTime();
+  // Read again at the first turn, since a scan from before Stop may land while this run starts.
+  let readAt = -Infinity;
   let reading = Promise.resolve();
   let waitSeconds = 0;
 

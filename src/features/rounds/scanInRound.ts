@@ -5,7 +5,9 @@ import { refreshStoredSoon } from '@/services/queries/queryClient';
 import { services } from '@/services/wiring';
 import { localDay } from '@/utils/time';
 
-import { AT_A_TIME, type Turn } from './workThrough';
+import type { Turn } from './workThrough';
+
+const MOST_UNSAVED = 16;
 
 /** Scans that some round has asked for, until they are saved. Each gives whether it was. */
 const underWay = new Map<string, Promise<boolean>>();
@@ -15,8 +17,10 @@ type Needs = { isPremium: boolean; onSaved: (ticker: string) => void; onFreeLimi
 /** The turns of one round of scans. A stock that another round is already scanning is not asked for again. */
 export function roundScanner({ isPremium, onSaved, onFreeLimit }: Needs) {
   const saves: Promise<boolean>[] = [];
+  let saveFailure: unknown;
 
   async function ask(ticker: string, turn: Turn): Promise<boolean> {
+    if (saveFailure) throw saveFailure;
     if (!isPremium && (await freeScansLeft(localDay(services.now()))) === 0) {
       onFreeLimit();
       return false;
@@ -37,8 +41,9 @@ export function roundScanner({ isPremium, onSaved, onFreeLimit }: Needs) {
     );
     await fetched;
     saves.push(saved);
+    saved.catch((error) => (saveFailure = error));
     // The next request waits for the disk only when that falls behind, or when the save uses a free scan.
-    await saves.at(isPremium ? -1 - AT_A_TIME : -1);
+    await saves.at(isPremium ? -MOST_UNSAVED : -1);
     return true;
   }
 
