@@ -46,8 +46,13 @@ export async function selectListed<Row>(query: string, params?: Params): Promise
   return selectAll<Row>(query, params);
 }
 
+/** The changes that led to a verdict which the row of `stocks` still has. */
+export const STANDING_CHANGES = `verdictChanges c WHERE c.ticker = stocks.ticker
+  AND became = CASE kind WHEN 'rating' THEN stocks.rating WHEN 'halal' THEN stocks.halalStatus ELSE stocks.undervalued END
+  AND (kind = 'halal' OR NOT stocks.insufficientData)`;
+
 const CHANGES = {
-  latest: 'standingChanges c WHERE c.ticker = scan.ticker',
+  latest: STANDING_CHANGES,
   own: "verdictChanges c WHERE c.ticker = scan.ticker AND kind IN ('rating', 'undervalued', 'halal') AND c.seq = scan.seq",
 };
 

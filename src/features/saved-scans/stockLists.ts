@@ -7,7 +7,7 @@ import { readTicker } from '@/utils/ticker';
 
 import { marksBegin } from './changeMarks';
 import type { ListView } from './listView';
-import { selectListed, selectSummaries, type ScanSummary } from './scanSummary';
+import { selectListed, selectSummaries, STANDING_CHANGES, type ScanSummary } from './scanSummary';
 import { SEARCHED, searchPatterns } from './searchPatterns';
 
 type Clause = [sql: string, ...params: string[]];
@@ -21,7 +21,7 @@ const GIVEN = '(SELECT value AS ticker, key AS place FROM json_each(?)) LEFT JOI
 
 function conditionOf(view: ListView): Clause {
   const { ratings, industry, seesHalal } = view;
-  const changed = `EXISTS (SELECT 1 FROM standingChanges c WHERE c.ticker = stocks.ticker AND changedAt > ? ${seesHalal ? '' : NO_HALAL_CHANGE})`;
+  const changed = `EXISTS (SELECT 1 FROM ${STANDING_CHANGES} AND changedAt > ? ${seesHalal ? '' : NO_HALAL_CHANGE})`;
   const tests: [boolean, Clause][] = [
     [true, ['TRUE']],
     [industry !== '', ['industry = ?', industry]],

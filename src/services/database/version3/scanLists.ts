@@ -80,7 +80,7 @@ export const SCAN_LISTS = `
   -- Each holds all that its queries read, since in a browser a page of the file costs more than the work on it.
   CREATE INDEX stocksByRecency
     ON stocks (newestSeq, scanCount, companyName, rating, insufficientData, undervalued, halalStatus, needsRecheck);
-  CREATE INDEX stocksByIndustry ON stocks (industry, newestSeq, scannedAt, upsidePct, ${FACTOR_COLUMNS});
+  CREATE INDEX stocksByIndustry ON stocks (industry, newestSeq, scannedAt, doubt, upsidePct, ${FACTOR_COLUMNS});
   CREATE INDEX stocksByUpside ON stocks (doubt IS NOT NULL, upsidePct DESC, ticker, newestSeq);
   CREATE INDEX stocksByScore ON stocks (doubt IS NOT NULL, iif(insufficientData, NULL, score) DESC, ticker, newestSeq);
 
@@ -121,12 +121,6 @@ export const SCAN_LISTS = `
     became NOT NULL,
     PRIMARY KEY (ticker, kind, seq)
   ) WITHOUT ROWID;
-
-  -- The changes that led to a verdict which the stock still has.
-  CREATE VIEW standingChanges AS
-    SELECT verdictChanges.* FROM verdictChanges CROSS JOIN stocks USING (ticker)
-    WHERE became = CASE kind WHEN 'rating' THEN rating WHEN 'halal' THEN halalStatus ELSE undervalued END
-      AND (kind = 'halal' OR NOT insufficientData);
 
   ${writeStocks(`${COUNTED} GROUP BY ticker`)};
   ${writeChanges('TRUE')};
