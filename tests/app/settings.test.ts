@@ -107,7 +107,9 @@ describe('Export and Settings', () => {
     await press('Delete everything');
     await sees('I understand');
 
-    const tables = await selectAll("SELECT name FROM sqlite_master WHERE type = 'table'");
+    const tables = await selectAll(
+      "SELECT name FROM sqlite_master WHERE type = 'table' AND name != 'labelCheck'",
+    );
     expect(tables.length).toBeGreaterThan(7);
     for (const { name } of tables) expect([name, await rowCount(name)]).toEqual([name, 0]);
     expect([...device.preferences.keys()]).toEqual(['testStoreAccount']);

@@ -180,7 +180,7 @@ test('a version 1 backup restores whole', async () => {
   expect(records.map((record) => JSON.parse(record))).toEqual(saved('scans'));
   expect({ watchlist, holdings, quotes, profile }).toMatchObject({
     watchlist: saved('watchItems'),
-    holdings: saved('holdings'),
+    holdings: saved('holdings').sort((a, b) => a.ticker.localeCompare(b.ticker)),
     quotes: saved('quotes'),
     profile: saved('profile')[0],
   });

@@ -8,7 +8,7 @@ import { AppState } from 'react-native';
 import '@/features/alerts/defineBackgroundCheck';
 import { saveAcceptance } from '@/features/disclaimer/acceptance';
 
-configure({ asyncUtilTimeout: Number(process.env.WAIT_MS ?? 60_000) });
+configure({ asyncUtilTimeout: 60_000 });
 
 // The app runs in real time against real sockets, so its updates are awaited and not wrapped in act().
 beforeEach(() => {

@@ -65,7 +65,9 @@ async function opened(): Promise<Sql> {
   connection ??= await connect();
   if (!isMigrated) {
     // One tab holds the file anyway, and the lock spares each query a look at the disk.
-    if (process.env.EXPO_OS === 'web') await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+    // A page is slow to read there, so the cache is sized for the lists of 5,000 stocks.
+    if (process.env.EXPO_OS === 'web')
+      await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -8000');
     await migrate(connection);
   }
   isMigrated = true;

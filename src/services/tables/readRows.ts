@@ -21,10 +21,10 @@ const CHUNK_CHARACTERS = 50_000;
 
 /** The one that cuts the most rows alike. The library's own guess is thrown by title rows and decimal commas. */
 function separatorOf(text: string): string {
-  const sample = text.slice(0, SAMPLE.characters);
+  const unquoted = text.slice(0, SAMPLE.characters).replace(/"[^"]*"/g, '');
+  const lines = unquoted.split('\n', SAMPLE.rows);
   const scores = SEPARATORS.map((delimiter) => {
-    const rows = parse<string[]>(sample, { delimiter, newline: '\n', preview: SAMPLE.rows }).data;
-    const widths = rows.map((cells) => cells.length);
+    const widths = lines.map((line) => line.split(delimiter).length);
     const rowsAsWide = (width: number) => widths.filter((other) => other === width).length;
     return Math.max(0, ...widths.map((width) => (width > 1 ? rowsAsWide(width) : 0)));
   });

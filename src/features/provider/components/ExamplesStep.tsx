@@ -77,7 +77,6 @@ export function ExamplesStep({ setup }: { setup: GuidedSetup }) {
               ? `Found ${examples.ticker}. Type another only if that is wrong.`
               : 'The stock that the examples ask for.'
           }
-          autoCapitalize="characters"
           onSubmitEditing={find}
         />
         <KeyField

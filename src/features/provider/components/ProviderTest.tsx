@@ -38,7 +38,6 @@ export function ProviderTest({ profileText, typedKey }: Omit<TestInput, 'symbol'
         </Text>
         <Field
           label="Test symbol"
-          autoCapitalize="characters"
           value={symbol}
           onChangeText={setSymbol}
           onSubmitEditing={run}
