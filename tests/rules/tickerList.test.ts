@@ -93,6 +93,21 @@ test.each([
   expect(await leftOutOf(table)).toEqual(ticker ? [] : ['AC: exchangeUnclear']);
 });
 
+test.each([
+  ['ACME\tAcme Widgets\t12.50\nKIWI\tKiwi Exports\t3.10', 'ACME KIWI'],
+  ['2027-01-05,BUY,ACME,10,USD\n2027-01-06,SELL,KIWI,5,USD', 'ACME KIWI'],
+  ['ACME,10,NYSE\nKIWI,170,Paris', 'ACME KIWI.PA'],
+  ['ACME,10,USD\nKIWI,170,EUR', 'ACME'],
+  ['ACME 10\nKIWI 170 shares', 'ACME KIWI'],
+  ['ACME - Acme Inc\nF Fenwick', 'ACME F'],
+  ['ASX Code,Units\nACM,10', 'ACM.AX'],
+  ['Symbol,Price\nACME,$12\nKIWI,€3', 'ACME'],
+  ['Symbol,Price\nACME.US,12\nKIWI.O,3\nMax,12', 'ACME KIWI'],
+  ['ACME.US, KIWI.US', 'ACME.US KIWI.US'],
+  ['Symbol,Units\nACMb:xcse,1', 'ACM-B.CO'],
+  ['Ticker,ISIN,Currency\nACME,IE0000000019,USD', 'ACME'],
+])('%j holds %s', async (text, tickers) => expect(await tickersIn(text)).toBe(tickers));
+
 test('a world fund’s countries say where its tickers are from', async () => {
   expect(await tickersIn('Ticker,Name,Region\nKIWI,Kiwi,US\n1234,Hana,JP\nAC,Acme SA,FR')).toBe('KIWI');
 });
@@ -146,7 +161,6 @@ test.each([
   ['SYMBOL,NAME,PRICE\n', /headings, but no ticker/],
   ['Name,Symbol/ISIN\nAcme,US0000000010', /An ISIN, not a ticker/],
   ['what is the outlook for ACME', /reads as a sentence/],
-  ['ACME\tAcme Widgets\t12.50\nKIWI\tKiwi Exports\t3.10', /several columns/],
   ['ACME,ACME WIDGETS INC\nKIWI,KIWI EXPORTS LTD', /several columns/],
   ['date;payee\n2027/01/07;A Shop', /several columns/],
   ['AC Widgets, Inc. (ACME)\nKIWI (KWI)', /brackets/],
@@ -154,13 +168,13 @@ test.each([
   ['Acme (ACME)\nBOLT\nKIWI', /brackets/],
   ['ACME (XCHG)', /brackets/],
   ['ACME,10,61.25', /several columns/],
-  ['ACME,10\nKIWI,170', /several columns/],
-  ['ACME 10\nKIWI 170', /several columns/],
+  ['ACME,BOLT,10.5\nKIWI,NUT,2.5', /several columns/],
+  ['DES,ACME,STK\nDES,KIWI,STK\nDES,BOLT,STK', /several columns/],
 ])('bad input %# is refused with its cause', (typed, message) =>
   expect(readTickerList(typed)).rejects.toThrow(message),
 );
 
-const anyTickers = fc.uniqueArray(fc.stringMatching(/^[A-Z]{1,3}[0-9](\.[A-Z])?$/), { minLength: 1 });
+const anyTickers = fc.uniqueArray(fc.stringMatching(/^[A-Z]{1,3}[0-9](\.[A-L])?$/), { minLength: 1 });
 
 test('property: tickers come back in order, whatever stands between them', async () => {
   const gaps = fc.infiniteStream(fc.constantFrom(',', ', ', ';', ' ', '\n', '\r\n', ' ,\n', '\u00A0'));

@@ -7,6 +7,7 @@ const REASONS = {
   untagged: 'No $ tag, in a sentence that has them',
   noStock: 'Not a stock',
   isin: 'An ISIN, not a ticker',
+  tooLong: 'Over 10 characters with its exchange’s suffix',
   brokenRow: 'Its cells do not line up with the headings',
   noTicker: `Not valid (${TICKER_RULE.replace(/^A/, 'a').slice(0, -1)})`,
 };

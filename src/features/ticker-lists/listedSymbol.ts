@@ -45,8 +45,10 @@ const isExchange = (name: string) => suffixOfExchange(name) !== undefined;
 function spelt(symbol: string, suffix: string): string {
   if (suffix === US)
     return isJoinedClass(symbol) ? symbol.replace(/.$/, '.$&') : symbol.replace(/[ /]([ABC])$/i, '.$1');
-  // Some brokers add a small letter for the venue, and London ends two-letter codes with a dot.
-  const local = symbol.replace(/^([A-Z\d.]+)[a-z]$/, '$1').replace(/[./]$/, '');
+  // Some brokers add a small letter, for a Nordic class or else for the venue. London ends two-letter codes with a dot.
+  const local = symbol
+    .replace(/^([A-Z\d.]+)([a-z])$/, /^\.(?:CO|ST|HE)$/.test(suffix) ? '$1-$2' : '$1')
+    .replace(/[./]$/, '');
   const padded =
     suffix === '.HK' ? local.replace(/^\d+$/, (code) => String(Number(code)).padStart(4, '0')) : local;
   return padded.replace(/[ ./]/g, '-') + suffix;
@@ -68,6 +70,7 @@ export function readSymbol(written: string, placed: string | null = US): SymbolR
   const hasSuffix = /\.(?![ABC]$)[A-Z]+$/i.test(symbol);
   const suffix = hasSuffix ? US : exchange ? (suffixOfExchange(exchange) ?? (placed || null)) : placed;
   const { value } = readTicker(spelt(symbol, suffix ?? US));
+  if (!value && suffix && readTicker(symbol).value) return { reason: 'tooLong' };
   if (!value || /^-|^\d+[.-][\d.-]+$/.test(value)) return { reason: 'noTicker' };
   return suffix === null ? { reason: 'exchangeUnclear' } : { ticker: value };
 }

@@ -12,6 +12,9 @@ const NOT_AN_ITEM = /^(?:\d{1,3}[.)]|[-*•·&]|and)$/;
 const TAG = /(?<![\w$])\$([a-z]{1,6}(?:[.-][a-z]{1,2}\b)?)(?![a-z\d])/gi;
 // Common words that are no company's ticker.
 const PROSE = /(?:^|\s)(?:the|of|is|my|what|with|this|that|to|in|about|you|i)(?:\s|$)/;
+// As in "ACME - Acme Inc" and "ACME 20 shares".
+const LEADING_TICKER =
+  /^([A-Z]{1,5}(?:[.-][A-Z]{1,2})?)(?:(?: -|:)? [A-Z](?:[a-z]|[a-z'&-]{2})| \d+(?: shares?\b|$))/;
 const COMPANY_WORD =
   /\s(?:INC|CORP|CORPORATION|LTD|PLC|GROUP|HOLDINGS|COMPANY|CLASS [ABC]|& \w+)\.?(?:\s|$)/i;
 
@@ -38,7 +41,9 @@ function isTable(lines: string[], rows: string[][]): boolean {
   return (
     words.flat().some((word) => /^[-+]?[$£€]?\d+\.\d+%?$|^\d+([-/])\d+\1\d+$/.test(word)) ||
     isMostly(words.filter(isMixed).length) ||
-    rows.filter(hasName).length > 1
+    rows.filter(hasName).length > 1 ||
+    // Each line opens with the same kind of record.
+    (rows.length > 2 && rows.every((cells) => cells.length > 1 && cells[0] === rows[0]![0]))
   );
 }
 
@@ -90,7 +95,9 @@ export function looseTickers(typed: string): RowTicker[] {
     .map(tidyTyping)
     .filter(Boolean);
   const headingAt = all.slice(0, -1).findIndex((line) => isTickerHeading(line) || isVagueHeading(line));
-  const lines = all.slice(headingAt + 1).map((line) => line.replace(LEADING_LABEL, ''));
+  const written = all.slice(headingAt + 1).map((line) => line.replace(LEADING_LABEL, ''));
+  const leads = written.flatMap((line) => LEADING_TICKER.exec(line)?.[1] ?? []);
+  const lines = written.length > 1 && leads.length === written.length ? leads : written;
   // A watchlist file marks its sections with ###.
   const rows = lines.map((line) =>
     line

@@ -3,6 +3,7 @@ import { ExplainedError } from '@/utils/explainedError';
 import { numberText } from '@/utils/numberText';
 import { readTicker } from '@/utils/ticker';
 
+import { impliedHeadings } from './impliedHeadings';
 import { leftOutLines, type LeftOut } from './leftOut';
 import { looseTickers } from './looseTickers';
 import type { RowTicker } from './rowTickers';
@@ -28,9 +29,11 @@ function isLabelledList({ cells: [label = '', ...rest] }: TableRow): boolean {
 
 async function everythingIn(text: string): Promise<RowTicker[]> {
   const rows = await readRows(text);
-  const table = await tableTickers(rows);
+  const implied = impliedHeadings(rows.map(({ cells }) => cells));
+  const table = await tableTickers(implied ? [{ number: 0, cells: implied }, ...rows] : rows);
   // Under a lone heading, people put several tickers on a line.
-  const isTable = table && table.heading.cells.filter(Boolean).length > 1 && !isLabelledList(table.heading);
+  const isTable =
+    table && (implied || table.heading.cells.filter(Boolean).length > 1) && !isLabelledList(table.heading);
   const isColumn =
     table?.found.length === rows.length - 1 &&
     rows.every(({ cells }) => cells.length === 1 && !/ \S\S/.test(cells[0]!));

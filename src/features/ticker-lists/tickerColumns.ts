@@ -16,7 +16,7 @@ const HEADINGS = {
   ],
   currency: [
     /^(?:market|trading|local|price|quote|instrument)(?:currency|ccy)$|^currencypriceshare$/,
-    /^(?:currency(?:code|primary)?|ccy|valuta|wahrung|devise(?:duprix)?|divisa|moneda|moeda)$/,
+    /^(?:currency(?:code|primary)?|ccy|crncy|valuta|wahrung|devise(?:duprix)?|divisa|moneda|moeda)$/,
   ],
   country: [/^(?:(?:trade|listing)?country(?:code|name|region)?|location|land|region)$/],
   isin: [/^(?:isin(?:code)?|securityid)$/],
@@ -31,12 +31,19 @@ const HEADINGS = {
 
 // These head a column of tickers in some files, and something else in others.
 const VAGUE_TICKER =
-  /^(?:my)?(?:(?:stock|security|instrument)?(?:codes?|id)|stocks?|instruments?|identifier|holdings?|securit(?:y|ies)|watchlist|compan(?:y|ies)|underlyingsymbol|ric|name)$/;
+  /^(?:my)?(?:(?:stock|security|instrument)?(?:codes?|id)|stocks?|instruments?|identifier|holdings?|securit(?:y|ies)|watchlist|compan(?:y|ies)|underlyingsymbol|(?:identifier)?ric|name)$/;
+
+// A heading that only one exchange's lists have.
+const SUFFIXES: [RegExp, string][] = [
+  [/^asxcode$/, '.AX'],
+  [/^nsecode$/, '.NS'],
+  [/^(?:epic|tidm|ftseindustry\w*)$/, '.L'],
+];
 
 type Role = keyof typeof HEADINGS;
 
 /** Where a table keeps the ticker, and what else tells a row's company, exchange and kind. */
-export type TickerColumns = Partial<Record<Role, number>> & { ticker: number };
+export type TickerColumns = Partial<Record<Role, number>> & { ticker: number; suffix?: string };
 
 const lettersOf = (heading: string) =>
   tidyTyping(heading)
@@ -83,5 +90,6 @@ export function tickerColumnsOf(headings: string[], rows: string[][]): TickerCol
   const columns: Partial<TickerColumns> = Object.fromEntries(found);
   const ticker = columns.ticker ?? vagueColumn(headings, rows);
   if (ticker === undefined) return null;
-  return { ...columns, ticker, name: columns.name === ticker ? undefined : columns.name };
+  const suffix = SUFFIXES.find(([heading]) => letters.some((text) => heading.test(text)))?.[1];
+  return { ...columns, ticker, suffix, name: columns.name === ticker ? undefined : columns.name };
 }

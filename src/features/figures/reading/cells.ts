@@ -36,7 +36,7 @@ const LONGEST_CELL = 48;
 // Most cells are this simple, and a table has tens of thousands.
 const PLAIN = /^(-?)(\$(?!.*[%x]))?(\d+(?:\.\d+)?)([%xKMBT]?)$/;
 const NO_FIGURE =
-  /^[$£€]? ?(?:-*|[.?∞]|#?n\.?\/?[amd]\.?|n\.?m\.?f\.?|nan|nat|none|null|nil|<na>|-?inf(?:inity)?|undefined|#[a-z/0]+[!?]|not available|neg\.?|loss) ?[%x]?$/i;
+  /^[$£€]? ?(?:-*|[.?∞]|#?n\.?\/?[amd]\.?|n\.?m\.?f\.?|nan|nat|none|null|nil|<na>|-?inf(?:inity)?|undefined|#[a-z/0]+[!?]|not available|neg\.?|(?:at )?loss) ?[%x]?$/i;
 const DIGITS = String.raw`(?:\d{1,3}(?: \d{3})+(?:[.,]\d+)?|\d[\d.,'’٫٬]*|[.,]\d+)`;
 const SUFFIX = `(?:${[...SUFFIX_POWERS.keys()].join('|')})\\.?`;
 const WRITTEN = new RegExp(

@@ -2,6 +2,7 @@ import { kindOfConcept, type ConceptName } from '@/services/figure-finder/meanin
 import { matchName, type Fit } from '@/services/figure-finder/meaning/matchName';
 import { namingFor, type Naming } from '@/services/figure-finder/meaning/naming';
 import { wordSet, wordsOf } from '@/services/figure-finder/meaning/words';
+import { periodIn } from '@/services/figure-finder/periods';
 import { tidyTyping } from '@/utils/reading';
 
 import { suffixPowerOf } from './cells';
@@ -18,6 +19,7 @@ const TOKEN = /[a-z]{0,2}[$¥]|[a-zł]+|\d+s?|[£€₹₩₺₪₽฿]/gi;
 // Currency codes that a heading uses as words.
 const WORD_CODES = /^(?:all|top|cup|pen|mad|sos|bob|xxx)$/i;
 const NOT_ITS_OWN = wordSet('estimate forward peer sector industry previous');
+const SEVERAL_YEARS = /\b(?:[2-9]|10|three|five|ten)[ -]?(?:y|yrs?|years?)\b/i;
 
 /** In brackets or after "in", and no start of a longer name. */
 const isSetApart = (before: string, after: string) =>
@@ -47,6 +49,8 @@ function powerNamed(
 export function unitsIn(text: string): Units & { rest: string } {
   const spaced = tidyTyping(text.slice(0, LONGEST_HEADING))
     .replace(/[_\s]+/g, ' ')
+    // This M is no million.
+    .replace(/^(Profit|Net|Gross|Oper) M$/, '$1 margin')
     .replace(/([a-z]{3})([A-Z])/g, '$1 $2')
     .replace(/\b([A-Z]{3})(m|mn|bn|k)\b/g, '$1 $2');
   const units: Units = {};
@@ -73,6 +77,12 @@ function isQuotient(text: string, { own }: Naming): boolean {
   return isMonthly || (sides.length > 1 && sides.flat().join() === own.join());
 }
 
+/** Under "5-year average" or "Latest quarter", a ratio is not the last year's. Growth is often a quarter's on the year before. */
+function isForOtherSpan(concept: ConceptName, above: string): boolean {
+  if (SEVERAL_YEARS.test(above)) return ['pe', 'growth', 'margin', 'roe'].includes(concept);
+  return ['margin', 'roe', 'revenue'].includes(concept) && periodIn(wordsOf(above)) === 'quarter';
+}
+
 function headingOf(text: string, above: string): Heading {
   const { rest, ...units } = unitsIn(text);
   const naming = namingFor('')([rest]);
@@ -82,7 +92,7 @@ function headingOf(text: string, above: string): Heading {
   const under = around.length > 0 ? new Map(matchName({ ...naming, around })) : fits;
   for (const [concept, fit] of fits) {
     const isNumber = kindOfConcept(concept) !== 'text';
-    if (isNumber && (!under.has(concept) || isQuotient(rest, naming)))
+    if (isNumber && (!under.has(concept) || isQuotient(rest, naming) || isForOtherSpan(concept, above)))
       fits.set(concept, { ...fit, doubtful: true });
   }
   return { ...units, naming, fits };

@@ -11,7 +11,7 @@ const TIME_WORD = /^(?:w(?:ee)?ks?|w|mo(?:nth)?s?|mths?|y(?:ea)?rs?|y|days?|quar
 // As in "Previous Close228.52".
 const RUN_TOGETHER = /([a-z)]|\b(?:P\/E|ROE|EPS))([-+]?[$£€]?-?\d[\d,]*(?:\.\d+|%))/g;
 // As in "49.75-0.15 (-0.30%)".
-const PRICE_AND_CHANGE = /(\d)([-+][\d.,]+ ?\()/;
+const PRICE_AND_CHANGE = /(\d)([-+][\d.,]+ ?[(%])/;
 
 const isValue = (text: string) =>
   isBlank(text) || writtenIn(text) !== null || rangeIn(text) !== null || amountAndPercentIn(text) !== null;

@@ -13,6 +13,9 @@ export type Pair = GridColumn & { cell: string };
 const LONGEST_LABEL = 80;
 const LINES_UNDER_DATES = 25;
 const SEVERAL = 'Several values stand beside this label.';
+const OF_OTHERS = 'It stands after a title about other companies.';
+const OTHERS_TITLE =
+  /^(?:people also \w+|(?:top )?competitors|peers?(?: comparison)?|(?:similar|related) (?:stocks|companies|tickers)|compare to\b.*|you (?:may|might) (?:also )?\w.*|(?:industry|sector) (?:averages?|medians?))$/i;
 const EITHER_SIDE = 'The page does not show whether a value stands after its label or before it.';
 
 const isLabels = (line?: Piece[]) => line !== undefined && line.every(({ isValue }) => !isValue);
@@ -36,11 +39,10 @@ const isChange = ({ text }: Piece) => /^[-+(▲▼]|%\)?$/.test(text);
 
 /** Whether the first of several values is today's, as under "Current" or "TTM" beside earlier dates. */
 function leadsWithNow(lines: Piece[][], at: number): boolean {
-  const dated = lines
-    .slice(Math.max(0, at - LINES_UNDER_DATES), at)
-    .map(textOf)
-    .filter((text) => /(?:19|20)\d\d\b.*(?:19|20)\d\d\b/.test(text));
-  return /^\D*\b(?:current|ttm|ltm)\b/i.test(dated.at(-1) ?? '');
+  const before = lines.slice(Math.max(0, at - LINES_UNDER_DATES), at).map(textOf);
+  const dated = before.filter((text) => /(?:19|20)\d\d\b.*(?:19|20)\d\d\b/.test(text));
+  const isOwnFirst = before.some((text) => /\bcompany (?:industry|sector)\b/i.test(text));
+  return isOwnFirst || /^\D*\b(?:current|ttm|ltm)\b/i.test(dated.at(-1) ?? '');
 }
 
 function pairOf(label: Piece, [value, ...more]: Piece[], lines: Piece[][], at: number): Pair {
@@ -112,17 +114,21 @@ function alternatePairs(lines: Piece[][], start: number): { pairs: Pair[]; end: 
 export async function pagePairs(lines: Piece[][], pause: Pause): Promise<Pair[]> {
   const pairs: Pair[] = [];
   let above = '';
+  let isOfOthers = false;
   // The last line that was surely a value: only after one is it clear that a word's label comes first.
   let valueAt = -1;
   const add = (found: Pair[], lastLine: number) => {
     const labelled = found.filter(({ heading }) => heading.length <= LONGEST_LABEL);
-    pairs.push(...labelled.map((pair) => ({ ...pair, above })));
+    pairs.push(...labelled.map((pair) => ({ ...pair, above, ...(isOfOthers && { doubt: OF_OTHERS }) })));
     if (found.length > 0 && !found.at(-1)?.doubt) valueAt = lastLine;
   };
 
   for (let at = 0; at < lines.length; at += 1) {
     await pause();
     const [line = [], next] = lines.slice(at, at + 2);
+    // A menu names these too, so only once the stock's own figures have begun.
+    if (OTHERS_TITLE.test(textOf(line)) && pairs.some(({ heading }) => conceptsOf(heading).length > 0))
+      isOfOthers = true;
     if (isOverItsValues(lines, at)) {
       at += 1;
       add(
@@ -145,7 +151,8 @@ export async function pagePairs(lines: Piece[][], pause: Pause): Promise<Pair[]>
       );
     } else if (!isValues(next)) {
       const isInMenu = [1, 2, 3].every((back) => isShortLabel(lines[at - back]));
-      above = isShortLabel(line) && !isInMenu ? textOf(line) : '';
+      // "Index" is a label with a word for its value, and no title over the index's figures.
+      above = isShortLabel(line) && !isInMenu && !/^index$/i.test(textOf(line)) ? textOf(line) : '';
     }
   }
   return pairs;

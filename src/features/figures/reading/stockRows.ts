@@ -1,8 +1,9 @@
+import { currencyOfSuffix } from '@/features/ticker-lists/exchanges';
 import { reasonText } from '@/features/ticker-lists/leftOut';
 import { rowTickerReader } from '@/features/ticker-lists/rowTickers';
-import { tickerColumnsOf } from '@/features/ticker-lists/tickerColumns';
+import { isTickerHeading, tickerColumnsOf } from '@/features/ticker-lists/tickerColumns';
 import type { Reading } from '@/utils/reading';
-import { isSampleTicker, readTicker } from '@/utils/ticker';
+import { exchangeSuffixOf, isSampleTicker, readTicker } from '@/utils/ticker';
 
 import { shown } from './columns';
 import type { GridRow } from './grid';
@@ -20,13 +21,9 @@ function tickerReader(
 ): TickerOf {
   if (!column) return () => readTicker(source.text ?? '');
   // The other headings still tell the exchange, whichever column the user picked for the ticker.
-  const roles =
-    kind === 'page'
-      ? null
-      : tickerColumnsOf(
-          headings.map((heading, at) => (at === column.at ? 'Ticker' : heading)),
-          [],
-        );
+  const withOneTicker = (heading: string, at: number) =>
+    isTickerHeading(heading) === (at === column.at) ? heading : at === column.at ? 'Ticker' : '';
+  const roles = kind === 'page' ? null : tickerColumnsOf(headings.map(withOneTicker), []);
   const read = rowTickerReader({ ...roles, ticker: column.at }, sample);
   return (cells) => {
     const found = read(cells);
@@ -49,6 +46,11 @@ export function* stockRows(sheet: Sheet, plan: Plan, quotedAt: string): Generato
   const used = Object.values(plan).flatMap(({ column }) => column ?? []);
   const differ = (a: GridRow, b: GridRow) => used.some(({ cellOf }) => cellOf(a.cells) !== cellOf(b.cells));
   const hasPrice = ({ cells }: GridRow) => /\d/.test(plan.price?.column?.cellOf(cells) ?? '');
+  // One answer for a whole table says little of a row from another exchange.
+  const price = plan.price?.column;
+  const isMarked =
+    price?.currencyMark !== undefined || price?.numbers.some(({ currencyMark }) => currencyMark);
+  const hasOneCurrency = sheet.rows.length > 1 && !plan.currency?.column && !isMarked;
   const firstRows = new Map<string, number>();
 
   function stockOf(row: GridRow): StockRow {
@@ -69,6 +71,11 @@ export function* stockRows(sheet: Sheet, plan: Plan, quotedAt: string): Generato
     if (firstRows.has(ticker)) return bad(`${ticker} was read from row ${firstRows.get(ticker)} already.`);
     const figures = rowFigures(plan, row.cells, ticker, quotedAt);
     if (figures.problem !== undefined) return bad(figures.problem);
+    const usual = currencyOfSuffix(exchangeSuffixOf(ticker));
+    if (hasOneCurrency && exchangeSuffixOf(ticker) !== '' && usual && usual !== figures.value.data.currency)
+      return bad(
+        `${ticker} usually trades in ${usual}, not ${figures.value.data.currency}. Give its currency in a column.`,
+      );
     firstRows.set(ticker, row.number);
     return { row: row.number, ticker, ...figures.value };
   }

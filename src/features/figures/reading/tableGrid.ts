@@ -1,4 +1,4 @@
-import { hasTickerHeading } from '@/features/ticker-lists/tickerColumns';
+import { hasTickerHeading, isTickerHeading } from '@/features/ticker-lists/tickerColumns';
 import { agreedAmong } from '@/services/figure-finder/units/columns';
 import { MAX_ROWS, type TableRow } from '@/services/tables/readRows';
 import { ExplainedError } from '@/utils/explainedError';
@@ -11,6 +11,7 @@ import { filledIn, groupsOver, headingRowOf, isUnitRow, MAX_COLUMNS, upright } f
 
 const ROWS_MEASURED = 500;
 const ROWS_BETWEEN_PAUSES = 200;
+const FORECAST_TITLE = /^.{0,30}\b(?:estimates|forecasts?|forward)\b.{0,30}$/i;
 const UNDER_OTHERS = 'It stands under other headings than the first table’s.';
 const SLIPPED = 'Its cells do not line up with the headings.';
 const ALL_SHORT = 'Every row has fewer cells than there are headings, so a column may be missing.';
@@ -61,6 +62,14 @@ function lacksColumn(headings: string[], body: GridRow[]): boolean {
     .some((heading) => conceptsOf(heading).some((concept) => concept !== 'range52'));
 }
 
+/** A second line of headings, such as "Forward" under "P/E", has words alone and nothing under the tickers'. */
+function continuesHeadings(top: TableRow, next: TableRow): boolean {
+  const hasNoTicker = top.cells.some((cell, column) => isTickerHeading(cell) && !next.cells[column]);
+  return (
+    hasNoTicker && filledIn(next).length > 1 && !next.cells.some((cell) => /^\W*\d[\d.,]*\W*$/.test(cell))
+  );
+}
+
 /** The rows under the headings, or null when no row reads as headings. */
 export async function tableGrid(written: TableRow[]): Promise<Grid | null> {
   const pause = pacer();
@@ -72,7 +81,7 @@ export async function tableGrid(written: TableRow[]): Promise<Grid | null> {
   if (top.cells.length > MAX_COLUMNS)
     throw new ExplainedError(`That has more than the limit of ${MAX_COLUMNS} columns.`);
 
-  const units = isUnitRow(next) ? next.cells : [];
+  const units = next && (isUnitRow(next) || continuesHeadings(top, next)) ? next.cells : [];
   const groups = groupsOver(above?.number === top.number - 1 ? above : undefined);
   const under = rows.slice(at + (units.length > 0 ? 2 : 1));
   const headings = withFirstHeading(top.cells, under);
@@ -80,14 +89,18 @@ export async function tableGrid(written: TableRow[]): Promise<Grid | null> {
   if (body.filter(({ problem }) => !problem).length > MAX_ROWS)
     throw new ExplainedError(`That has more than the limit of ${numberText(MAX_ROWS)} rows.`);
   const doubt = lacksColumn(headings, body) ? ALL_SHORT : undefined;
+  const notes = rows
+    .slice(0, at)
+    .flatMap((row) => (filledIn(row).length <= 2 ? [filledIn(row).join(' ')] : []));
+  const forecastTitle = notes.find((note) => FORECAST_TITLE.test(note));
   return {
     kind: 'table',
     columns: headings.map((heading, column) => ({
       heading: units[column] ? `${heading} (${units[column].replace(/[()]/g, '')})` : heading,
-      above: groups[column],
+      above: groups[column] ?? (conceptsOf(heading).includes('price') ? undefined : forecastTitle),
       doubt,
     })),
     rows: body,
-    notes: rows.slice(0, at).flatMap((row) => (filledIn(row).length <= 2 ? [filledIn(row).join(' ')] : [])),
+    notes,
   };
 }

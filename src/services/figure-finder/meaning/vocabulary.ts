@@ -22,27 +22,28 @@ change, changes, chg, return, returns, performance, perf, momentum, gain, ret
 target, targets, tgt, pt
 mean, average, avg, consensus
 median
-analyst, analysts, wall street, street, broker
+analyst, analysts, wall street, wall st, street, broker
 estimate, estimates, estimated, est, forecast, forecasts, expected, projected, guidance, trend, outlook
 forward, fwd, next, ntm, future
 revenue, revenues, sales, rev, revs, revenue from contract with customer excluding assessed tax
 turnover
-growth, grow
+growth, grow, gr
 income, earnings, earning, profit, profits, inc, pat
 loss, losses
 net
 margin, margins, mgn
+npm, prof margin
 gross
 operating, operations, operation, oper, op
 nonoperating
 continuing, continuous
 pretax, before tax, before taxes, ebt
 aftertax, after taxes
-pe, pe ratio, price earnings, price to earnings, price to earning, price earning
+pe, pe ratio, price earnings, price ttm earnings, price to earnings, price to earning, price earning
 ps, price to sales, price sales, price to revenue
 pb, price to book, price book, pbv, ptb
 eps, earnings per share, earnings share, earning per share, net income per share, profit per share
-roe, return on equity, return on average equity, return on common equity, return on shareholders equity, return equity
+roe, return on equity, return on average equity, return on common equity, return on shareholders equity, return com eqy, return equity
 equity, equities
 shareholders, shareholder, stockholders, stockholder, owners, parent, attributable
 book value, book, bv, net assets
@@ -96,7 +97,7 @@ sub
 group, category
 classification, gics, gic, icb, trbc, naics
 sic
-currency, currencies, ccy, curr code
+currency, currencies, ccy, crncy, curr code
 code, iso, id, key
 symbol, ticker, symbols, tickers
 reporting, reported, report, reports, filing, filed, financial, financials
@@ -115,8 +116,8 @@ month, months, monthly, mo, mth, mos
 year, years, yearly, yr, yrs, annual, annually, fy, rfy, lfy, mry, last fiscal year
 quarter, quarters, quarterly, qtr, mrq, fq, most recent quarter
 trailing, ttm, ltm, trailing twelve months, last twelve months
-half year, half y, semiannual
-yoy, y y, year over year, year on year
+half year, half y, half, semiannual
+yoy, y y, year over year, year on year, vs prior ttm, vs ttm 1 yr ago
 span, ytd, mtd, qtd, year to date, qoq, q q, quarter over quarter, quarter on quarter, cagr, all time, minute, hour
 intraday
 percent, percentage, pct, perc
