@@ -20,13 +20,13 @@ test('no route shows anything but the notice before acceptance, even for a frame
 });
 
 test('accepting opens the link that the user came for, and holds after a reload', async ({ app, page }) => {
-  await page.goto('/method?start=try');
+  await page.goto('/history?sort=upside');
   await page.reload();
   await app.press('I understand');
-  await app.sees('How ratings work');
-  await expect(page).toHaveURL('/method?start=try');
+  await app.sees('Your scans will be kept');
+  await expect(page).toHaveURL('/history?sort=upside');
   await page.reload();
-  await app.sees('How ratings work');
+  await app.sees('Your scans will be kept');
 });
 
 test('accepting at /disclaimer goes on to Scan, and Settings shows it read-only', async ({ app, page }) => {

@@ -132,6 +132,18 @@ describe('Result', () => {
     expect(provider.requests).toEqual([]);
   });
 
+  test('Alert me says so when the last price is there already', async () => {
+    await givenPremium();
+    const { id } = await givenScan('ACME', { analystTarget: 110 });
+    await givenHolding();
+    await change('UPDATE quotes SET price = 80');
+    await open(`/result/${id}`);
+    await sees(/^It would stop passing/);
+    await press('Alert me');
+    await sees(/^The last price, \$80\.00, is there already/);
+    expect(await readAlerts()).toEqual([]);
+  });
+
   test('a factor gains its place in the industry with five others, and a tap opens them', async () => {
     for (const peRatio of [8, 20, 30, 40]) await givenScan(`P${peRatio}`, { peRatio });
     const { id } = await givenScan('ACME', { peRatio: 28 });

@@ -230,3 +230,20 @@ test('a late reply is dropped, and a failed search does not block a scan', async
   expect(everythingShown()).not.toMatch(/Late Reply/);
   await scan('new');
 });
+
+test('a short word waits for the search that typing has already sent', async () => {
+  const reply = deferred();
+  provider.route('/search', async (response) => response.end(JSON.stringify(await reply.promise)));
+  provider.stock('BOLT');
+  await open();
+  await type('Ticker', 'bolt');
+  await eventually(() => expect(searches()).toEqual(['bolt']));
+  await press('Scan');
+  await aMoment();
+  reply.resolve([
+    { code: 'BOLT', title: 'Best Oil Trust' },
+    { code: 'BLT', title: 'Bolt Makers' },
+  ]);
+  await sees(/^Choose the stock/);
+  expect(provider.requests).toHaveLength(1);
+});

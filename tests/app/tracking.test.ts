@@ -3,11 +3,13 @@ import { definedTasks } from 'expo-task-manager';
 import { readAlerts, setAlertActive } from '@/features/alerts/alertStore';
 import { readHoldings } from '@/features/portfolio/holdingStore';
 import { readNewestOf } from '@/features/saved-scans/scanStore';
+import { removeKey } from '@/services/provider/gateway/providerSetup';
 import { DAY_MS, HOUR_MS } from '@/utils/time';
 
 import { eventually, fireEvent, foreground, gone, open, press, screen, sees, type } from '../support/app';
 import { clock } from '../support/clock';
 import { device } from '../support/device';
+import { KEY } from '../support/loopbackProvider';
 import { givenAlert, givenHolding, givenPremium, givenScan, withProvider } from '../support/records';
 import { aMoment } from '../support/waiting';
 
@@ -271,4 +273,14 @@ describe('Alerts', () => {
     await gone(/^ACME reached/);
     expect(device.notified).toEqual([]);
   });
+});
+
+test('Alerts asks for a key that has gone, and then checks', async () => {
+  await givenAlert();
+  provider.stock('ACME', { price: 151 });
+  await removeKey();
+  await open('/alerts');
+  await type('Provider key', KEY);
+  await press('Save key');
+  await eventually(async () => expect(await readAlerts()).toMatchObject([{ state: 'TRIGGERED' }]));
 });

@@ -26,6 +26,7 @@ async function everything() {
   return {
     records: (await selectAll('SELECT record FROM scanRecords ORDER BY seq')).map(({ record }) => record),
     listed: await selectAll('SELECT ticker, id, scanCount, halalStatus FROM newestScans ORDER BY ticker'),
+    rechecks: await selectAll('SELECT ticker FROM stocks WHERE needsRecheck'),
     watchlist: (await readWatchlist()).map(({ item }) => item),
     holdings: await readHoldings(),
     alerts: await readAlerts(),
@@ -44,6 +45,7 @@ async function givenData() {
   await watchAll(['T02', 'ACME']);
   await givenHolding({ avgCost: '3.502', note: 'Two\nlines' });
   await givenAlert();
+  await change("UPDATE stocks SET needsRecheck = TRUE WHERE ticker = 'ACME'");
   await change('UPDATE quotes SET jumpedFrom = 400, jumpedTo = 100, jumpedAt = fetchedAt');
 }
 

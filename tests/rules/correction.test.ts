@@ -50,6 +50,24 @@ test('an added statement is dated beside the saved one, and dropping it leaves t
   });
 });
 
+test('a saved address pasted beside a new one gives the figures that need both', async () => {
+  const addresses = ['income', 'balance'].map(
+    (name) => `https://api.example.com/v1/${name}/ACME?apikey=demo`,
+  );
+  const examples = examplesToAdd(SAVED, addresses.join('\n'), '');
+  const years = ['2026-12-31', '2025-12-31'];
+  const replies = {
+    income: years.map((date) => ({ date, totalRevenue: 9e9, netIncome: 1e9 })),
+    balance: years.map((date) => ({ date, totalStockholdersEquity: 5e9 })),
+  };
+  const paths = Object.fromEntries(examples.requests.map(({ name, path }) => [name, path]));
+  const findings = await findFields(replies, { ticker: 'ACME', now: clock.now(), paths });
+  const answers = { roePct: findings.roePct.choices[0] };
+  const corrected = valid(correctedProfile(SAVED, { examples, replies, findings }, answers));
+  expect(Object.keys(corrected.requests)).toEqual(['quote', 'income', 'balance']);
+  expect(fundamentalsFrom(corrected.fields, replies).roePct).toBe(20);
+});
+
 test('an address whose name is taken gets another, and one that gives no figure is not kept', async () => {
   const draft = await draftOf('https://api.example.com/v1/old/income/ACME', { headline: 'None' });
   expect(Object.keys(draft.replies)).toEqual(['income_2']);

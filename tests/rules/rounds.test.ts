@@ -6,9 +6,10 @@ import { AT_A_TIME, workThrough } from '@/features/rounds/workThrough';
 import { saveScan } from '@/features/saved-scans/scanStore';
 import { deleteAllData } from '@/features/settings/deleteAllData';
 import { unwatch, watchAll } from '@/features/watchlist/watchStore';
+import { change } from '@/services/database/database';
 import { MarketDataError, ProviderDownError } from '@/services/market-data/failures';
 import { endGateway } from '@/services/provider/gateway/lifetime';
-import { removeProvider } from '@/services/provider/gateway/providerSetup';
+import { removeProvider, saveKey } from '@/services/provider/gateway/providerSetup';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
 
 import { clock } from '../support/clock';
@@ -58,6 +59,12 @@ describe('what a round asks for', () => {
     const { text } = await withTimePassing(scanAll(TICKERS.slice(0, 4)), 1000);
     expect(askedTickers()).toEqual(['T03', 'T02', 'T00']);
     expect(text).toBe('3 scanned, 1 skipped as scanned in the last 15 minutes.');
+  });
+
+  test('a stock that needs a re-check, however new its scan', async () => {
+    await givenScan('T00');
+    await change('UPDATE stocks SET needsRecheck = TRUE');
+    expect((await scanAll(['T00'])).text).toBe('1 scanned.');
   });
 
   test('figures that a person entered do not stand in for a scan', async () => {
@@ -149,6 +156,13 @@ describe('a round that takes days', () => {
       expect(error.message).toMatch(/^Your provider plan has too few requests left today \(2 of 8\)/);
     },
   );
+
+  test('a refused key costs one scan’s requests of a small plan', async () => {
+    await provider.connect({ ...FIVE_REQUESTS, limits: { perDay: 25 } });
+    await saveKey('a-mistyped-key', false);
+    expect((await scanAll()).error.message).toMatch(/refused your key/);
+    expect(provider.requests).toHaveLength(5);
+  });
 
   test('Continue passes over the stocks that were removed meanwhile', async () => {
     TICKERS.forEach((ticker) => provider.fail(ticker, 429));

@@ -180,3 +180,16 @@ describe('the preview', () => {
     ]);
   });
 });
+
+test('figures that were replaced by a slip can be saved again that day', async () => {
+  for (const price of [100, 1000, 100, 100]) {
+    const { toSave } = shareOut(await previewed([{ price }]), Infinity);
+    await saveEntered(
+      toSave.map(({ scan }) => scan),
+      PREMIUM,
+    );
+  }
+  expect(await selectAll('SELECT price FROM scans ORDER BY seq')).toEqual(
+    [100, 1000, 100].map((price) => ({ price })),
+  );
+});

@@ -59,7 +59,7 @@ export type Table = keyof typeof TABLES;
 
 export const TABLE_NAMES = Object.keys(TABLES) as Table[];
 
-export type BackupCounts = Record<Table | 'scans' | 'profile', number>;
+export type BackupCounts = Record<Table | 'scans' | 'rechecks' | 'profile', number>;
 
 export const noCounts = (): BackupCounts => ({
   scans: 0,
@@ -67,6 +67,7 @@ export const noCounts = (): BackupCounts => ({
   holdings: 0,
   alerts: 0,
   quotes: 0,
+  rechecks: 0,
   profile: 0,
 });
 

@@ -113,6 +113,12 @@ export async function makeBackup(onProgress: (scans: number) => void = () => {})
       );
       damaged += rows.length - sound.length;
     }
+    // A price that has recovered no longer shows that it was at a stock's Halal edge.
+    const rechecks = await selectAll<{ ticker: string }>('SELECT ticker FROM stocks WHERE needsRecheck');
+    await file.add(
+      'rechecks',
+      rechecks.map(({ ticker }) => JSON.stringify(ticker)),
+    );
     if (profile !== null && !isProfileLeftOut) await file.add('profile', [JSON.stringify(profile)]);
     await file.finish();
     return { fileName, counts: file.counts, damaged, isProfileLeftOut };

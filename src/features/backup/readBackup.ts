@@ -23,6 +23,7 @@ export type CheckedBackup = { bytes: Uint8Array; madeAt: string; counts: BackupC
 
 export type BackupRecord =
   | { kind: 'scans'; scan: Scan; record: string }
+  | { kind: 'rechecks'; ticker: string }
   | { kind: 'profile'; text: string }
   | { kind: Table; row: Record<string, string | number | null> };
 
@@ -65,6 +66,7 @@ function recordOf(line: string): BackupRecord {
   const scan = kind === 'scans' && decodeScan(json);
   if (scan) return { kind: 'scans', scan, record: json };
   const value = parsed(json);
+  if (kind === 'rechecks' && typeof value === 'string') return { kind, ticker: value };
   if (kind === 'profile' && typeof value === 'string' && readSavedProfile(value).value)
     return { kind, text: value };
   if (Object.hasOwn(TABLES, kind) && shaped<object>(TABLES[kind as Table])(value))

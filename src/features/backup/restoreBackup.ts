@@ -38,6 +38,8 @@ async function replaceRecords(sql: Sql, backup: CheckedBackup, onProgress: (scan
     if (record.kind === 'scans') waiting.push(record);
     if (waiting.length >= (record.kind === 'scans' ? SCANS_AT_ONCE : 1)) await insertWaiting();
     if (record.kind === 'profile') profile = record.text;
+    else if (record.kind === 'rechecks')
+      await sql.runAsync('UPDATE stocks SET needsRecheck = TRUE WHERE ticker = ?', [record.ticker]);
     else if (record.kind !== 'scans') {
       const columns = Object.keys(TABLES[record.kind]);
       await sql.runAsync(

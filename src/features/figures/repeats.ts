@@ -15,12 +15,13 @@ function areSameFigures(a: StockData, b: StockData): boolean {
   );
 }
 
-/** For each of `scans` that was saved today with the same figures and "as of" day, the saved one's id, by ticker. */
+/** For each of `scans` whose latest entry is of today, with the same figures and "as of" day, that one's id, by ticker. */
 export async function findRepeats(scans: EnteredScan[], now: Date): Promise<Map<string, string>> {
   const figures = new Map(scans.map(({ ticker, entered }) => [ticker, entered]));
   const saved = await selectAll<SavedEntry>(
     `SELECT id, ticker, scannedAt, record ->> '$.entered' AS entered FROM scans JOIN scanRecords USING (seq)
-     WHERE ticker IN (SELECT value FROM json_each(?)) AND isEntered AND scannedAt >= ?
+     WHERE ticker IN (SELECT value FROM json_each(?)) AND scannedAt >= ?
+       AND seq = (SELECT MAX(seq) FROM scans later WHERE later.ticker = scans.ticker AND later.isEntered)
        AND iif(json_valid(record), json_type(record, '$.entered') = 'object', FALSE)`,
     [JSON.stringify([...figures.keys()]), startOfDay(now).toISOString()],
   );

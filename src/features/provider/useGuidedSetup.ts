@@ -20,6 +20,15 @@ export type GuidedSetup = ReturnType<typeof useGuidedSetup>;
 
 const NOTHING_TYPED: TypedExamples = { addresses: '', ticker: '', key: '' };
 
+function withoutKey(typed: TypedExamples): TypedExamples {
+  const pasted = readExamples({ ...typed, key: '' }).examples?.key;
+  return {
+    ...typed,
+    key: '',
+    addresses: pasted ? typed.addresses.replaceAll(pasted, 'YOUR_API_KEY') : typed.addresses,
+  };
+}
+
 /** The set-up from typed examples to a reviewed draft. All of it lives in memory until the screen saves it. */
 export function useGuidedSetup() {
   const [typed, setTyped] = useState(NOTHING_TYPED);
@@ -53,7 +62,7 @@ export function useGuidedSetup() {
     () =>
       onSetupChange((change) => {
         if (change !== 'removed') return;
-        setTyped((current) => ({ ...current, key: '' }));
+        setTyped(withoutKey);
         setDraft((current) => current && { ...current, examples: { ...current.examples, key: '' } });
       }),
     [],

@@ -50,7 +50,12 @@ function planText(subject: string, { stocks, plan, freeScans }: Outlook): string
 
 /** For Continue. */
 export async function restForecast(list: RoundList, isPremium: boolean): Promise<string | null> {
-  return planText('The rest', await readOutlook(list, await readToAsk(list), isPremium));
+  const outlook = await readOutlook(list, await readToAsk(list), isPremium);
+  if (list !== 'prices') return planText('The rest', outlook);
+  return (
+    outlook.plan &&
+    `The rest needs ${countText(outlook.plan.requests, 'request')}. Prices may use up to half of your plan.`
+  );
 }
 
 /** For the button of a saved list. A plan that counts no hours, days or months has nothing to run out of. */

@@ -87,8 +87,14 @@ export type PlannedStock = { ticker: string; state: StockState; isCarriedOver: b
  * that the list's unfinished round has left, it carries that round on, so that nothing done is asked for again.
  */
 export async function planRound(list: RoundList, tickers: string[], now: Date): Promise<PlannedStock[]> {
-  const rows = await selectAll<{ ticker: string; stored: StockState | null; askedAt: string | null }>(
+  const rows = await selectAll<{
+    ticker: string;
+    stored: StockState | null;
+    askedAt: string | null;
+    needsRecheck: number | null;
+  }>(
     `SELECT value AS ticker, (SELECT state FROM roundStocks WHERE ticker = value AND list = ?1) AS stored,
+       (SELECT needsRecheck FROM stocks WHERE ticker = value) AS needsRecheck,
        iif(?1 = 'prices',
          (SELECT attemptedAt FROM priceChecks WHERE ticker = value),
          (SELECT scannedAt FROM scans WHERE ticker = value AND NOT isEntered ORDER BY seq DESC LIMIT 1)) AS askedAt
@@ -97,11 +103,11 @@ export async function planRound(list: RoundList, tickers: string[], now: Date): 
   );
   // A tapped price refresh always asks anew.
   const isNew = list === 'prices' || !rows.some(({ stored }) => stored === 'left');
-  return rows.map(({ ticker, stored, askedAt }) => {
+  return rows.map(({ ticker, stored, askedAt, needsRecheck }) => {
     if (stored && !isNew) return { ticker, state: stored, isCarriedOver: true };
     // A scan dated ahead of the clock is of unknown age.
     const age = now.getTime() - Date.parse(askedAt ?? '');
-    const isFresh = list !== 'prices' && age >= 0 && age < FRESH_MINUTES * MINUTE_MS;
+    const isFresh = list !== 'prices' && !needsRecheck && age >= 0 && age < FRESH_MINUTES * MINUTE_MS;
     return { ticker, state: isFresh ? 'fresh' : 'left', isCarriedOver: false };
   });
 }

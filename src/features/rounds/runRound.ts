@@ -1,6 +1,8 @@
+import { leftToday } from '@/services/provider/gateway/budget';
 import { isLongWait } from '@/services/provider/gateway/job';
 import { services } from '@/services/wiring';
 import { causeOf } from '@/utils/explainedError';
+import { isSampleTicker } from '@/utils/ticker';
 
 import { askPrice, noteMissedPrices, priceJobFor } from './refreshPrices';
 import type { RoundList, RoundProgress } from './round';
@@ -11,6 +13,9 @@ import { AT_A_TIME, workThrough, type Work } from './workThrough';
 
 // Reading the list at every turn would make a quick provider wait for the disk.
 const READ_AGAIN_MS = 5000;
+
+// With fewer scans left today, a wrong key or a restart must not cost several stocks' requests at once.
+const FEW_SCANS = 25;
 
 const STATE_AFTER = { own: 'failed', unanswered: 'unanswered', halt: 'left' } as const;
 
@@ -24,6 +29,9 @@ export async function runRound(list: RoundList, { isPremium, stopping, onProgres
   const tickers = await readToAsk(list);
   const { total } = await readTally(list);
   const pace = await readPace(list, tickers, isPremium);
+  const budget = tickers.every(isSampleTicker) ? null : await services.readBudget();
+  const requestsLeft = budget && leftToday(budget);
+  const isScarce = budget !== null && (requestsLeft ?? Infinity) < FEW_SCANS * budget.costs.scan;
   const left = new Set(tickers);
   // Read again at the first turn, since a scan from before Stop may land while this run starts.
   let readAt = -Infinity;
@@ -46,7 +54,7 @@ export async function runRound(list: RoundList, { isPremium, stopping, onProgres
   const work: Omit<Work, 'ask'> = {
     stop: stopping.signal,
     // A free user's requests end exactly at the day's last scan.
-    atATime: isPremium ? AT_A_TIME : 1,
+    atATime: isPremium && !isScarce ? AT_A_TIME : 1,
     async isWanted(ticker) {
       const now = services.now().getTime();
       if (Math.abs(now - readAt) >= READ_AGAIN_MS) [readAt, reading] = [now, dropUnwanted()];
@@ -85,6 +93,7 @@ export async function runRound(list: RoundList, { isPremium, stopping, onProgres
 
   const scanner = roundScanner({
     isPremium,
+    isCounted: !isPremium || requestsLeft !== null,
     onSaved: (ticker) => savedListeners.forEach((listener) => listener(ticker)),
     onFreeLimit: () => stopping.abort(),
   });

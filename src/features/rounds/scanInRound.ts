@@ -12,10 +12,16 @@ const MOST_UNSAVED = 16;
 /** Scans that some round has asked for, until they are saved. Each gives whether it was. */
 const underWay = new Map<string, Promise<boolean>>();
 
-type Needs = { isPremium: boolean; onSaved: (ticker: string) => void; onFreeLimit: () => void };
+/** `isCounted` when each scan draws on a day's or a month's allowance. */
+type Needs = {
+  isPremium: boolean;
+  isCounted: boolean;
+  onSaved: (ticker: string) => void;
+  onFreeLimit: () => void;
+};
 
 /** The turns of one round of scans. A stock that another round is already scanning is not asked for again. */
-export function roundScanner({ isPremium, onSaved, onFreeLimit }: Needs) {
+export function roundScanner({ isPremium, isCounted, onSaved, onFreeLimit }: Needs) {
   const saves: Promise<boolean>[] = [];
   let saveFailure: unknown;
 
@@ -42,8 +48,8 @@ export function roundScanner({ isPremium, onSaved, onFreeLimit }: Needs) {
     await fetched;
     saves.push(saved);
     saved.catch((error) => (saveFailure = error));
-    // The next request waits for the disk only when that falls behind, or when the save uses a free scan.
-    await saves.at(isPremium ? -MOST_UNSAVED : -1);
+    // The next request waits for the disk only when that falls behind, or when a lost reply would cost allowance.
+    await saves.at(isCounted ? -1 : -MOST_UNSAVED);
     return true;
   }
 

@@ -9,6 +9,8 @@ const LONG_WORD = /^(?:[A-Z]{5,}|[A-Z]+-[A-Z]{3,}|[A-Z]+\.COM)$/i;
 const SAYABLE =
   /^(?=[A-Z]{3,}$)(?:(?:[BCFGP][LR]|[DT]R|S[CKLMNPTW]|[CSTW]H|[^AEIOU])?[AEIOUY](?:[CLNRS]?[^AEIOU])?)+$/i;
 
+export const isSayable = (query: string) => SAYABLE.test(query);
+
 /** Phones type a curly apostrophe, which providers' names do not have. */
 export const tidyQuery = (typed: string) => tidyTyping(typed.replace(/[‘’ʼ´`]/g, "'"));
 
@@ -38,7 +40,7 @@ export function needsSearchFirst(query: string, saved: SymbolMatch[]): boolean {
   const own = ownMatch(query, saved);
   if (!own) return isLikelyName(query, saved) || (query.length > 1 && saved.some(isNamed(query)));
   // The earlier scan may itself have been a slip for another company's name.
-  return SAYABLE.test(query) && !wordsOf(own.name).includes(wordsOf(query).trimEnd());
+  return isSayable(query) && !wordsOf(own.name).includes(wordsOf(query).trimEnd());
 }
 
 /** True for text that cannot be a ticker, or that the matches show to be some other stock's name. */

@@ -14,7 +14,14 @@ import { isSampleTicker } from '@/utils/ticker';
 import { HOUR_MS } from '@/utils/time';
 
 import { MATCHES_SHOWN, matchSamples, mergeMatches } from './matchSymbols';
-import { isCompanyName, isLikelyName, needsSearchFirst, ownMatch, tidyQuery } from './nameOrTicker';
+import {
+  isCompanyName,
+  isLikelyName,
+  isSayable,
+  needsSearchFirst,
+  ownMatch,
+  tidyQuery,
+} from './nameOrTicker';
 import { searchNote } from './searchNote';
 
 // Longer than a slow typist's gap between keys, since each search is a request of the plan's few.
@@ -76,8 +83,9 @@ export function useSymbolMatches(typed: string, ask: Ask) {
   const mayBeName = async (job: JobOptions) => {
     const savedNow = await readSaved();
     if (isCompanyName(query, savedNow, found()?.matches)) return true;
-    if (!needsSearchFirst(query, savedNow)) return false;
     const isOnItsWay = provided.isFetching && waitSeconds === 0;
+    // A search that is paid for already is worth waiting for, if the text could be a name.
+    if (!needsSearchFirst(query, savedNow) && !(isOnItsWay && isSayable(query))) return false;
     return client.fetchQuery(searchFor(isOnItsWay ? 'search' : 'user', job)).then(
       (result) => isCompanyName(query, savedNow, result?.matches),
       // A saved stock goes on to its scan, which opens the saved result when there is no connection.

@@ -53,6 +53,10 @@ export class AllowanceSpentError extends MarketDataError {
     super('rateLimit', message);
     this.endsAt = endsAt;
   }
+
+  holdsAt(now: Date): boolean {
+    return this.endsAt === null || now < this.endsAt;
+  }
 }
 
 /** A profile is saved, but its key is not, as in a browser that was closed. */

@@ -6,13 +6,23 @@ import { ShortNotice, TopicNotice } from '@/features/disclaimer/components/Short
 import { PremiumScreen } from '@/features/premium/components/PremiumGate';
 import { SplitQuestions } from '@/features/prices/components/SplitQuestions';
 import { usePriceFailures } from '@/features/prices/usePriceFailures';
+import { KeyPrompt } from '@/features/provider-key/components/KeyPrompt';
+import { logFailure } from '@/services/failureLog';
+import { KeyMissingError } from '@/services/market-data/failures';
 import { useStored } from '@/services/queries/useStored';
+import { services } from '@/services/wiring';
 
 import { readAlerts } from '../alertStore';
+import { checkAlerts } from '../checkAlerts';
 import { AlertForm } from './AlertForm';
 import { AlertRow } from './AlertRow';
 
 const TITLE = 'Price alerts';
+
+async function hostLackingKey(): Promise<string | null> {
+  const error = await services.openGateway().catch((failure: unknown) => failure);
+  return error instanceof KeyMissingError ? error.host : null;
+}
 
 export function AlertsScreen() {
   return (
@@ -26,6 +36,7 @@ function SavedAlerts() {
   const { ticker = '' } = useLocalSearchParams<{ ticker?: string }>();
   const alerts = useStored(['alerts'], readAlerts);
   const failures = usePriceFailures();
+  const { data: keyless } = useStored(['hostLackingKey'], hostLackingKey);
   return (
     <ListScreen
       title={TITLE}
@@ -36,6 +47,7 @@ function SavedAlerts() {
     >
       <ShortNotice />
       <TopicNotice topic="alerts" />
+      {keyless && <KeyPrompt host={keyless} onSaved={() => void checkAlerts().catch(logFailure)} />}
       <SplitQuestions records={alerts.data} />
       <AlertForm ticker={ticker} alerts={alerts.data} />
     </ListScreen>

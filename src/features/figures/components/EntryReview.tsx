@@ -3,6 +3,7 @@ import { DayField } from '@/components/ui/DayField';
 import { Loaded } from '@/components/ui/Loaded';
 import { useFreeScansLeft } from '@/features/premium/useFreeScansLeft';
 import { usePlan } from '@/features/premium/usePlan';
+import { UNRATED_QUOTE_DAYS } from '@/features/rating/quoteAge';
 import { useNow } from '@/services/queries/Clock';
 import { localDay } from '@/utils/time';
 import { readDay } from '@/utils/typedDay';
@@ -68,7 +69,7 @@ export function EntryReview({ entry, asOf, saving, cue, beforeSaving }: Props) {
     >
       <DayField
         label="As of"
-        hint="The day of the prices."
+        hint={`The day of the prices. Those over ${UNRATED_QUOTE_DAYS} days old give no rating.`}
         latest={today}
         value={typedDay}
         problem={day.problem}

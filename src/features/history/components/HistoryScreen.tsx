@@ -109,7 +109,6 @@ export function HistoryScreen() {
       renderItem={({ item }) => <StockRow scan={item} factor={factor} />}
     >
       <ScanListCard {...listForm} />
-      <RoundStatus list="list" />
       {hasScans && isSearching && (
         <Field
           label="Ticker or name"
@@ -123,6 +122,7 @@ export function HistoryScreen() {
       {hasScans && <ListFilters controls={controls}>{!isRoomy && clearButton}</ListFilters>}
       {hasScans && isFiltered(view) && <Matches view={view} rowsAreRead={rowsAreRead} />}
       <ListNotices hasRows={hasScans} />
+      <RoundStatus list="list" />
       {dialog}
     </ListScreen>
   );

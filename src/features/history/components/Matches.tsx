@@ -30,7 +30,8 @@ export function Matches({ view, rowsAreRead }: { view: ListView; rowsAreRead: bo
   const watchMatches = useWatchMatches();
   const isPremium = useIsPremium();
   const exportMatches = () => router.navigate({ pathname: '/export', params: { view: viewAsLink(view) } });
-  const where = view.industry && ` in ${view.industry}`;
+  // The chips of these two can be scrolled out of sight.
+  const where = (view.industry && ` in ${view.industry}`) + (view.changedOnly ? ', changed lately' : '');
   return (
     <Wrap gap="xs" style={styles.line}>
       <Text role="status" variant="badge" style={styles.count}>

@@ -56,9 +56,11 @@ export function SavedAddresses({
   const row = ([name, { path }]: [string, { path: string }]) => {
     const fields = fieldsReading(profile, name);
     const names = wordList(fields.map(nameInSentence));
+    const without = withoutRequest(profile, name);
+    const lost = fields.filter((field) => !(field in without.fields));
     const loss =
-      fields.length > 0
-        ? [`Scans will lack the ${names}.`, ...costsOf(fields)].join(' ')
+      lost.length > 0
+        ? [`Scans will lack the ${wordList(lost.map(nameInSentence))}.`, ...costsOf(lost)].join(' ')
         : 'No figure needs it.';
     return (
       <AddressRow key={name} path={path} gives={fields.length > 0 ? capitalised(names) : 'No figure'}>
@@ -72,7 +74,7 @@ export function SavedAddresses({
             icon="delete"
             tone="negative"
             label={`Drop ${name}`}
-            onPress={() => askToDrop(loss, withoutRequest(profile, name))}
+            onPress={() => askToDrop(loss, without)}
           />
         )}
       </AddressRow>

@@ -36,6 +36,15 @@ function changesOf(before: ProviderProfile, after: ProviderProfile): string[] {
   ];
 }
 
+/** Return on equity can need one statement's profit and another's equity, and only the pasted addresses were sent. */
+function roeHint({ fields }: ProviderProfile, { examples }: ProviderDraft): string[] {
+  return !fields.roePct && fields.equity && fields.profitMarginPct && examples.requests.length === 1
+    ? [
+        'There is still no return on equity. To work it out, paste the addresses of the income statement and the balance sheet together.',
+      ]
+    : [];
+}
+
 /** What to show of a draft of some addresses, and the profile that saving it would give. */
 export function reviewCorrection(saved: ProviderProfile, draft: ProviderDraft, answers: Answers) {
   const findings = newFindings(saved, draft);
@@ -73,6 +82,7 @@ export function reviewCorrection(saved: ProviderProfile, draft: ProviderDraft, a
   };
 
   const changes = [...changesOf(saved, corrected), ...(draft.search ? ['Adds the search by name.'] : [])];
+  const isAdding = draft.examples.requests.some(({ name }) => !(name in saved.requests));
   const tooSmall = tooSmallText(saved.limits ?? {}, costsOf(corrected).scan);
   return {
     findings,
@@ -85,7 +95,11 @@ export function reviewCorrection(saved: ProviderProfile, draft: ProviderDraft, a
     choiceOf,
     doubtOf: (field: FieldName) =>
       open.includes(field) ? 'To answer' : isAtHand(field) ? null : 'Kept as saved',
-    changes: [...(changes.length > 0 ? changes : ['Nothing so far.']), ...draft.leftOut],
+    changes: [
+      ...(changes.length > 0 ? changes : ['Nothing so far.']),
+      ...draft.leftOut,
+      ...(isAdding ? roeHint(corrected, draft) : []),
+    ],
     obstacle:
       changes.length === 0 ? 'Nothing has changed. Tap a figure to pick it from this reply.' : tooSmall,
   };

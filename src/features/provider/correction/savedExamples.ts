@@ -73,6 +73,7 @@ export function examplesToAdd(saved: ProviderProfile, addresses: string, typedTi
   if (examples.origin !== origin) throw refuse(`That address does not go to ${host}, your saved provider.`);
 
   const savedPaths = Object.values(saved.requests).map(({ path }) => basePathOf(saved) + path);
+  const savedName = (path: string) => Object.keys(saved.requests)[savedPaths.indexOf(path)];
   const pasted = examples.requests.filter(({ path }) => !path.startsWith('/unsent?'));
   const added = pasted.filter(({ path }) => !savedPaths.includes(path));
   if (added.length === 0 && !examples.search)
@@ -85,7 +86,11 @@ export function examplesToAdd(saved: ProviderProfile, addresses: string, typedTi
     throw refuse(`A provider can have at most ${MAX_REQUESTS} addresses. Drop one first.`);
   return {
     ...examplesFor(saved, examples.ticker),
-    requests: added.map((request) => ({ ...request, name: freeName(request.name, saved) })),
+    // A saved address that is pasted beside a new one is sent too, for the figures that need both.
+    requests: pasted.map((request) => ({
+      ...request,
+      name: savedName(request.path) ?? freeName(request.name, saved),
+    })),
     search: examples.search,
     leftOut: examples.leftOut,
   };

@@ -6,14 +6,21 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toasts';
 import { space } from '@/constants/theme';
-import { termsText, type AlertTerms } from '@/features/alert-triggers/priceAlert';
+import { isMet, termsText, type AlertTerms } from '@/features/alert-triggers/priceAlert';
 import { useIsPremium } from '@/features/premium/usePlan';
+import { readLastPrices } from '@/features/prices/lastPrices';
 import { loadLateCode } from '@/services/lateCode/loadLateCode';
 import { hasProvider } from '@/services/provider/gateway/providerSetup';
 import { useAction } from '@/services/queries/useAction';
+import { exactPriceText } from '@/utils/money';
 import { isSampleTicker } from '@/utils/ticker';
 
 async function createAndSay(terms: AlertTerms): Promise<void> {
+  const last = (await readLastPrices([terms.ticker])).get(terms.ticker);
+  if (last && isMet(terms, last)) {
+    const price = exactPriceText(last.price, last.currency);
+    return showToast(`The last price, ${price}, is there already. Re-scan for a current figure`, 'caution');
+  }
   const { createAlert } = await loadLateCode(() => import('@/features/alerts/createAlert'));
   await createAlert(terms);
   const created = `Alert created for ${terms.ticker} ${termsText(terms)}`;

@@ -10,7 +10,7 @@ import { useFreeScansLeft } from '@/features/premium/useFreeScansLeft';
 import { useIsPremium } from '@/features/premium/usePlan';
 import { MissingKey } from '@/features/scan/components/MissingKey';
 import { SetUpButton } from '@/features/scan/components/SetUpButton';
-import { AllowanceSpentError, KeyMissingError } from '@/services/market-data/failures';
+import { AllowanceSpentError, failureKindOf, KeyMissingError } from '@/services/market-data/failures';
 import { useNow } from '@/services/queries/Clock';
 import { useAction } from '@/services/queries/useAction';
 import { useStored } from '@/services/queries/useStored';
@@ -32,12 +32,12 @@ export function RoundSummary({ list, run }: { list: RoundList; run?: Run }) {
     readSummary(list, isPremium),
   );
   // A spent hour or day is no longer the cause once it is over.
-  const isOver = run?.error instanceof AllowanceSpentError && (run.error.endsAt ?? Infinity) <= now;
-  const error = isOver ? undefined : run?.error;
+  const error = run?.error instanceof AllowanceSpentError && !run.error.holdsAt(now) ? undefined : run?.error;
 
   if (summary === undefined) return null;
   if (summary) return <Outcome list={list} summary={summary} error={error} />;
-  if (!error) return <ScanAllForecast list={list} />;
+  // A cancelled round with nothing stored has been replaced by a restore.
+  if (!error || failureKindOf(error) === 'cancelled') return <ScanAllForecast list={list} />;
   return (
     <Callout message={causeOf(error)}>
       <CloseButton list={list} left={0} />

@@ -5,7 +5,8 @@ import { Callout } from '@/components/ui/Callout';
 import { Wrap } from '@/components/ui/Layout';
 import { RetryButton } from '@/components/ui/RetryButton';
 import { Text } from '@/components/ui/Text';
-import { failureKindOf, type FailureKind } from '@/services/market-data/failures';
+import { AllowanceSpentError, failureKindOf, type FailureKind } from '@/services/market-data/failures';
+import { useNow } from '@/services/queries/Clock';
 import { causeOf } from '@/utils/explainedError';
 import { readTicker } from '@/utils/ticker';
 
@@ -26,6 +27,7 @@ type Props = {
 
 /** A scan's progress, or its failure with the way forward. */
 export function ScanStatus({ scanner, rows, children }: PropsWithChildren<Props>) {
+  const now = useNow();
   if (scanner.isPending) {
     return (
       <Callout tone="action" message={`Scanning ${scanner.typed.trim().toUpperCase()}…`}>
@@ -39,6 +41,8 @@ export function ScanStatus({ scanner, rows, children }: PropsWithChildren<Props>
   const kind = failureKindOf(error);
   const ticker = readTicker(typed).value;
   const offersSaved = (kind === 'rateLimit' || kind === 'noProvider') && !scanner.isOnResult;
+  const mayPass =
+    !RETRY_CANNOT_HELP.includes(kind) && !(error instanceof AllowanceSpentError && error.holdsAt(now));
   return (
     <Callout
       tone={kind === 'noProvider' ? 'caution' : 'negative'}
@@ -52,7 +56,7 @@ export function ScanStatus({ scanner, rows, children }: PropsWithChildren<Props>
       {children}
       {ticker && kind !== 'notFound' && (
         <Wrap>
-          {!RETRY_CANNOT_HELP.includes(kind) && <RetryButton error={error} onRetry={retry} />}
+          {mayPass && <RetryButton error={error} onRetry={retry} />}
           {lacksProvider(error) && <FiguresButton ticker={ticker} />}
           {offersSaved && <SavedResultButton ticker={ticker} />}
           <SetUpButton error={error} />

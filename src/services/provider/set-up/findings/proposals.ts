@@ -4,6 +4,7 @@ import { numberIn } from '@/services/figure-finder/numberForms';
 import type { Period } from '@/services/figure-finder/periods';
 import type { Place } from '@/services/figure-finder/place';
 import type { Scale } from '@/services/figure-finder/units/scale';
+import { wordList } from '@/utils/words';
 import { evaluate } from '../../profile/expressions';
 import { fromHere } from '../shapes/syntax';
 import { undressed } from '../shapes/undress';
@@ -33,8 +34,8 @@ export function nameText({ trail }: Place): string {
   return `“${names.slice(needsParent ? -2 : -1).join(': ') || 'value'}”`;
 }
 
-function sourceText({ request, table, period = table?.period }: Place): string {
-  return `in the ${spokenName(request)} reply${table && period ? `, ${PERIOD_TEXT[period]}` : ''}`;
+function sourceText({ request, table, period = table?.period }: Place, requests = [request]): string {
+  return `in the ${wordList(requests.map(spokenName))} ${requests.length > 1 ? 'replies' : 'reply'}${table && period ? `, ${PERIOD_TEXT[period]}` : ''}`;
 }
 
 /** The steps from a table's row to a figure in it. */
@@ -89,10 +90,11 @@ export function derived(
   trusted: boolean,
   scale?: Scale,
 ): Proposal {
+  const requests = [...new Set(parts.map(({ request }) => request))];
   return {
     expression,
-    origin: `${how} ${sourceText(parts[0])}`,
-    requests: [...new Set(parts.map(({ request }) => request))],
+    origin: `${how} ${sourceText(parts[0], requests)}`,
+    requests,
     dates: statementDates(parts),
     trusted: trusted && parts.every(({ doubtful }) => !doubtful),
     scale,
