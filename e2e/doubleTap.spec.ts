@@ -1,7 +1,7 @@
 import { expect, test } from './support/app';
 import { centreOf, fingerOn } from './support/finger';
 
-const watchedRows = (app) => app.button(/^S\d/);
+const watchedRows = (app) => app.text(/^S\d$/);
 
 async function editWatchlist({ app, page }) {
   await app.seed({ scans: 3, stocks: 3, watched: 3 });

@@ -85,7 +85,7 @@ test('Export takes the matches under Premium', async () => {
 test('on the free plan, no row or count gives a Halal change away', async () => {
   await givenScan('AAA', { ...STOCKS.AAA, debt: 900 });
   await open('/history?changed=1');
-  await sees('0 stocks match');
+  await sees('0 stocks match, changed lately');
   await press('Clear filters');
   await showsOrder('AAA DDD CCC BBB');
   expect(everythingShown()).not.toMatch(/compliant|Re-check/i);

@@ -12,11 +12,10 @@ export const TOO_MANY = `A list can have at most ${numberText(MAX_ROUND_STOCKS)}
 /** The form of Scan a list. The list stays in it, ready to be scanned again. */
 export function useScanList(): TickerForm {
   const round = useRound('list');
-  const form = useTickerForm(({ tickers }) => {
+  return useTickerForm(({ tickers }, { close }) => {
     if (tickers.length > MAX_ROUND_STOCKS) throw new ExplainedError(TOO_MANY);
     Keyboard.dismiss();
     round.start(tickers);
-    form.close();
+    close();
   });
-  return form;
 }

@@ -11,6 +11,8 @@ import type { TickerList } from './readTickerList';
 /** A file's text stays out of the field, which megabytes would freeze. */
 type Draft = { text: string; fileName?: string; edition: number };
 
+type Controls = { draft: Draft; edit: (text: string) => void; close: () => void };
+
 export type TickerForm = ReturnType<typeof useTickerForm>;
 
 let editions = 0;
@@ -31,12 +33,13 @@ const readingOf = ({ text, edition }: Draft) =>
   });
 
 /** The state is the screen's, so that closing the form loses no typing. */
-export function useTickerForm(onSubmit: (list: TickerList) => unknown) {
+export function useTickerForm(onSubmit: (list: TickerList, form: Controls) => unknown) {
   const client = useQueryClient();
   const [isOpen, setIsOpen] = useState(false);
   const [draft, setDraft] = useState<Draft>({ text: '', edition: 0 });
   const [refused, setRefused] = useState<number>();
   const edit = (text: string, fileName?: string) => setDraft({ text, fileName, edition: (editions += 1) });
+  const close = () => setIsOpen(false);
   const { data: reading } = useQuery({
     ...readingOf(draft),
     enabled: isOpen,
@@ -52,7 +55,7 @@ export function useTickerForm(onSubmit: (list: TickerList) => unknown) {
   const submitting = useAction({
     mutationFn: async () => {
       const { value } = await client.fetchQuery(readingOf(draft));
-      if (value) await onSubmit(value);
+      if (value) await onSubmit(value, { draft, edit, close });
       else setRefused(draft.edition);
     },
   });
@@ -62,7 +65,7 @@ export function useTickerForm(onSubmit: (list: TickerList) => unknown) {
   return {
     isOpen,
     open: () => setIsOpen(true),
-    close: () => setIsOpen(false),
+    close,
     draft,
     edit,
     list: reading?.value,

@@ -11,24 +11,26 @@ export type AddStocksForm = ReturnType<typeof useAddStocks>;
 
 export function useAddStocks() {
   const [report, setReport] = useState<ReturnType<typeof additionsText>>();
-  const form = useTickerForm(async ({ tickers, leftOut }) => {
+  const form = useTickerForm(async ({ tickers, leftOut }, { draft, edit, close }) => {
     const additions = await watchAll(tickers);
     const outcome = additionsText(additions);
-    const unread = form.draft.fileName
+    const unread = draft.fileName
       ? []
       : leftOut.filter(({ reason }) => reason === 'noTicker' || reason === 'exchangeUnclear');
     // What did not go in stays in the field, to be corrected or added later.
     const kept = [...unread.map(({ text }) => text), ...additions.pastLimit];
-    form.edit(kept.join('\n'));
+    edit(kept.join('\n'));
     Keyboard.dismiss();
-    if (kept.length + outcome.leftOut.length > 0) return setReport(outcome);
+    const isWhole = kept.length + outcome.leftOut.length === 0;
+    setReport(isWhole ? undefined : outcome);
+    if (!isWhole) return;
     showToast(outcome.summary, 'action');
     close();
   });
 
-  function close() {
+  const open = () => {
     setReport(undefined);
-    form.close();
-  }
-  return { ...form, close, report };
+    form.open();
+  };
+  return { ...form, open, report };
 }
