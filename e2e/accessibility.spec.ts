@@ -102,9 +102,9 @@ test('the app works by keyboard alone', async ({ app, page }) => {
   await expect(page.getByTestId('drag-BRYN.DEMO')).toBeVisible();
   await operate(page.getByRole('switch', { name: 'Edit' }), 'Space');
   await operate(app.button('Move BRYN.DEMO up'));
-  await expect(app.text(/^(?:ALDER|BRYN)\.DEMO$/)).toHaveText([/^BRYN/, /^ALDER/]);
+  await expect(page.getByRole('main').getByText(/^(?:ALDER|BRYN)\.DEMO$/)).toHaveText([/^BRYN/, /^ALDER/]);
   await operate(app.button('Remove ALDER.DEMO'));
-  await expect(app.text(/^(?:ALDER|BRYN)\.DEMO$/)).toHaveText([/^BRYN/]);
+  await expect(page.getByRole('main').getByText(/^(?:ALDER|BRYN)\.DEMO$/)).toHaveText([/^BRYN/]);
 
   await operate(app.tabButton('Portfolio'), 'Space');
   await operate(app.button('See Premium'));

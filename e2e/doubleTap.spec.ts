@@ -1,7 +1,7 @@
 import { expect, test } from './support/app';
 import { centreOf, fingerOn } from './support/finger';
 
-const watchedRows = (app) => app.text(/^S\d$/);
+const watchedRows = (page) => page.getByRole('main').getByText(/^S\d$/);
 
 async function editWatchlist({ app, page }) {
   await app.seed({ scans: 3, stocks: 3, watched: 3 });
@@ -48,15 +48,15 @@ for (const gap of [20, 250]) {
       await app.press('Back');
       await app.doubleTap(app.button('Undo'), gap);
       await app.tab('Watchlist');
-      await expect(watchedRows(app)).toHaveText([/^ALDER/]);
+      await expect(watchedRows(page)).toHaveText([/^ALDER/]);
     });
 
     test('remove one watched stock, which Undo puts back in its place', async ({ app, page }) => {
       await editWatchlist({ app, page });
       await app.doubleTap(app.button('Remove S1'), gap);
-      await expect(watchedRows(app)).toHaveText([/^S0/, /^S2/]);
+      await expect(watchedRows(page)).toHaveText([/^S0/, /^S2/]);
       await app.button('Undo').tap();
-      await expect(watchedRows(app)).toHaveText([/^S0/, /^S1/, /^S2/]);
+      await expect(watchedRows(page)).toHaveText([/^S0/, /^S1/, /^S2/]);
     });
 
     test('delete one alert, which Undo brings back', async ({ app, page }) => {
@@ -123,14 +123,14 @@ test('a double tap is one action when the first tap keeps the page busy', async 
     document.addEventListener('click', block, { capture: true, once: true });
   });
   await app.doubleTap(app.button('Remove S0'));
-  await expect(watchedRows(app)).toHaveText([/^S1/, /^S2/]);
+  await expect(watchedRows(page)).toHaveText([/^S1/, /^S2/]);
 });
 
 test('a mouse’s double click is one action', async ({ app, page }) => {
   await editWatchlist({ app, page });
   await app.button('Remove S0').dblclick({ delay: 80 });
   await app.sees('S0 removed from your watchlist');
-  await expect(watchedRows(app)).toHaveText([/^S1/, /^S2/]);
+  await expect(watchedRows(page)).toHaveText([/^S1/, /^S2/]);
 });
 
 test('quick taps on different places, slower taps on one, and quick keys all count', async ({
@@ -142,10 +142,10 @@ test('quick taps on different places, slower taps on one, and quick keys all cou
   const moveUp = (ticker) => centreOf(app.button(`Move ${ticker} up`));
   const [second, third] = [await moveUp('S1'), await moveUp('S2')];
   await finger.taps([third, second], 200);
-  await expect(watchedRows(app)).toHaveText([/^S2/, /^S0/, /^S1/]);
+  await expect(watchedRows(page)).toHaveText([/^S2/, /^S0/, /^S1/]);
 
   await finger.taps([third, third, third], 450);
-  await expect(watchedRows(app)).toHaveText([/^S2/, /^S1/, /^S0/]);
+  await expect(watchedRows(page)).toHaveText([/^S2/, /^S1/, /^S0/]);
 
   const edit = page.getByRole('switch', { name: 'Edit' });
   await edit.focus();

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { Callout } from '@/components/ui/Callout';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { ListScreen } from '@/components/ui/Screen';
 import { ShortNotice, TopicNotice } from '@/features/disclaimer/components/ShortNotice';
@@ -47,7 +48,11 @@ function SavedAlerts() {
     >
       <ShortNotice />
       <TopicNotice topic="alerts" />
-      {keyless && <KeyPrompt host={keyless} onSaved={() => void checkAlerts().catch(logFailure)} />}
+      {keyless && (
+        <Callout tone="caution" message="Alerts cannot be checked without your key.">
+          <KeyPrompt host={keyless} onSaved={() => void checkAlerts().catch(logFailure)} />
+        </Callout>
+      )}
       <SplitQuestions records={alerts.data} />
       <AlertForm ticker={ticker} alerts={alerts.data} />
     </ListScreen>
