@@ -74,11 +74,6 @@ async function opened(): Promise<Sql> {
   return connection;
 }
 
-/** A failure is left to the first query, which meets it again and has a screen to show it on. */
-export function openDatabaseAhead(): void {
-  enqueue(opened).catch(() => undefined);
-}
-
 export function selectAll<Row>(query: string, params: SQLiteBindValue[] = []): Promise<Row[]> {
   return enqueue(async () => (await opened()).getAllAsync<Row>(query, params));
 }

@@ -98,8 +98,9 @@ export function ScanScreen() {
       )}
       <Column gap="xl">
         <SymbolMatches matches={matches} onPick={scanner.start} />
-        <RecentScans />
-        <SampleCompanies onPick={scanner.start} />
+        <RecentScans>
+          <SampleCompanies onPick={scanner.start} />
+        </RecentScans>
       </Column>
     </Screen>
   );

@@ -4,12 +4,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { showToast } from '@/components/ui/Toasts';
 import { NoticeGate } from '@/features/disclaimer/components/NoticeGate';
-import { createQueryClient } from '@/services/queries/queryClient';
 import { forgetEarlierInstall } from '@/services/secrets/secrets';
-import { causeOf } from '@/utils/explainedError';
 
+import { takeClient } from '../appClient';
 import { useFontsReady } from '../useFontsReady';
 import { AcceptedApp } from './AcceptedApp';
 import { PageFrame } from './PageFrame';
@@ -21,7 +19,7 @@ focusManager.setEventListener((onFocus) => {
 });
 
 export function AppRoot() {
-  const [client] = useState(() => createQueryClient((error) => showToast(causeOf(error), 'negative')));
+  const [client] = useState(takeClient);
   const fontsReady = useFontsReady();
   useEffect(() => () => client.clear(), [client]);
   useEffect(() => void forgetEarlierInstall(), []);
