@@ -1,4 +1,5 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { useDeferredValue } from 'react';
 
 import { useNow } from '@/services/queries/Clock';
 import { STORED } from '@/services/queries/queryClient';
@@ -29,5 +30,7 @@ export function usePreviews(entry: Entry, asOf: string) {
     placeholderData: keepPreviousData,
   });
   const { error, refetch } = rating.error ? rating : previewing;
-  return { data: previewing.data, error, refetch, isCurrent: !previewing.isPlaceholderData };
+  // Drawn in slices, since the whole review in one task would hold the screen.
+  const data = useDeferredValue(previewing.data);
+  return { data, error, refetch, isCurrent: !previewing.isPlaceholderData && data === previewing.data };
 }

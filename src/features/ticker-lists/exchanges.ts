@@ -1,3 +1,5 @@
+import { remembering } from '@/utils/remembering';
+
 /** The suffix of a US listing. */
 export const US = '';
 
@@ -62,11 +64,11 @@ const markets = MARKETS.map(([suffix, currency, countries, codes, words]) => ({
 }));
 
 /** The usual ticker suffix of the exchange with this code or name. Undefined when it is unknown, or could be two (TSE). */
-export function suffixOfExchange(name: string): string | undefined {
+export const suffixOfExchange = remembering((name) => {
   const text = name.toLowerCase();
   return (markets.find(({ codes }) => codes.includes(text)) ?? markets.find(({ words }) => words.test(text)))
     ?.suffix;
-}
+});
 
 /** A country's main exchange, if it trades in `currency`. Either alone says too little: companies list abroad, and brokers convert. */
 export function suffixOfHome(country: string, currency: string): string | undefined {

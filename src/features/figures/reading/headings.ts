@@ -4,6 +4,7 @@ import { namingFor, type Naming } from '@/services/figure-finder/meaning/naming'
 import { wordSet, wordsOf } from '@/services/figure-finder/meaning/words';
 import { periodIn } from '@/services/figure-finder/periods';
 import { tidyTyping } from '@/utils/reading';
+import { remembering } from '@/utils/remembering';
 
 import { suffixPowerOf } from './cells';
 import { isCurrencyMark } from './currencyMarks';
@@ -14,7 +15,6 @@ export type Units = { currencyMark?: string; power?: number };
 export type Heading = Units & { naming: Naming; fits: Map<ConceptName, Fit> };
 
 const LONGEST_HEADING = 120;
-const MOST_KEPT = 2000;
 const TOKEN = /[a-z]{0,2}[$¥]|[a-zł]+|\d+s?|[£€₹₩₺₪₽฿]/gi;
 // Currency codes that a heading uses as words.
 const WORD_CODES = /^(?:all|top|cup|pen|mad|sos|bob|xxx)$/i;
@@ -98,14 +98,11 @@ function headingOf(text: string, above: string): Heading {
   return { ...units, naming, fits };
 }
 
-const alreadyRead = new Map<string, Heading>();
+const readerUnder = remembering((above) => remembering((text) => headingOf(text, above)));
 
 /** `above` is a group's heading or a section's title. A page asks about each label several times, so readings are kept. */
 export function readHeading(text: string, above = ''): Heading {
-  const key = `${above}\n${text.slice(0, LONGEST_HEADING)}`;
-  if (alreadyRead.size > MOST_KEPT) alreadyRead.clear();
-  if (!alreadyRead.has(key)) alreadyRead.set(key, headingOf(text, above));
-  return alreadyRead.get(key)!;
+  return readerUnder(above)(text.slice(0, LONGEST_HEADING));
 }
 
 /** What a label surely names. */

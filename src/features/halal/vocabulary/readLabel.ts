@@ -1,3 +1,5 @@
+import { remembering } from '@/utils/remembering';
+
 import { AMBIGUOUS, EXCLUDED, HARMLESS, ISLAMIC, type Concern } from './concerns';
 import { PERMITTED } from './permitted';
 import { lazyGlossary, meaningsOf, wordsOf, type Glossary, type Phrases } from './phrases';
@@ -36,7 +38,7 @@ function concernsIn(words: string[], glossary: Glossary<Concern | 'harmless'>): 
 }
 
 /** The excluded businesses that a label names, then the ambiguous ones. */
-export const concernsInLabel = (label: string) => concernsIn(wordsOf(label), labelGlossary());
+export const concernsInLabel = remembering((label) => concernsIn(wordsOf(label), labelGlossary()));
 
 export const concernsInName = (name: string) => concernsIn(unaccentedWordsOf(name), nameGlossary());
 
@@ -44,11 +46,11 @@ export const saysIslamic = (name: string) =>
   meaningsOf(unaccentedWordsOf(name), islamicGlossary()).includes(true);
 
 /** Whether some word names a permitted business, every other is recognised, and no item is a broad sector. */
-export function namesPermittedBusiness(label: string): boolean {
+export const namesPermittedBusiness = remembering((label) => {
   const words = wordsOf(label);
   const meanings = meaningsOf(words, evidenceGlossary());
   if (!meanings.includes('permitted') || meanings.includes(undefined)) return false;
 
   const items = `& ${words.join(' ')} &`;
   return ![...broadGlossary().keys()].some((sector) => items.includes(`& ${sector} &`));
-}
+});
