@@ -47,3 +47,17 @@ test('a browser with no storage for this page says so, on every screen', async (
   await app.tab('History');
   await expect(page.getByRole('alert')).toContainText('Open the app over HTTPS or on localhost');
 });
+
+test('a page waits for the one before it to let go of the data, as after a reload', async ({
+  app,
+  context,
+  page,
+}) => {
+  await app.start();
+  await app.scanAndReturn('ALDER.DEMO');
+  const next = await context.newPage();
+  await Promise.all([next.waitForEvent('worker'), next.goto('/')]);
+  await next.waitForTimeout(500);
+  await page.close();
+  await expect(next.getByRole('button', { name: /Scanned/ })).toHaveText([/^ALDER/]);
+});
