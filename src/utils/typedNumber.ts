@@ -40,11 +40,6 @@ export function readNumber(typed: string): Reading<string> {
   return { value: Decimal(`${sign}0${whole}.${fraction}0`).toFixed() };
 }
 
-/** A number of percent, with its sign before it, after it or left out. */
-export function readPercent(typed: string): Reading<string> {
-  return readNumber(tidyTyping(typed).replace(/^[%٪]|[%٪](?=\s*\)?$)/, ''));
-}
-
 export function readPositive(typed: string): Reading<string> {
   const reading = readNumber(typed);
   return reading.value && Decimal(reading.value).lte(0) ? { problem: 'Enter a number above 0.' } : reading;

@@ -2,7 +2,6 @@ import * as fc from 'fast-check';
 
 import { recordQuote } from '@/features/prices/recordQuote';
 import { marksOf } from '@/features/saved-scans/changeMarks';
-import { PLAIN_VIEW } from '@/features/saved-scans/listView';
 import { saveScans } from '@/features/saved-scans/saveScans';
 import { clearHistory, deleteScan, readTickerHistory } from '@/features/saved-scans/scanHistory';
 import { readNewestOf } from '@/features/saved-scans/scanStore';
@@ -14,6 +13,7 @@ import { DAY_MS, HOUR_MS } from '@/utils/time';
 import { clock } from '../support/clock';
 import { MIDDLING, SPARSE } from '../support/loopbackProvider';
 import { givenHolding, givenScan, scanOf } from '../support/records';
+import { PLAIN_VIEW } from '../support/views';
 
 const PAGE = { limit: 50, offset: 0 };
 const INDEBTED = { debt: 900 };

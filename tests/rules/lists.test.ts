@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { chartMarksText, chartSummary } from '@/features/history/chartSummary';
-import { PLAIN_VIEW, SORTS } from '@/features/saved-scans/listView';
+import { SORTS } from '@/features/saved-scans/listView';
 import {
   clearHistory,
   countScans,
@@ -25,6 +25,7 @@ import { DAY_MS, HOUR_MS } from '@/utils/time';
 import { clock } from '../support/clock';
 import { MIDDLING, SPARSE, tickersOf } from '../support/loopbackProvider';
 import { givenScan, rowCount } from '../support/records';
+import { PLAIN_VIEW } from '../support/views';
 
 const PAGE = { limit: 50, offset: 0 };
 const order = async () => (await readWatchlist()).map(({ item }) => item.ticker);

@@ -1,6 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { PLAIN_VIEW } from '@/features/saved-scans/listView';
 import { insertScans } from '@/features/saved-scans/saveScans';
 import { decodeScan, encodeScan } from '@/features/saved-scans/scanCodec';
 import { deleteAllScans, readTickerHistory } from '@/features/saved-scans/scanHistory';
@@ -13,6 +12,7 @@ import { DAY_MS } from '@/utils/time';
 import { clock } from '../support/clock';
 import { MIDDLING, SPARSE } from '../support/loopbackProvider';
 import { scanOf } from '../support/records';
+import { PLAIN_VIEW } from '../support/views';
 
 const COLUMNS =
   'id ticker companyName scannedAt quotedAt price currency score rating insufficientData undervalued analystTarget upsidePct'.split(

@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 
 import { compareWithIndustry } from '@/features/saved-scans/industryComparison';
-import { PLAIN_VIEW } from '@/features/saved-scans/listView';
 import { rowText } from '@/features/saved-scans/rowText';
 import { saveScans } from '@/features/saved-scans/saveScans';
 import { clearHistory } from '@/features/saved-scans/scanHistory';
@@ -20,6 +19,7 @@ import { DAY_MS } from '@/utils/time';
 import { clock } from '../support/clock';
 import { MIDDLING, SPARSE, STRONG, tickersOf } from '../support/loopbackProvider';
 import { givenScan, rowCount, scanOf } from '../support/records';
+import { PLAIN_VIEW } from '../support/views';
 
 const viewOf = (choices) => ({ ...PLAIN_VIEW, seesHalal: true, ...choices });
 const listed = async (choices) => (await readMatchingTickers(viewOf(choices))).join(' ');

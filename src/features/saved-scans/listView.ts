@@ -36,7 +36,6 @@ export const NO_FILTER: ListFilter = {
   undervaluedOnly: false,
   halalOnly: false,
 };
-export const PLAIN_VIEW: ListView = { ...NO_FILTER, sort: 'own', seesHalal: false };
 
 export function isFiltered({
   search,
