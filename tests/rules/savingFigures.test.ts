@@ -82,17 +82,17 @@ describe('saving', () => {
       signal: stopper.signal,
       onProgress: () => stopper.abort(),
     });
-    expect([stopped.isWhole, stopped.savedIds.length, await rowCount('scans')]).toEqual([false, 200, 200]);
+    expect([stopped.isWhole, stopped.savedIds.length, await rowCount('scans')]).toEqual([false, 250, 250]);
     await saveEntered(scans, PREMIUM);
     expect([await rowCount('scans'), await rowCount('stocks')]).toEqual([450, 450]);
   });
 
   test('a disk that fills half-way is named, and whole batches stay', async () => {
     const onProgress = () => (device.broken.sql = [/INSERT INTO scanRecords/, 'database or disk is full']);
-    await expect(saveEntered(await rated(many(250)), { ...PREMIUM, onProgress })).rejects.toThrow(
+    await expect(saveEntered(await rated(many(300)), { ...PREMIUM, onProgress })).rejects.toThrow(
       /space|full/,
     );
-    expect([await rowCount('scans'), await rowCount('scanRecords')]).toEqual([200, 200]);
+    expect([await rowCount('scans'), await rowCount('scanRecords')]).toEqual([250, 250]);
   });
 });
 

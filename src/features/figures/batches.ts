@@ -1,4 +1,4 @@
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 250;
 
 /** Few enough at a time that neither the screen nor the database is held up. */
 export function batchesOf<T>(items: T[]): T[][] {

@@ -11,7 +11,7 @@ import type { Scan } from './scanRecord';
 import type { ScanColumns } from './scanSummary';
 
 /** Each statement is a trip to the database's thread, and can bind 32,766 values. */
-const SCANS_PER_STATEMENT = 100;
+const SCANS_PER_STATEMENT = 250;
 
 const COPIED = [
   ...(['id', 'ticker', 'companyName', 'sector', 'industry', 'source', 'scannedAt', 'quotedAt'] as const),
@@ -45,7 +45,8 @@ async function insertSome(sql: Sql, scans: NewScan[]): Promise<void> {
     rows.flatMap((row) => Object.values(row)),
   );
   await sql.runAsync(
-    `INSERT INTO scanRecords (seq, record) VALUES ${scans.map(() => '((SELECT seq FROM scans WHERE id = ?), ?)')}`,
+    `INSERT INTO scanRecords (seq, record)
+     SELECT seq, column2 FROM (VALUES ${scans.map(() => '(?, ?)')}) CROSS JOIN scans ON id = column1`,
     scans.flatMap(({ scan, record }) => [scan.id, record ?? encodeScan(scan)]),
   );
 }
