@@ -178,7 +178,8 @@ test('a version 1 backup restores whole', async () => {
     .map((line) => JSON.parse(line));
   const saved = (kind) => lines.flatMap((line) => line[kind] ?? []);
   await restore(text);
-  const { records, watchlist, holdings, alerts, quotes, profile } = await everything();
+  const { records, rechecks, watchlist, holdings, alerts, quotes, profile } = await everything();
+  expect(rechecks).toEqual([{ ticker: 'KIWI' }]);
   expect(records.map((record) => JSON.parse(record))).toEqual(saved('scans'));
   expect({ watchlist, holdings, quotes, profile }).toMatchObject({
     watchlist: saved('watchItems'),
