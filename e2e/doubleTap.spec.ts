@@ -39,7 +39,7 @@ for (const gap of [20, 250]) {
       await expect(page.getByRole('heading', { level: 1 })).toHaveText('ACME');
     });
 
-    test('on + add the stock, and on its tick remove it with Undo', async ({ app }) => {
+    test('on + add the stock, and on its tick remove it with Undo', async ({ app, page }) => {
       await app.start();
       await app.scan('ALDER.DEMO');
       await app.doubleTap(app.button('Add to watchlist'), gap);
