@@ -1,7 +1,7 @@
 import { expect, test } from './support/app';
 import { centreOf, fingerOn } from './support/finger';
 
-const watchedRows = (page) => page.getByRole('main').getByText(/^S\d$/);
+const watchedRows = (page) => page.getByRole('main').getByText(/^(?:S\d|ALDER\.DEMO)$/);
 
 async function editWatchlist({ app, page }) {
   await app.seed({ scans: 3, stocks: 3, watched: 3 });
