@@ -28,8 +28,8 @@ type Options = { isPremium: boolean; stopping: AbortController; onProgress: (now
 export async function runRound(list: RoundList, { isPremium, stopping, onProgress }: Options): Promise<void> {
   const tickers = await readToAsk(list);
   const { total } = await readTally(list);
-  const pace = await readPace(list, tickers, isPremium);
   const budget = tickers.every(isSampleTicker) ? null : await services.readBudget();
+  const pace = await readPace(list, tickers, isPremium, budget);
   const requestsLeft = budget && leftToday(budget);
   const isScarce = budget !== null && (requestsLeft ?? Infinity) < FEW_SCANS * budget.costs.scan;
   const left = new Set(tickers);

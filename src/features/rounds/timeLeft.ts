@@ -1,16 +1,19 @@
 import { freeScansLeft } from '@/features/premium/freeTier';
-import { forecastOf, leastMsFor } from '@/services/provider/gateway/budget';
+import { forecastOf, leastMsFor, type Budget } from '@/services/provider/gateway/budget';
 import { services } from '@/services/wiring';
-import { isSampleTicker } from '@/utils/ticker';
 import { localDay } from '@/utils/time';
 
 import type { RoundList } from './round';
 
 type Pace = { startedAt: number; mostNow: number; leastMsFor: (stocks: number) => number };
 
-export async function readPace(list: RoundList, tickers: string[], isPremium: boolean): Promise<Pace> {
+export async function readPace(
+  list: RoundList,
+  tickers: string[],
+  isPremium: boolean,
+  budget: Budget | null,
+): Promise<Pace> {
   const free = isPremium ? Infinity : await freeScansLeft(localDay(services.now()));
-  const budget = tickers.every(isSampleTicker) ? null : await services.readBudget();
   const kind = list === 'prices' ? 'quote' : 'scan';
   return {
     startedAt: services.now().getTime(),

@@ -1,4 +1,5 @@
 import { isCurrencyCode, quotedUnit } from '@/utils/money';
+import { remembering } from '@/utils/remembering';
 import { isIsoCurrency } from '@/utils/typedCurrency';
 
 /** Each sign with the currencies that it can stand for, the commonest first. */
@@ -38,7 +39,7 @@ const SIGNS = new Map(
 );
 
 // The library searches its whole list each time.
-const KNOWN_CODES = new Map<string, string[]>();
+const knownCodes = remembering((code) => (isIsoCurrency(quotedUnit(code).currency) ? [code] : []));
 
 /** What may be a sign or a code, as part of a pattern that ignores case. `isCurrencyMark` decides. */
 export const CURRENCY_MARK = String.raw`[a-z]{0,2}[$¥]|[£€₹₩₺₪₽฿]|pence|[a-z]{3}|zł|(?:kr|r[smp])\.?|p`;
@@ -49,9 +50,7 @@ export function currenciesOf(written: string): string[] {
   const mark = written.normalize('NFKC').replace(/\.$/, '');
   const signed = SIGNS.get(mark.toLowerCase());
   if (signed || !isCurrencyCode(mark)) return signed ?? [];
-  const code = mark === 'GBp' ? 'GBX' : mark.toUpperCase();
-  if (!KNOWN_CODES.has(code)) KNOWN_CODES.set(code, isIsoCurrency(quotedUnit(code).currency) ? [code] : []);
-  return KNOWN_CODES.get(code)!;
+  return knownCodes(mark === 'GBp' ? 'GBX' : mark.toUpperCase());
 }
 
 export const isCurrencyMark = (mark: string) => currenciesOf(mark).length > 0;

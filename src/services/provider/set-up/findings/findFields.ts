@@ -1,5 +1,6 @@
 import { figuresIn, figuresOfReply, type Figures } from '@/services/figure-finder/figures';
 import { marketOf } from '@/services/figure-finder/units/market';
+import { pacer } from '@/utils/pacer';
 import { momentOf } from '@/utils/reportedValues';
 import {
   cashProposals,
@@ -21,18 +22,6 @@ import { findingOf, scanValue, type Basis } from './choices';
 import { asStated, earlierNumber, type Proposal } from './proposals';
 import { statementDateOf, withoutOldStatements, withSummaryDate } from './statementDates';
 import type { Example, FieldName, Findings, Replies } from './types';
-
-const WORK_SLICE_MS = 30;
-
-/** Lets the screen draw, once a slice of work has been done. */
-function pacer() {
-  let since = performance.now();
-  return async () => {
-    if (performance.now() - since < WORK_SLICE_MS) return;
-    await new Promise((resolve) => setTimeout(resolve));
-    since = performance.now();
-  };
-}
 
 function quoteTimeIn(figures: Figures, now: Date): Date {
   const [time] = quoteTimes(figures, pricesIn(figures)[0], now);
